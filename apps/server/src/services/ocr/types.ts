@@ -1,0 +1,29 @@
+export type OcrLanguage = 'en' | 'fr' | 'de' | 'es' | 'it' | 'nl';
+
+/** Pixel coordinates; `right` and `bottom` are exclusive. */
+export interface Box {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+export interface OcrWord {
+  text: string;
+  /** From 0 to 100. */
+  confidence: number;
+  box: Box;
+}
+
+export interface OcrLine {
+  words: OcrWord[];
+}
+
+export interface OcrOptions {
+  language: OcrLanguage;
+  /** `block` reads rows across the whole image; `sparse` finds scattered words. */
+  layout: 'block' | 'sparse';
+}
+
+/** `image` is an encoded file: JPEG, PNG or PGM. */
+export type RecognizeLines = (image: Buffer, options: OcrOptions) => Promise<OcrLine[]>;
