@@ -1,1 +1,2 @@
 export * from './normalization';
+export * from './tokenization';
