@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { memoize } from 'es-toolkit';
 import opentype from 'opentype.js';
@@ -42,9 +43,10 @@ const LINE_HEIGHT_RATIO = 1.35;
 const BASELINE_RATIO = 0.78;
 
 // Glyphs are drawn as paths from a packaged font, so the image does not depend on system fonts.
-const loadFont = memoize((fontName: string) =>
-  opentype.loadSync(createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${fontName}.ttf`)),
-);
+const loadFont = memoize((fontName: string) => {
+  const fontPath = createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${fontName}.ttf`);
+  return opentype.parse(new Uint8Array(readFileSync(fontPath)).buffer);
+});
 
 function layOutWords(text: string, style: LabelStyle): PrintedWord[] {
   const { fontName, fontSize, width, margin } = style;
