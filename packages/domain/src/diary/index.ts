@@ -1,0 +1,2 @@
+export * from './entryFields';
+export * from './localTime';
