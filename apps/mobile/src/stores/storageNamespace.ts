@@ -30,9 +30,7 @@ export function createStorageNamespace(storage: KeyValueStorage, prefix: string)
   }
 
   async function readItems(): Promise<Record<string, unknown>> {
-    const keys = await listKeys();
-    // AsyncStorage on Android rejects an empty array of keys.
-    const items = keys.length > 0 ? await storage.multiGet(keys) : [];
+    const items = await storage.multiGet(await listKeys());
     return Object.fromEntries(
       items.map(([key, text]) => [key.slice(prefix.length), parseItem(text)]),
     );
@@ -50,6 +48,7 @@ export function createStorageNamespace(storage: KeyValueStorage, prefix: string)
 
   async function deleteItems(): Promise<void> {
     const keys = await listKeys();
+    // AsyncStorage on Android rejects an empty array of keys.
     if (keys.length > 0) await storage.multiRemove(keys);
   }
 
