@@ -166,6 +166,8 @@ CREATE TABLE `saved_venues` (
 	`phone` text,
 	`website` text,
 	`openingHours` text,
+	`weeklyHours` json,
+	`timeZone` text NOT NULL,
 	`glutenFreeStatus` enum('only','yes','limited','no','unknown') NOT NULL,
 	`glutenFreeCheckedAt` bigint,
 	`importedAt` bigint NOT NULL,
