@@ -1,0 +1,42 @@
+import type { NotNull } from 'drizzle-orm';
+import { bigint, index, int, mysqlTable, varchar } from 'drizzle-orm/mysql-core';
+import { asciiString, epochMs, uuid } from '../columns';
+
+export const users = mysqlTable('users', {
+  id: uuid().primaryKey(),
+  authSubject: varchar({ length: 254 }).notNull().unique(),
+  createdAt: epochMs().notNull(),
+  /** The revision of the user's latest change. Sync cursors are revisions. */
+  revision: bigint({ mode: 'number' }).notNull().default(0),
+});
+
+/** The owner of a row that is deleted with the account. */
+export function userIdColumn(): NotNull<ReturnType<typeof uuid>> {
+  return uuid()
+    .references(() => users.id, { onDelete: 'cascade' })
+    .notNull();
+}
+
+export const sessions = mysqlTable(
+  'sessions',
+  {
+    tokenHash: asciiString({ length: 64 }).primaryKey(),
+    /** Null after the account's deletion, which the token's device learns at its next request. */
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    expiresAt: epochMs().notNull(),
+  },
+  (table) => [index('expiresAt').on(table.expiresAt)],
+);
+
+export const signInCodes = mysqlTable('sign_in_codes', {
+  emailHash: asciiString({ length: 64 }).primaryKey(),
+  codeHash: asciiString({ length: 64 }).notNull(),
+  attemptCount: int().notNull(),
+  expiresAt: epochMs().notNull(),
+});
+
+export const signInCounters = mysqlTable('sign_in_counters', {
+  keyHash: asciiString({ length: 64 }).primaryKey(),
+  count: int().notNull(),
+  expiresAt: epochMs().notNull(),
+});
