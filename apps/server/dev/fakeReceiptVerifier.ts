@@ -1,0 +1,18 @@
+import { DAY_MS } from '../src/durations';
+import { ApiError } from '../src/http/ApiError';
+import type { ReceiptVerifier } from '../src/services/receipts/ReceiptVerifier';
+
+const SUBSCRIPTION_PERIOD_MS = 30 * DAY_MS;
+
+/** Accepts the receipts of the phone app's fake store, whose tokens are `dev:<userId>`. */
+export const fakeReceiptVerifier: ReceiptVerifier = {
+  async fetchSubscription(purchaseToken) {
+    const accountToken = purchaseToken.match(/^dev:([\da-f-]{36})$/)?.[1];
+    if (!accountToken) throw new ApiError('invalid_receipt', 'purchaseToken is not "dev:<userId>"');
+    return {
+      originalTransactionId: purchaseToken,
+      accountToken,
+      premiumUntil: Date.now() + SUBSCRIPTION_PERIOD_MS,
+    };
+  },
+};

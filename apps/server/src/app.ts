@@ -1,0 +1,83 @@
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import { fastify, LogController } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Database } from './database/connection';
+import { MINUTE_MS } from './durations';
+import { registerAccountRoutes } from './features/account/routes';
+import { registerAuthRoutes } from './features/auth/routes';
+import { registerHealthRoutes } from './features/health/routes';
+import { registerMediaRoutes } from './features/media/routes';
+import { registerSyncRoutes } from './features/sync/routes';
+import type { App } from './http/App';
+import { requireAuthentication } from './http/authentication';
+import { handleError, handleUnknownRoute } from './http/errorHandler';
+import { createLoggerOptions, type LogOptions, logResponse } from './http/logging';
+import { registerOpenApi } from './http/openApi';
+import { limitRequestRate, type RateLimits } from './http/rateLimits';
+import type { FoodPhotoRecognizer } from './services/foodPhoto/FoodPhotoRecognizer';
+import type { Mailer } from './services/mail/Mailer';
+import type { MediaStore } from './services/media/MediaStore';
+import type { ReceiptVerifiers } from './services/receipts/ReceiptVerifier';
+
+/** `/sync` and `/media` set their own limits. */
+const DEFAULT_BODY_LIMIT_BYTES = 128 * 1024;
+const REQUEST_RECEIVE_TIMEOUT_MS = 2 * MINUTE_MS;
+const SOCKET_IDLE_TIMEOUT_MS = 3 * MINUTE_MS;
+
+export interface AppDependencies {
+  database: Database;
+  mailer: Mailer;
+  mediaStore: MediaStore;
+  foodPhotoRecognizer: FoodPhotoRecognizer;
+  receiptVerifiers: ReceiptVerifiers;
+  authSecret: string;
+  rateLimits: RateLimits;
+  /** The IP addresses or CIDR ranges whose `X-Forwarded-For` header names the client. */
+  trustedProxies: string[];
+  logOptions: LogOptions;
+}
+
+function registerPublicRoutes(app: App, dependencies: AppDependencies): void {
+  registerHealthRoutes(app, dependencies);
+  registerAuthRoutes(app, dependencies);
+}
+
+function registerAuthenticatedRoutes(scope: App, dependencies: AppDependencies): void {
+  requireAuthentication(scope, dependencies.database);
+  limitRequestRate(scope, {
+    max: dependencies.rateLimits.requestsPerMinutePerAccount,
+    keyGenerator: (request) => request.account.id,
+  });
+
+  registerAccountRoutes(scope, dependencies);
+  registerSyncRoutes(scope, dependencies);
+  registerMediaRoutes(scope, dependencies);
+}
+
+/** The caller owns `dependencies`, and closes them after the app. */
+export async function createApp(dependencies: AppDependencies): Promise<App> {
+  const app: App = fastify({
+    logger: createLoggerOptions(dependencies.logOptions),
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: dependencies.trustedProxies,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
+    connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
+    frameworkErrors: handleError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(handleUnknownRoute);
+  app.addHook('onResponse', logResponse);
+
+  await app.register(helmet);
+  await app.register(rateLimit, { global: false });
+  limitRequestRate(app, { max: dependencies.rateLimits.requestsPerMinutePerIp });
+
+  await registerOpenApi(app);
+  registerPublicRoutes(app, dependencies);
+  await app.register(async (scope: App) => registerAuthenticatedRoutes(scope, dependencies));
+  return app;
+}

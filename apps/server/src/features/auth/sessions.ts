@@ -1,0 +1,62 @@
+import { hash, randomBytes } from 'node:crypto';
+import { and, eq, isNotNull, lte, or, sql } from 'drizzle-orm';
+import type { Database, Executor } from '../../database/connection';
+import { sessions } from '../../database/schema/accounts';
+import { DAY_MS } from '../../durations';
+import { selectPremiumUntil } from '../subscriptions/premium';
+
+const TOKEN_BYTE_COUNT = 32;
+const TOKEN_LIFETIME_MS = 30 * DAY_MS;
+/** A rarely used device must still learn that its account was deleted, to wipe its local data. */
+const DELETED_ACCOUNT_TOKEN_RETENTION_MS = 365 * DAY_MS;
+
+interface Session {
+  userId: string | null;
+  expiresAt: number;
+  premiumUntil: number | null;
+}
+
+function hashToken(token: string): string {
+  return hash('sha256', token);
+}
+
+/** Resolves to the bearer token. Only its hash is stored. */
+export async function createSession(executor: Executor, userId: string): Promise<string> {
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  await executor
+    .insert(sessions)
+    .values({ tokenHash: hashToken(token), userId, expiresAt: Date.now() + TOKEN_LIFETIME_MS });
+  return token;
+}
+
+/** Builds the SQL once, because every authenticated request runs it. */
+export function prepareSessionLookup(
+  database: Database,
+): (token: string) => Promise<Session | undefined> {
+  const query = database
+    .select({
+      userId: sessions.userId,
+      expiresAt: sessions.expiresAt,
+      premiumUntil: selectPremiumUntil(sessions.userId),
+    })
+    .from(sessions)
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare();
+
+  return async (token) => {
+    const [session] = await query.execute({ tokenHash: hashToken(token) });
+    return session;
+  };
+}
+
+export async function purgeExpiredSessions(database: Database): Promise<void> {
+  const nowMs = Date.now();
+  await database
+    .delete(sessions)
+    .where(
+      or(
+        and(isNotNull(sessions.userId), lte(sessions.expiresAt, nowMs)),
+        lte(sessions.expiresAt, nowMs - DELETED_ACCOUNT_TOKEN_RETENTION_MS),
+      ),
+    );
+}

@@ -1,0 +1,38 @@
+import { syncChangeSchema, type SyncResult } from '@platesift/domain/contracts/sync';
+import { fieldsSchemaByCollection, PROFILE_ID } from '@platesift/domain/records';
+import type { ZodError } from 'zod';
+import type { ValidChange } from './changeStore';
+
+export type Rejection = Extract<SyncResult, { status: 'rejected' }>;
+
+function createRejection(message: string): Rejection {
+  return { status: 'rejected', code: 'invalid_record', message };
+}
+
+function describeFirstIssue(rootName: string, { issues: [issue] }: ZodError): string {
+  return `${[rootName, ...(issue?.path ?? [])].join('.')}: ${issue?.message}`;
+}
+
+export function isValidChange(item: ValidChange | Rejection): item is ValidChange {
+  return !('status' in item);
+}
+
+/** Validates one item of a sync request. */
+export function parseChange(item: unknown): ValidChange | Rejection {
+  const { data: change, error } = syncChangeSchema.safeParse(item);
+  if (error) return createRejection(describeFirstIssue('change', error));
+
+  if (change.collection === 'analyses') {
+    return createRejection('Only the server writes collection "analyses"');
+  }
+  // A tombstone is permanent, so deleting the profile would prevent onboarding forever.
+  if (change.collection === 'profiles' && (change.id !== PROFILE_ID || change.deleted)) {
+    return createRejection(`A profile must have id ${PROFILE_ID} and cannot be deleted`);
+  }
+  if (change.deleted) return { ...change, fields: undefined };
+
+  const fields = fieldsSchemaByCollection[change.collection].safeParse(change.fields);
+  return fields.success
+    ? { ...change, fields: fields.data }
+    : createRejection(describeFirstIssue('fields', fields.error));
+}

@@ -1,0 +1,5 @@
+import { createRandomDatabaseName, openLocalDatabase } from '../dev/localDatabase';
+
+export function createTestDatabase() {
+  return openLocalDatabase(createRandomDatabaseName());
+}
