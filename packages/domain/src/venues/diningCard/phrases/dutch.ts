@@ -1,0 +1,50 @@
+import type { Phrasebook } from '../phrasebook';
+
+export const DUTCH_PHRASES: Phrasebook = {
+  languageName: 'Nederlands',
+  title: 'Mijn dieet',
+  celiacDisease: 'Ik heb coeliakie. Zelfs een spoor van gluten is schadelijk voor mij.',
+  strictDiet: 'Ik volg een strikt glutenvrij dieet en mag zelfs geen sporen van gluten eten.',
+  reducingGluten: 'Ik eet zo min mogelijk gluten en heb liever een gerecht zonder gluten.',
+  glutenSources:
+    'Gluten zit in tarwe, gerst, rogge en spelt, en dus in bloem, brood, pasta, paneermeel, sojasaus en bier.',
+  noOats: 'Ik mag ook geen haver eten.',
+  glutenFreeOatsOnly: 'Ik mag haver alleen eten als er glutenvrij op het etiket staat.',
+  crossContamination:
+    'Gebruik alstublieft schoon keukengerei, schone pannen en een schoon werkblad, en geen olie of water waarin iets met gluten is bereid.',
+  ibs: 'Ik heb het prikkelbaredarmsyndroom.',
+  fodmapIntroduction: 'Van deze producten kan ik klachten krijgen:',
+  exclusionIntroduction: 'Bereid mijn eten alstublieft zonder deze ingrediënten:',
+  question:
+    'Welke gerechten zijn geschikt voor mij? Vraag het bij twijfel alstublieft in de keuken na. Dank u wel.',
+  fodmapFoods: {
+    fructans: 'ui, knoflook, tarwe',
+    gos: 'bonen, linzen, kikkererwten',
+    lactose: 'melk, room, verse kaas',
+    fructose: 'honing, appels, mango',
+    sorbitol: 'peren, pruimen, perziken',
+    mannitol: 'paddenstoelen, bloemkool',
+  },
+  ingredients: {
+    milk: 'melk en zuivel',
+    egg: 'eieren',
+    peanuts: 'pinda’s',
+    nuts: 'noten',
+    soy: 'soja',
+    sesame: 'sesam',
+    fish: 'vis',
+    shellfish: 'schaal- en schelpdieren',
+    meat: 'vlees',
+    onion: 'ui',
+    garlic: 'knoflook',
+    legumes: 'peulvruchten',
+    corn: 'maïs',
+    chili: 'chilipeper',
+    caffeine: 'cafeïne',
+    alcohol: 'alcohol',
+    tomato: 'tomaten',
+    mushroom: 'paddenstoelen',
+    celery: 'selderij',
+    mustard: 'mosterd',
+  },
+};

@@ -1,0 +1,50 @@
+import type { Phrasebook } from '../phrasebook';
+
+export const GERMAN_PHRASES: Phrasebook = {
+  languageName: 'Deutsch',
+  title: 'Hinweise zu meiner Ernährung',
+  celiacDisease: 'Ich habe Zöliakie. Schon Spuren von Gluten schaden mir.',
+  strictDiet: 'Ich ernähre mich streng glutenfrei und darf auch keine Spuren von Gluten essen.',
+  reducingGluten: 'Ich esse möglichst wenig Gluten und hätte gern ein Gericht ohne Gluten.',
+  glutenSources:
+    'Gluten steckt in Weizen, Gerste, Roggen und Dinkel, also auch in Mehl, Brot, Nudeln, Paniermehl, Sojasoße und Bier.',
+  noOats: 'Auch Hafer darf ich nicht essen.',
+  glutenFreeOatsOnly: 'Hafer darf ich nur essen, wenn er als glutenfrei gekennzeichnet ist.',
+  crossContamination:
+    'Bitte verwenden Sie saubere Küchengeräte, Pfannen und Arbeitsflächen und kein Öl oder Wasser, in dem Glutenhaltiges zubereitet wurde.',
+  ibs: 'Ich habe das Reizdarmsyndrom.',
+  fodmapIntroduction: 'Diese Lebensmittel können mir Beschwerden bereiten:',
+  exclusionIntroduction: 'Bitte bereiten Sie mein Essen ohne diese Zutaten zu:',
+  question:
+    'Welche Gerichte sind für mich geeignet? Bitte fragen Sie im Zweifel in der Küche nach. Vielen Dank.',
+  fodmapFoods: {
+    fructans: 'Zwiebeln, Knoblauch, Weizen',
+    gos: 'Bohnen, Linsen, Kichererbsen',
+    lactose: 'Milch, Sahne, Frischkäse',
+    fructose: 'Honig, Äpfel, Mango',
+    sorbitol: 'Birnen, Pflaumen, Pfirsiche',
+    mannitol: 'Pilze, Blumenkohl',
+  },
+  ingredients: {
+    milk: 'Milch und Milchprodukte',
+    egg: 'Eier',
+    peanuts: 'Erdnüsse',
+    nuts: 'Nüsse',
+    soy: 'Soja',
+    sesame: 'Sesam',
+    fish: 'Fisch',
+    shellfish: 'Krebs- und Weichtiere',
+    meat: 'Fleisch',
+    onion: 'Zwiebeln',
+    garlic: 'Knoblauch',
+    legumes: 'Hülsenfrüchte',
+    corn: 'Mais',
+    chili: 'Chili',
+    caffeine: 'Koffein',
+    alcohol: 'Alkohol',
+    tomato: 'Tomaten',
+    mushroom: 'Pilze',
+    celery: 'Sellerie',
+    mustard: 'Senf',
+  },
+};

@@ -1,0 +1,50 @@
+import type { Phrasebook } from '../phrasebook';
+
+export const ITALIAN_PHRASES: Phrasebook = {
+  languageName: 'Italiano',
+  title: 'Le mie esigenze alimentari',
+  celiacDisease: 'Ho la celiachia. Anche una traccia di glutine mi fa male.',
+  strictDiet:
+    'Seguo una dieta rigorosamente senza glutine e non posso assumerne nemmeno in tracce.',
+  reducingGluten: 'Sto riducendo il glutine e preferirei un piatto che non lo contenga.',
+  glutenSources:
+    'Il glutine si trova in grano, orzo, segale e farro, quindi anche in farina, pane, pasta, pangrattato, salsa di soia e birra.',
+  noOats: 'Non posso mangiare nemmeno l’avena.',
+  glutenFreeOatsOnly: 'Posso mangiare l’avena solo se è etichettata senza glutine.',
+  crossContamination:
+    'Per favore, usate utensili, padelle e superfici puliti e non usate olio o acqua in cui sono stati cotti alimenti con glutine.',
+  ibs: 'Ho la sindrome dell’intestino irritabile.',
+  fodmapIntroduction: 'Questi alimenti possono farmi stare male:',
+  exclusionIntroduction: 'Per favore, preparate il mio pasto senza questi ingredienti:',
+  question: 'Quali piatti sono adatti a me? In caso di dubbio, chiedete in cucina. Grazie.',
+  fodmapFoods: {
+    fructans: 'cipolla, aglio, grano',
+    gos: 'fagioli, lenticchie, ceci',
+    lactose: 'latte, panna, formaggi freschi',
+    fructose: 'miele, mele, mango',
+    sorbitol: 'pere, prugne, pesche',
+    mannitol: 'funghi, cavolfiore',
+  },
+  ingredients: {
+    milk: 'latte e derivati',
+    egg: 'uova',
+    peanuts: 'arachidi',
+    nuts: 'frutta a guscio',
+    soy: 'soia',
+    sesame: 'sesamo',
+    fish: 'pesce',
+    shellfish: 'crostacei e molluschi',
+    meat: 'carne',
+    onion: 'cipolla',
+    garlic: 'aglio',
+    legumes: 'legumi',
+    corn: 'mais',
+    chili: 'peperoncino',
+    caffeine: 'caffeina',
+    alcohol: 'alcol',
+    tomato: 'pomodori',
+    mushroom: 'funghi',
+    celery: 'sedano',
+    mustard: 'senape',
+  },
+};

@@ -1,0 +1,6 @@
+export * from './descriptions';
+export * from './diningCard/diningCard';
+export * from './distance';
+export * from './listing';
+export * from './openingStatus';
+export { MINUTES_IN_WEEK } from './weekTime';

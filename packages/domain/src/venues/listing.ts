@@ -1,0 +1,62 @@
+import { orderBy, uniqBy } from 'es-toolkit';
+import type { GlutenFreeStatus, SavedVenue, Venue, VenueCategory } from '../records';
+import { normalizeText } from '../text';
+import { type Coordinates, getDistanceMeters } from './distance';
+import { getOpeningStatus } from './openingStatus';
+
+export const GLUTEN_FREE_SIGNAL_STATUSES: GlutenFreeStatus[] = ['only', 'yes', 'limited'];
+
+export interface VenueFilters {
+  /** An empty array matches every category. */
+  categories: VenueCategory[];
+  /** Excludes venues whose hours are unknown, as well as closed ones. */
+  openNow: boolean;
+  /** Each word must occur in the venue's name. */
+  name: string;
+}
+
+export function hasGlutenFreeSignal(venue: Pick<Venue, 'glutenFreeStatus'>): boolean {
+  return GLUTEN_FREE_SIGNAL_STATUSES.includes(venue.glutenFreeStatus);
+}
+
+function getNameWords(name: string): string[] {
+  return normalizeText(name.replaceAll('&', ' and ')).match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** Ignores the name's spaces and punctuation, so that "nandos" matches "Nando's". */
+function containsWords(name: string, words: string[]): boolean {
+  if (words.length === 0) return true;
+  const joinedName = getNameWords(name).join('');
+  return words.every((word) => joinedName.includes(word));
+}
+
+export function filterVenues<Item extends Venue>(
+  venues: Item[],
+  { categories, openNow, name }: VenueFilters,
+  nowMs: number,
+): Item[] {
+  const nameWords = getNameWords(name);
+  return venues.filter(
+    (venue) =>
+      (categories.length === 0 || categories.includes(venue.category)) &&
+      containsWords(venue.name, nameWords) &&
+      (!openNow || getOpeningStatus(venue, nowMs).state === 'open'),
+  );
+}
+
+/** Adds the distance from `origin`, and orders by gluten-free signal and then by distance. */
+export function rankVenues<Item extends Venue>(
+  venues: Item[],
+  origin: Coordinates,
+): (Item & { distanceMeters: number })[] {
+  return orderBy(
+    venues.map((venue) => ({ ...venue, distanceMeters: getDistanceMeters(origin, venue) })),
+    [hasGlutenFreeSignal, 'distanceMeters', 'providerId'],
+    ['desc', 'asc', 'asc'],
+  );
+}
+
+/** Each device saves a venue under its own record id. Keeps the latest save, newest first. */
+export function deduplicateSavedVenues(savedVenues: SavedVenue[]): SavedVenue[] {
+  return uniqBy(orderBy(savedVenues, ['savedAt', 'id'], ['desc']), (venue) => venue.providerId);
+}
