@@ -234,6 +234,26 @@ CREATE TABLE `subscriptions` (
 	CONSTRAINT `subscriptions_store_originalTransactionId_pk` PRIMARY KEY(`store`,`originalTransactionId`)
 );
 --> statement-breakpoint
+CREATE TABLE `venues` (
+	`providerId` varchar(64) character set ascii collate ascii_bin NOT NULL,
+	`region` varchar(255) NOT NULL,
+	`name` text NOT NULL,
+	`category` enum('restaurant','cafe','bakery','other') NOT NULL,
+	`lat` double NOT NULL,
+	`lon` double NOT NULL,
+	`latBand` smallint NOT NULL,
+	`address` text,
+	`phone` text,
+	`website` text,
+	`openingHours` text,
+	`weeklyHours` json,
+	`timeZone` text NOT NULL,
+	`glutenFreeStatus` enum('only','yes','limited','no','unknown') NOT NULL,
+	`glutenFreeCheckedAt` bigint,
+	`importedAt` bigint NOT NULL,
+	CONSTRAINT `venues_providerId` PRIMARY KEY(`providerId`)
+);
+--> statement-breakpoint
 ALTER TABLE `sessions` ADD CONSTRAINT `sessions_userId_users_id_fk` FOREIGN KEY (`userId`) REFERENCES `users`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `ai_operations` ADD CONSTRAINT `ai_operations_userId_users_id_fk` FOREIGN KEY (`userId`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `usage_counters` ADD CONSTRAINT `usage_counters_userId_users_id_fk` FOREIGN KEY (`userId`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -259,4 +279,6 @@ CREATE INDEX `revision` ON `saved_venues` (`userId`,`revision`,`byteCount`);--> 
 CREATE INDEX `revision` ON `scans` (`userId`,`revision`,`byteCount`);--> statement-breakpoint
 CREATE INDEX `revision` ON `shopping_items` (`userId`,`revision`,`byteCount`);--> statement-breakpoint
 CREATE INDEX `revision` ON `tombstones` (`userId`,`revision`,`byteCount`);--> statement-breakpoint
-CREATE INDEX `userId` ON `subscriptions` (`userId`,`premiumUntil`);
+CREATE INDEX `userId` ON `subscriptions` (`userId`,`premiumUntil`);--> statement-breakpoint
+CREATE INDEX `venues_area` ON `venues` (`latBand`,`lon`,`glutenFreeStatus`);--> statement-breakpoint
+CREATE INDEX `venues_region` ON `venues` (`region`);
