@@ -1,0 +1,19 @@
+import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
+import { useTheme } from './ThemeProvider';
+
+export function useNavigationTheme(): NavigationTheme {
+  const { isDark, colors } = useTheme();
+
+  return {
+    dark: isDark,
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.danger,
+    },
+  };
+}
