@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { Tone } from '@/theme/colors';
+import { spacing } from '@/theme/tokens';
+import type { Action } from '../buttons/Button';
+import { InlineButton } from '../buttons/InlineButton';
+import { Card } from '../layout/Card';
+import { Column } from '../layout/Column';
+import { Icon, type IconName } from '../media/Icon';
+import { Text } from '../text/Text';
+
+const DEFAULT_ICONS: Record<Tone, IconName> = {
+  primary: 'check-circle-outline',
+  warning: 'alert-outline',
+  danger: 'alert-circle-outline',
+  accent: 'lightbulb-on-outline',
+  neutral: 'information-outline',
+};
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: Action;
+  /** Announces `message` to screen readers when it appears. */
+  isAlert?: boolean;
+}
+
+export function Notice({
+  message,
+  title,
+  tone = 'neutral',
+  icon,
+  action,
+  isAlert = false,
+}: NoticeProps): ReactNode {
+  useAnnouncement(isAlert ? message : undefined);
+
+  return (
+    <Card tone={tone} style={[styles.notice, action && styles.withAction]}>
+      <Icon name={icon ?? DEFAULT_ICONS[tone]} color={tone} />
+      <Column gap="none" isFlexible>
+        <View accessible role={isAlert ? 'alert' : undefined}>
+          {title ? (
+            <Text variant="bodyStrong" color={tone}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="detail" color={tone} style={styles.message}>
+            {message}
+          </Text>
+        </View>
+        {action && <InlineButton {...action} tone={tone} />}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+  },
+  withAction: { paddingBottom: spacing.xs },
+  // Centers the first 20-point line on the 24-point icon.
+  message: { paddingVertical: 2 },
+});

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { radii } from '@/theme/tokens';
+import { Card } from '../layout/Card';
+import { Column } from '../layout/Column';
+import { Row } from '../layout/Row';
+import { Skeleton } from './Skeleton';
+
+/** Placeholders in the shape of `ItemCard`. */
+export function SkeletonList({ rowCount = 3 }: { rowCount?: number }): ReactNode {
+  return (
+    <Column accessible role="progressbar" aria-label="Loading" aria-busy>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <Card key={index}>
+          <Row>
+            <Skeleton width={48} height={48} radius={radii.control} />
+            <Column gap="sm" isFlexible>
+              <Skeleton width={index % 2 === 0 ? '70%' : '55%'} height={16} />
+              <Skeleton width="40%" height={12} />
+            </Column>
+          </Row>
+        </Card>
+      ))}
+    </Column>
+  );
+}

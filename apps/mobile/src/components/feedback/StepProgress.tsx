@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { Column } from '../layout/Column';
+import { Row } from '../layout/Row';
+import { ProgressBar } from './ProgressBar';
+
+interface StepProgressProps {
+  /** Counted from 1. */
+  stepNumber: number;
+  stepCount: number;
+}
+
+export function StepProgress({ stepNumber, stepCount }: StepProgressProps): ReactNode {
+  return (
+    <Row gap="sm" accessible role="progressbar" aria-label={`Step ${stepNumber} of ${stepCount}`}>
+      {Array.from({ length: stepCount }, (_, index) => (
+        <Column key={index} isFlexible>
+          <ProgressBar ratio={index < stepNumber ? 1 : 0} isThin />
+        </Column>
+      ))}
+    </Row>
+  );
+}

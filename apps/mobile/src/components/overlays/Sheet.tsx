@@ -1,0 +1,146 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { IsOnSurfaceContext } from '@/theme/fillColor';
+import { ThemeProvider, useTheme } from '@/theme/ThemeProvider';
+import { GUTTER, radii, spacing } from '@/theme/tokens';
+import { IconButton } from '../buttons/IconButton';
+import { Column } from '../layout/Column';
+import { Row } from '../layout/Row';
+import { Text } from '../text/Text';
+
+interface OpenSheetProps {
+  /** Called when the user dismisses the sheet. It must set `isOpen` to false. */
+  onClose: () => void;
+  title?: string;
+  isDismissible?: boolean;
+  children: ReactNode;
+}
+
+/** A modal bottom sheet as tall as its content. */
+export function Sheet({ isOpen, ...sheetProps }: OpenSheetProps & { isOpen: boolean }): ReactNode {
+  // Each opening mounts a new modal: one that is dismissed while not presented never opens again.
+  return isOpen && <OpenSheet {...sheetProps} />;
+}
+
+function OpenSheet({ onClose, title, isDismissible = true, children }: OpenSheetProps): ReactNode {
+  const { isDark, colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  // The modal's portal outlives this component until the closing animation ends.
+  useEffect(() => {
+    const modal = modalRef.current;
+    Keyboard.dismiss();
+    modal?.present();
+    return () => modal?.dismiss();
+  }, []);
+
+  function handleDismiss(): void {
+    // The ref is null if the parent closed the sheet, which needs no notification.
+    if (modalRef.current) onClose();
+  }
+
+  function requestClose(): void {
+    if (isDismissible) onClose();
+  }
+
+  useAndroidBack(requestClose);
+
+  // The sheet follows its content's height, so this padding lifts the content above the keyboard.
+  const paddingBottom = Math.max(insets.bottom, keyboardHeight) + spacing.lg;
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      enablePanDownToClose={isDismissible}
+      topInset={insets.top + spacing.lg}
+      // The default, true, merges all content into one VoiceOver element.
+      accessible={false}
+      containerComponent={ModalContainer}
+      backdropComponent={isDismissible ? ClosingBackdrop : BlockingBackdrop}
+      backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
+      handleIndicatorStyle={[styles.handle, { backgroundColor: colors.border }]}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        {/* The portal renders outside any nested ThemeProvider. */}
+        <ThemeProvider appearance={isDark ? 'dark' : 'light'}>
+          <IsOnSurfaceContext value>
+            <Column
+              onAccessibilityEscape={requestClose}
+              style={[styles.content, { paddingBottom }]}
+            >
+              {title ? (
+                <Row justify="space-between">
+                  <Text variant="title" role="heading">
+                    {title}
+                  </Text>
+                  <IconButton
+                    icon="close"
+                    accessibilityLabel="Close"
+                    isDisabled={!isDismissible}
+                    onPress={onClose}
+                  />
+                </Row>
+              ) : null}
+              {children}
+            </Column>
+          </IsOnSurfaceContext>
+        </ThemeProvider>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function ModalContainer({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
+}
+
+function ClosingBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Dismiss"
+    />
+  );
+}
+
+function BlockingBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      pressBehavior="none"
+      accessible={false}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  handle: { width: 40 },
+  content: { paddingHorizontal: GUTTER },
+});

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { Row } from '../layout/Row';
+import { Icon } from '../media/Icon';
+import { Text } from './Text';
+
+export function Disclaimer({ children }: { children: string }): ReactNode {
+  return (
+    <Row gap="sm" align="flex-start">
+      <Icon name="information-outline" size={16} color="mutedText" />
+      <Text variant="caption" color="mutedText">
+        {children}
+      </Text>
+    </Row>
+  );
+}

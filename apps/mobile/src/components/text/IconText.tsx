@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import type { ColorName } from '@/theme/colors';
+import { Column } from '../layout/Column';
+import { Row } from '../layout/Row';
+import { Icon, type IconName } from '../media/Icon';
+import { Text } from './Text';
+
+interface IconTextProps {
+  icon: IconName;
+  color?: ColorName;
+  title: string;
+  description?: string;
+}
+
+export function IconText({
+  icon,
+  color = 'mutedText',
+  title,
+  description,
+}: IconTextProps): ReactNode {
+  return (
+    <Row align="flex-start" accessible>
+      <Icon name={icon} color={color} />
+      <Column gap="none" isFlexible>
+        <Text variant={description ? 'bodyStrong' : 'body'}>{title}</Text>
+        {description ? (
+          <Text variant="detail" color="mutedText">
+            {description}
+          </Text>
+        ) : null}
+      </Column>
+    </Row>
+  );
+}
