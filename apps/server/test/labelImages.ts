@@ -1,7 +1,6 @@
-import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { memoize } from 'es-toolkit';
-import opentype from 'opentype.js';
+import { memoize, sumBy } from 'es-toolkit';
+import { openSync, type Font } from 'fontkit';
 import sharp from 'sharp';
 import type { Box } from '../src/services/ocr/types';
 
@@ -45,12 +44,26 @@ const BASELINE_RATIO = 0.78;
 // Glyphs are drawn as paths from a packaged font, so the image does not depend on system fonts.
 const loadFont = memoize((fontName: string) => {
   const fontPath = createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${fontName}.ttf`);
-  return opentype.parse(new Uint8Array(readFileSync(fontPath)).buffer);
+  return openSync(fontPath) as Font;
 });
+
+function drawWord({ text, box }: PrintedWord, { fontName, fontSize }: LabelStyle): string {
+  const font = loadFont(fontName);
+  const scale = fontSize / font.unitsPerEm;
+  const { glyphs, positions } = font.layout(text);
+  const paths = glyphs.map((glyph, index) => {
+    const x = box.left + scale * sumBy(positions.slice(0, index), ({ xAdvance }) => xAdvance);
+    const path = glyph.path.scale(scale, -scale).translate(x, box.top + fontSize * BASELINE_RATIO);
+    return `<path d="${path.toSVG()}"/>`;
+  });
+  return paths.join('');
+}
 
 function layOutWords(text: string, style: LabelStyle): PrintedWord[] {
   const { fontName, fontSize, width, margin } = style;
-  const measureWidth = (run: string) => loadFont(fontName).getAdvanceWidth(run, fontSize);
+  const font = loadFont(fontName);
+  const measureWidth = (run: string) =>
+    (font.layout(run).advanceWidth * fontSize) / font.unitsPerEm;
   let left = margin;
   let top = margin;
 
@@ -72,16 +85,12 @@ export async function printLabel(
   styleOverrides: Partial<LabelStyle> = {},
 ): Promise<PrintedLabel> {
   const style = { ...DEFAULT_STYLE, ...styleOverrides };
-  const { fontName, fontSize, margin, textColor, backgroundColor } = style;
+  const { margin, textColor, backgroundColor } = style;
   const words = layOutWords(text, style);
   const width = Math.ceil(Math.max(style.width, ...words.map(({ box }) => box.right + margin)));
   const height = Math.ceil((words.at(-1)?.box.bottom ?? margin) + margin);
 
-  const paths = words.map(({ text: word, box }) =>
-    loadFont(fontName)
-      .getPath(word, box.left, box.top + fontSize * BASELINE_RATIO, fontSize)
-      .toSVG(2),
-  );
+  const paths = words.map((word) => drawWord(word, style));
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
     <rect width="100%" height="100%" fill="${backgroundColor}"/>
     <g fill="${textColor}">${paths.join('')}</g>
