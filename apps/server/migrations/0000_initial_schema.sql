@@ -167,7 +167,7 @@ CREATE TABLE `saved_venues` (
 	`website` text,
 	`openingHours` text,
 	`weeklyHours` json,
-	`timeZone` text NOT NULL,
+	`utcOffsets` json NOT NULL,
 	`glutenFreeStatus` enum('only','yes','limited','no','unknown') NOT NULL,
 	`glutenFreeCheckedAt` bigint,
 	`importedAt` bigint NOT NULL,
