@@ -8,7 +8,9 @@ import { registerAccountRoutes } from './features/account/routes';
 import { registerAuthRoutes } from './features/auth/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerMediaRoutes } from './features/media/routes';
+import { registerNotificationRoutes, registerReceiptRoutes } from './features/subscriptions/routes';
 import { registerSyncRoutes } from './features/sync/routes';
+import { registerVenueRoutes } from './features/venues/routes';
 import type { App } from './http/App';
 import { requireAuthentication } from './http/authentication';
 import { handleError, handleUnknownRoute } from './http/errorHandler';
@@ -18,6 +20,7 @@ import { limitRequestRate, type RateLimits } from './http/rateLimits';
 import type { FoodPhotoRecognizer } from './services/foodPhoto/FoodPhotoRecognizer';
 import type { Mailer } from './services/mail/Mailer';
 import type { MediaStore } from './services/media/MediaStore';
+import type { OcrPool } from './services/ocr/ocrPool';
 import type { ReceiptVerifiers } from './services/receipts/ReceiptVerifier';
 
 /** `/sync` and `/media` set their own limits. */
@@ -29,6 +32,7 @@ export interface AppDependencies {
   database: Database;
   mailer: Mailer;
   mediaStore: MediaStore;
+  ocrPool: OcrPool;
   foodPhotoRecognizer: FoodPhotoRecognizer;
   receiptVerifiers: ReceiptVerifiers;
   authSecret: string;
@@ -41,6 +45,7 @@ export interface AppDependencies {
 function registerPublicRoutes(app: App, dependencies: AppDependencies): void {
   registerHealthRoutes(app, dependencies);
   registerAuthRoutes(app, dependencies);
+  registerNotificationRoutes(app, dependencies);
 }
 
 function registerAuthenticatedRoutes(scope: App, dependencies: AppDependencies): void {
@@ -53,10 +58,18 @@ function registerAuthenticatedRoutes(scope: App, dependencies: AppDependencies):
   registerAccountRoutes(scope, dependencies);
   registerSyncRoutes(scope, dependencies);
   registerMediaRoutes(scope, dependencies);
+  registerVenueRoutes(scope, dependencies);
+  registerReceiptRoutes(scope, dependencies);
 }
 
-/** The caller owns `dependencies`, and closes them after the app. */
-export async function createApp(dependencies: AppDependencies): Promise<App> {
+/**
+ * The caller owns `dependencies`, and closes them after the app. Hooks that `registerPlugins` adds
+ * run before those of the app.
+ */
+export async function createApp(
+  dependencies: AppDependencies,
+  registerPlugins?: (app: App) => PromiseLike<unknown>,
+): Promise<App> {
   const app: App = fastify({
     logger: createLoggerOptions(dependencies.logOptions),
     logController: new LogController({ disableRequestLogging: true }),
@@ -72,6 +85,7 @@ export async function createApp(dependencies: AppDependencies): Promise<App> {
   app.setNotFoundHandler(handleUnknownRoute);
   app.addHook('onResponse', logResponse);
 
+  await registerPlugins?.(app);
   await app.register(helmet);
   await app.register(rateLimit, { global: false });
   limitRequestRate(app, { max: dependencies.rateLimits.requestsPerMinutePerIp });

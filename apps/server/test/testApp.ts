@@ -5,6 +5,7 @@ import { createFakeMailer } from '../dev/fakeMailer';
 import { LOCAL_SETTINGS } from '../dev/localSettings';
 import { type AppDependencies, createApp } from '../src/app';
 import { createFileMediaStore } from '../src/services/media/fileMediaStore';
+import { createOcrPool } from '../src/services/ocr/ocrPool';
 import { fakeFoodPhotoRecognizer } from './fakeFoodPhotoRecognizer';
 import { createTestDatabase } from './testDatabase';
 import { signInUser } from './testUser';
@@ -21,6 +22,7 @@ export async function createTestApp(overrides: Partial<AppDependencies> = {}) {
     database,
     mailer,
     mediaStore: createFileMediaStore(mediaDirectory),
+    ocrPool: createOcrPool(),
     foodPhotoRecognizer: fakeFoodPhotoRecognizer,
     logOptions: { level: process.env.LOG_LEVEL ?? 'silent', stream: process.stderr },
     ...overrides,
@@ -37,6 +39,7 @@ export async function createTestApp(overrides: Partial<AppDependencies> = {}) {
     signIn: (email?: string) => signInUser(app, mailer, email),
     async close() {
       await app.close();
+      await dependencies.ocrPool.close();
       await dropDatabase();
       await rm(mediaDirectory, { recursive: true, force: true });
     },

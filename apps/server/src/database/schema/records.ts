@@ -198,7 +198,7 @@ export const savedVenues = mysqlTable(
     website: text(),
     openingHours: text(),
     weeklyHours: jsonValue<SavedVenue['weeklyHours']>(),
-    timeZone: text().notNull(),
+    utcOffsets: jsonValue<SavedVenue['utcOffsets']>().notNull(),
     glutenFreeStatus: mysqlEnum(glutenFreeStatusSchema.enum).notNull(),
     glutenFreeCheckedAt: epochMs(),
     importedAt: epochMs().notNull(),
