@@ -1,0 +1,102 @@
+import type { FoodDefinition } from '../schema';
+
+export const HERBS: FoodDefinition[] = [
+  {
+    id: 'herbs',
+    name: 'herbs',
+    aliases: ['fresh herbs'],
+    per100g: { usdaId: 'fndds:75119000', kcal: 36, proteinG: 3, carbsG: 6.3, fatG: 0.8 },
+    portions: { serving: 4 },
+  },
+  {
+    id: 'basil',
+    name: 'basil',
+    aliases: ['thai basil'],
+    per100g: { usdaId: 'fndds:75109400', kcal: 23, proteinG: 3.1, carbsG: 2.6, fatG: 0.6 },
+    portions: { serving: 3 },
+  },
+  {
+    id: 'parsley',
+    name: 'parsley',
+    aliases: ['flat leaf parsley'],
+    per100g: { usdaId: 'fndds:75119000', kcal: 36, proteinG: 3, carbsG: 6.3, fatG: 0.8 },
+    portions: { serving: 4 },
+  },
+  {
+    id: 'coriander',
+    name: 'coriander',
+    aliases: ['cilantro'],
+    per100g: { usdaId: 'fndds:75109550', kcal: 23, proteinG: 2.1, carbsG: 3.7, fatG: 0.5 },
+    portions: { serving: 4 },
+  },
+  {
+    id: 'mint',
+    name: 'mint',
+    aliases: ['spearmint', 'peppermint'],
+    per100g: { usdaId: 'sr28:02065', kcal: 44, proteinG: 3.3, carbsG: 8.4, fatG: 0.7 },
+    portions: { serving: 3 },
+  },
+  {
+    id: 'dill',
+    name: 'dill',
+    per100g: { usdaId: 'sr28:02045', kcal: 43, proteinG: 3.5, carbsG: 7, fatG: 1.1 },
+    portions: { serving: 2 },
+  },
+  {
+    id: 'chives',
+    name: 'chives',
+    families: ['alliums'],
+    per100g: { usdaId: 'fndds:75109500', kcal: 30, proteinG: 3.3, carbsG: 4.3, fatG: 0.7 },
+    portions: { serving: 3 },
+  },
+  {
+    id: 'rosemary',
+    name: 'rosemary',
+    per100g: { usdaId: 'sr28:02063', kcal: 131, proteinG: 3.3, carbsG: 20.7, fatG: 5.9 },
+    portions: { serving: 1 },
+  },
+  {
+    id: 'thyme',
+    name: 'thyme',
+    per100g: { usdaId: 'sr28:02049', kcal: 101, proteinG: 5.6, carbsG: 24.4, fatG: 1.7 },
+    portions: { serving: 1 },
+  },
+  {
+    id: 'sage',
+    name: 'sage',
+    per100g: { usdaId: 'sr28:02038', kcal: 315, proteinG: 10.6, carbsG: 60.7, fatG: 12.8 },
+    portions: { serving: 1 },
+  },
+  {
+    id: 'tarragon',
+    name: 'tarragon',
+    per100g: { usdaId: 'sr28:02041', kcal: 295, proteinG: 22.8, carbsG: 50.2, fatG: 7.2 },
+    portions: { serving: 1 },
+  },
+  {
+    id: 'chervil',
+    name: 'chervil',
+    per100g: { usdaId: 'sr28:02008', kcal: 237, proteinG: 23.2, carbsG: 49.1, fatG: 3.9 },
+    portions: { serving: 1 },
+  },
+  {
+    id: 'lemongrass',
+    name: 'lemongrass',
+    aliases: ['lemon grass'],
+    per100g: { usdaId: 'sr28:11972', kcal: 99, proteinG: 1.8, carbsG: 25.3, fatG: 0.5 },
+    portions: { serving: 5, piece: 15 },
+  },
+  {
+    id: 'lime-leaf',
+    name: 'lime leaf',
+    aliases: ['kaffir lime leaf', 'makrut lime leaf'],
+    per100g: { usdaId: 'sr28:02004', kcal: 313, proteinG: 7.6, carbsG: 75, fatG: 8.4 },
+    portions: { serving: 0.5, piece: 0.3 },
+  },
+  {
+    id: 'curry-leaf',
+    name: 'curry leaf',
+    per100g: { usdaId: 'sr28:02004', kcal: 313, proteinG: 7.6, carbsG: 75, fatG: 8.4 },
+    portions: { serving: 0.5, piece: 0.1 },
+  },
+];

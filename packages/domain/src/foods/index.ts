@@ -1,0 +1,27 @@
+export {
+  type Food,
+  getAllFoods,
+  getComponents,
+  getFood,
+  type GlutenClass,
+  hasSameRoot,
+  isKindOfFood,
+  toFoodReference,
+} from './catalog';
+export type { FoodCategory } from './categories';
+export { hasGlutenFreeVariant, toGlutenFreeReference } from './glutenFreeVariants';
+export { getMacros, sumMacros } from './macros';
+export { findMostSpecificFood, resolveFoodName, toUnrecognizedReference } from './names';
+export type { Connector } from './parsing/grammar';
+export { findFoodsInText, getTermFoods, scanTerms, type Term } from './parsing/terms';
+export { getPhraseKey } from './parsing/tokens';
+export { type FoodState, type FoodUnit, getGrams } from './portions';
+export type { FoodFamily } from './schema';
+export { searchFoods } from './search';
+export {
+  containsDairy,
+  getFodmapGroups,
+  getPatternTags,
+  isVegetarianFood,
+  type PatternTag,
+} from './tags';

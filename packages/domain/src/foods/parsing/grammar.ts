@@ -1,0 +1,155 @@
+import type { Food } from '../catalog';
+import type { FoodUnit } from '../portions';
+
+/** How a phrase relates to the one before it. */
+export type Connector =
+  'sentence' | 'comma' | 'and' | 'or' | 'with' | 'on' | 'made_with' | 'without';
+
+export type Lexeme =
+  | { kind: 'food'; food: Food }
+  | { kind: 'number'; value: number }
+  /** `isShape`: after a food, the word can name another product, as in "lemon slice". */
+  | { kind: 'unit'; unit: FoodUnit; isShape?: boolean }
+  | { kind: 'size'; factor: number }
+  | { kind: 'connector'; connector: Connector }
+  /** Adds the food `impliedFoodId` to meat or fish, and nothing to eggs or vegetables. */
+  | { kind: 'preparation'; impliedFoodId: string }
+  | { kind: 'article' | 'determiner' | 'preposition' | 'occasion' }
+  | { kind: 'gluten_free' | 'uncooked' | 'flavor' | 'descriptor' | 'unknown' };
+
+type GrammarEntry = [phrases: string, lexeme: Lexeme];
+
+const NUMBERS: [string, number][] = [
+  ['⅛', 1 / 8],
+  ['¼, quarter, one quarter', 1 / 4],
+  ['⅓, third, one third', 1 / 3],
+  ['½, half, one half, and a half', 1 / 2],
+  ['⅔, two thirds', 2 / 3],
+  ['¾, three quarters', 3 / 4],
+  ['one', 1],
+  ['two, couple, pair', 2],
+  ['three, few, several', 3],
+  ['four', 4],
+  ['five', 5],
+  ['six, half a dozen', 6],
+  ['seven', 7],
+  ['eight', 8],
+  ['nine', 9],
+  ['ten', 10],
+  ['eleven', 11],
+  ['twelve, dozen', 12],
+  ['fifteen', 15],
+  ['twenty', 20],
+  ['thirty', 30],
+  ['forty', 40],
+  ['fifty', 50],
+  ['hundred', 100],
+];
+
+const UNITS: [string, FoodUnit][] = [
+  ['g, gr, gram, gramme', 'g'],
+  ['kg, kilo, kilogram', 'kg'],
+  ['oz, ounce', 'oz'],
+  ['lb, lbs, pound', 'lb'],
+  ['ml, millilitre, milliliter', 'ml'],
+  ['l, litre, liter', 'l'],
+  ['tsp, teaspoon, drizzle, squeeze', 'tsp'],
+  ['tbsp, tablespoon, spoon, spoonful, dollop', 'tbsp'],
+  ['fl oz, floz, fluid ounce', 'fl_oz'],
+  ['cup, mug', 'cup'],
+  ['pint', 'pint'],
+  ['piece, fillet, filet, link, stalk, head, ear, pat', 'piece'],
+  ['rasher, round of', 'slice'],
+  ['serving, portion, plate, helping, order, side of', 'serving'],
+  ['can, tin', 'can'],
+  ['bottle', 'bottle'],
+  ['glass', 'glass'],
+  ['bowl', 'bowl'],
+  ['packet, pack, package, bag, pouch, sachet, pot, tub, jar, carton, container, box', 'packet'],
+  ['handful', 'handful'],
+  ['pinch, dash, sprinkle of, sprinkling', 'pinch'],
+  ['bunch', 'bunch'],
+  ['sprig', 'sprig'],
+  ['knob', 'knob'],
+  ['splash, sip', 'splash'],
+  ['scoop', 'scoop'],
+  ['shot', 'shot'],
+  ['mouthful', 'bite'],
+];
+
+const SHAPES: [string, FoodUnit][] = [
+  ['slice', 'slice'],
+  ['bar, stick, square, ball, finger, ring, strip, wedge', 'piece'],
+  ['bite', 'bite'],
+];
+
+const SIZES: [string, number][] = [
+  ['mini, miniature, tiny, fun size, bite size', 0.4],
+  ['small, little, bit of, kids, snack size', 0.7],
+  ['large, big, generous, heaped, heaping', 1.3],
+  ['extra large, huge, massive, giant, jumbo, king size, double', 1.7],
+];
+
+const CONNECTORS: [string, Connector][] = [
+  ['., ;, !, •, …, then, followed by', 'sentence'],
+  [',, (, ), [, ], /, –, —,  - ', 'comma'],
+  ['and, n, &, +, plus, as well as, alongside, along with, together with', 'and'],
+  ['accompanied by, complemented by, paired with, down with', 'and'],
+  ['or, nor', 'or'],
+  ['with, w/, w', 'with'],
+  ['on, in, into, over, onto, inside', 'on'],
+  ['made with, made of, made from, prepared with, using, including, containing', 'made_with'],
+  ['filled with, packed with, loaded with', 'made_with'],
+  ['no, without, w/o, minus, hold the, instead of, but no, but without', 'without'],
+];
+
+/** "Egg-free" does not mention egg as an ingredient. "Wheat-free" is not a gluten-free claim. */
+const FREE_FROM_SUBJECTS =
+  'dairy milk lactose egg nut peanut soy soya sugar fat oil salt caffeine alcohol meat wheat grain onion garlic yeast';
+
+const OTHER_ENTRIES: GrammarEntry[] = [
+  ['gluten free, glutenfree, gf, g/f, free from gluten', { kind: 'gluten_free' }],
+  ['gluten free version, gluten free option, gf version, gf option', { kind: 'gluten_free' }],
+  ['a, an, another', { kind: 'article' }],
+  ['the, any, some, added, extra', { kind: 'determiner' }],
+  ['for, at, during, as, after, before, to', { kind: 'preposition' }],
+  ['breakfast, brunch, lunch, dinner, supper, snack, meal, treat, drink', { kind: 'occasion' }],
+  ['raw, uncooked, dry, dried', { kind: 'uncooked' }],
+  ['flavour, flavor, flavoured, flavored', { kind: 'flavor' }],
+  ['fried, crunchy, crisp', { kind: 'preparation', impliedFoodId: 'crispy-coating' }],
+  ['creamy', { kind: 'preparation', impliedFoodId: 'sauce' }],
+  [
+    'pan fried, air fried, free range, corn fed, grass fed, low fat, low carb',
+    { kind: 'descriptor' },
+  ],
+  [
+    'low sugar, reduced sugar, low salt, reduced salt, low fodmap, on the side',
+    { kind: 'descriptor' },
+  ],
+  [
+    'on top, at home, ready to eat, ready to drink, room temperature, bone in',
+    { kind: 'descriptor' },
+  ],
+];
+
+/** Returns each phrase that is not a food name, with its lexeme. */
+export function getGrammarEntries(): GrammarEntry[] {
+  const entries = [
+    ...NUMBERS.map(([text, value]): GrammarEntry => [text, { kind: 'number', value }]),
+    ...UNITS.map(([text, unit]): GrammarEntry => [text, { kind: 'unit', unit }]),
+    ...SHAPES.map(([text, unit]): GrammarEntry => [text, { kind: 'unit', unit, isShape: true }]),
+    ...SIZES.map(([text, factor]): GrammarEntry => [text, { kind: 'size', factor }]),
+    ...CONNECTORS.map(([text, connector]): GrammarEntry => [
+      text,
+      { kind: 'connector', connector },
+    ]),
+    ...FREE_FROM_SUBJECTS.split(' ').map((word): GrammarEntry => [
+      `${word} free`,
+      { kind: 'descriptor' },
+    ]),
+    ...OTHER_ENTRIES,
+  ];
+  return entries.flatMap(([phrases, lexeme]) =>
+    phrases.split(', ').map((phrase): GrammarEntry => [phrase, lexeme]),
+  );
+}

@@ -1,0 +1,79 @@
+import { once } from 'es-toolkit';
+import { getAllFoods } from '../catalog';
+import { isGlutenFreeVariant } from '../glutenFreeVariants';
+import { getDescriptorWords } from './descriptors';
+import { getGrammarEntries, type Lexeme } from './grammar';
+import { type Token, tokenizeFoodText } from './tokens';
+
+/** A trie node. Each edge is the stem of one word. */
+interface PhraseNode {
+  lexeme?: Lexeme;
+  children?: Map<string, PhraseNode>;
+}
+
+interface Lexicon {
+  root: PhraseNode;
+  pluralOnlyLexemes: Map<string, Lexeme>;
+  stems: Set<string>;
+  descriptors: Set<string>;
+}
+
+/** Alone, these words mean something other than their singular. */
+const PLURAL_ONLY_WORDS = new Set(['crisps', 'fries', 'greens', 'mints', 'peppers', 'sweets']);
+
+function addPhrase(lexicon: Lexicon, phrase: string, lexeme: Lexeme): void {
+  if (PLURAL_ONLY_WORDS.has(phrase)) {
+    lexicon.pluralOnlyLexemes.set(phrase, lexeme);
+    return;
+  }
+  let node = lexicon.root;
+  for (const { stem } of tokenizeFoodText(phrase)) {
+    node.children ??= new Map();
+    const child: PhraseNode = node.children.get(stem) ?? {};
+    node.children.set(stem, child);
+    lexicon.stems.add(stem);
+    node = child;
+  }
+  node.lexeme = lexeme;
+}
+
+export const getLexicon = once((): Lexicon => {
+  const lexicon: Lexicon = {
+    root: {},
+    pluralOnlyLexemes: new Map(),
+    stems: new Set(),
+    descriptors: new Set(getDescriptorWords()),
+  };
+  // "Gluten-free pasta" is parsed as a claim and a food, so that one set of rules scopes claims.
+  for (const food of getAllFoods().filter((food) => !isGlutenFreeVariant(food))) {
+    const lexeme: Lexeme = { kind: 'food', food };
+    for (const phrase of [food.name, ...food.aliases]) addPhrase(lexicon, phrase, lexeme);
+  }
+  for (const [phrase, lexeme] of getGrammarEntries()) addPhrase(lexicon, phrase, lexeme);
+  return lexicon;
+});
+
+interface PhraseMatch {
+  lexeme: Lexeme;
+  tokenCount: number;
+}
+
+/** Returns the longest phrase that starts at `tokens[startIndex]`, or that token as unknown. */
+export function matchPhrase(tokens: Token[], startIndex: number): PhraseMatch {
+  const { root, pluralOnlyLexemes, descriptors } = getLexicon();
+  const word = tokens[startIndex]?.text ?? '';
+  let lexeme: Lexeme = { kind: descriptors.has(word) ? 'descriptor' : 'unknown' };
+  let tokenCount = 1;
+
+  let node: PhraseNode | undefined = root;
+  for (let index = startIndex; node; index += 1) {
+    const token = tokens[index];
+    node = token && node.children?.get(token.stem);
+    if (node?.lexeme) {
+      lexeme = node.lexeme;
+      tokenCount = index - startIndex + 1;
+    }
+  }
+  if (tokenCount === 1) lexeme = pluralOnlyLexemes.get(word) ?? lexeme;
+  return { lexeme, tokenCount };
+}

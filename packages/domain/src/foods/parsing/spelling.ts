@@ -1,0 +1,59 @@
+import { groupBy, once } from 'es-toolkit';
+import { distance } from 'fastest-levenshtein';
+import { getLexicon } from './lexicon';
+import type { Token } from './tokens';
+
+const MIN_WORD_LENGTH = 4;
+const MIN_TRANSPOSITION_LENGTH = 5;
+const MIN_EDIT_LENGTH = 6;
+
+function getOuterLetters(word: string): string {
+  return word.charAt(0) + word.charAt(word.length - 1);
+}
+
+const getWordsByOuterLetters = once((): Partial<Record<string, string[]>> => {
+  const { stems, descriptors } = getLexicon();
+  return groupBy([...new Set([...stems, ...descriptors])], getOuterLetters);
+});
+
+function collapseDoubleLetters(word: string): string {
+  return word.replace(/(.)\1+/g, '$1');
+}
+
+function isTransposition(word: string, candidate: string): boolean {
+  const index = [...word].findIndex((letter, position) => letter !== candidate[position]);
+  const swappedLetters = word.charAt(index + 1) + word.charAt(index);
+  return word.slice(0, index) + swappedLetters + word.slice(index + 2) === candidate;
+}
+
+/**
+ * Stricter than an edit distance, which would turn gluten foods outside the catalog into safe
+ * ones: "baton" into "bacon", or "popper" into "pepper".
+ */
+function isMisspelling(word: string, candidate: string): boolean {
+  if (Math.abs(word.length - candidate.length) > 2) return false;
+  const editCount = distance(word, candidate);
+  if (editCount > 2) return false;
+  return (
+    (editCount === 1 && candidate.length >= MIN_EDIT_LENGTH && word[1] === candidate[1]) ||
+    (candidate.length >= MIN_TRANSPOSITION_LENGTH && isTransposition(word, candidate)) ||
+    collapseDoubleLetters(word) === collapseDoubleLetters(candidate)
+  );
+}
+
+/** Returns `token` unchanged if it is a known word or resembles none. */
+export function correctSpelling(token: Token): Token {
+  const { root, stems, descriptors } = getLexicon();
+  const { text, stem } = token;
+  if (stem.length < MIN_WORD_LENGTH || stems.has(stem) || descriptors.has(text)) return token;
+
+  const candidates = (getWordsByOuterLetters()[getOuterLetters(stem)] ?? []).filter(
+    (candidate) => candidate !== stem && isMisspelling(stem, candidate),
+  );
+  const glutenCandidate = candidates.find((candidate) => {
+    const lexeme = root.children?.get(candidate)?.lexeme;
+    return lexeme?.kind === 'food' && lexeme.food.glutenClass !== 'none';
+  });
+  const correction = glutenCandidate ?? candidates[0];
+  return correction ? { ...token, text: correction, stem: correction } : token;
+}

@@ -1,0 +1,60 @@
+import type { TextRange } from '../../text';
+import type { Food } from '../catalog';
+import type { Lexeme } from './grammar';
+import { matchPhrase } from './lexicon';
+import { correctSpelling } from './spelling';
+import { type Token, tokenizeFoodText } from './tokens';
+
+/** A lexeme and its position in the text. */
+export type Term = Lexeme & TextRange;
+
+/** Accepts "1.5", "1,5", "1,000" and "3/4". The result is not finite for any other text. */
+function parseNumber(text: string): number {
+  const [numerator, denominator = 1] = text
+    .replace(/,(?=\d{3}$)/, '')
+    .replace(',', '.')
+    .split('/');
+  return numerator ? Number(numerator) / Number(denominator) : NaN;
+}
+
+/** True for "lemon slice" or "chicken bites", which are not simply lemon and chicken. */
+function isUnlistedProduct(previous: Term, current: Lexeme): boolean {
+  const namesProduct = current.kind === 'occasion' || (current.kind === 'unit' && current.isShape);
+  return namesProduct === true && previous.kind === 'food' && previous.food.glutenClass === 'none';
+}
+
+function matchTerms(tokens: Token[]): Term[] {
+  const terms: Term[] = [];
+  let index = 0;
+  for (let token = tokens[0]; token; token = tokens[index]) {
+    const { lexeme, tokenCount } = matchPhrase(tokens, index);
+    index += tokenCount;
+    const { start } = token;
+    const { end } = tokens[index - 1] ?? token;
+    const previous = terms.at(-1);
+    const value = lexeme.kind === 'unknown' ? parseNumber(token.text) : NaN;
+
+    if (Number.isFinite(value)) {
+      terms.push({ kind: 'number', value, start, end });
+    } else if (previous && isUnlistedProduct(previous, lexeme)) {
+      terms.push({ kind: 'unknown', start: previous.start, end });
+    } else {
+      terms.push({ start, end, ...lexeme });
+    }
+  }
+  return terms;
+}
+
+/** Splits `text` into foods, amounts, connectors and other terms, correcting misspellings. */
+export function scanTerms(text: string): Term[] {
+  return matchTerms(tokenizeFoodText(text).map(correctSpelling));
+}
+
+export function getTermFoods(terms: Term[]): Food[] {
+  return terms.filter((term) => term.kind === 'food').map((term) => term.food);
+}
+
+/** Returns the distinct foods that `text` names exactly, without spelling correction. */
+export function findFoodsInText(text: string): Food[] {
+  return [...new Set(getTermFoods(matchTerms(tokenizeFoodText(text))))];
+}
