@@ -1,5 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { throttle } from 'es-toolkit';
+import { parseDatabaseUrl } from '../config';
 import { connectDatabase } from '../database/connection';
 import { migrateDatabase } from '../database/migrations';
 import { formatImportCounts } from '../features/venues/import/importCounts';
@@ -8,12 +9,6 @@ import { importVenues } from '../features/venues/import/venueImport';
 import { parseImportArguments } from './importArguments';
 
 const PROGRESS_INTERVAL_MS = 2000;
-
-function readDatabaseUrl(): string {
-  const url = process.env.DATABASE_URL;
-  if (!url?.startsWith('mysql://')) throw new Error('DATABASE_URL must be set to a mysql:// URL');
-  return url;
-}
 
 function printProgress({ passNumber, fraction }: ReadProgress): void {
   console.error(`Pass ${passNumber}: ${Math.floor(fraction * 100)}% read`);
@@ -30,7 +25,7 @@ function describeError(error: unknown): string {
 async function main(): Promise<void> {
   // npm runs a script in the package root, and passes the user's directory as INIT_CWD.
   const options = parseImportArguments(process.argv.slice(2), process.env.INIT_CWD ?? '.');
-  const database = connectDatabase(readDatabaseUrl());
+  const database = connectDatabase(parseDatabaseUrl(process.env));
   const onProgress = throttle(printProgress, PROGRESS_INTERVAL_MS);
   try {
     await migrateDatabase(database);

@@ -1,6 +1,7 @@
 import { MAX_OPENING_INTERVAL_COUNT, type OpeningInterval } from '@platesift/domain/records';
 import { MINUTES_IN_WEEK } from '@platesift/domain/venues';
 import { addWeeks, differenceInMinutes } from 'date-fns';
+import { minutesInDay } from 'date-fns/constants';
 import { attempt } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import OpeningHours from 'opening_hours';
@@ -9,6 +10,9 @@ import OpeningHours from 'opening_hours';
 // This week has no daylight saving transition in any zone and no public holiday in this country.
 const REFERENCE_WEEK_START = new Date(2024, 0, 15);
 const REFERENCE_LOCATION = { lat: 0, lon: 0, address: { country_code: 'de', state: '' } };
+
+/** The limit of an OpenStreetMap tag value. */
+const MAX_VALUE_LENGTH = 255;
 
 /** Excludes dates, seasons, week numbers, solar times, open ends and comments. */
 const WEEKLY_SYNTAX = /^(Mo|Tu|We|Th|Fr|Sa|Su|PH|\d\d:\d\d|24\/7|open|closed|off|[-,; ])+$/;
@@ -45,9 +49,10 @@ function restoreOvernightEnds(intervals: OpeningInterval[], rules: string[]): Op
   const ruleIntervals = rules.flatMap((rule) =>
     mergeAcrossWeekEnd(getReferenceWeekIntervals(new OpeningHours(rule, REFERENCE_LOCATION))),
   );
-  return intervals.map(({ start, end }) => {
-    const ruleInterval = ruleIntervals.findLast((interval) => interval.start === start);
-    return { start, end: Math.max(end, ruleInterval?.end ?? end) };
+  return intervals.flatMap((interval) => {
+    const spansSeveralDays = interval.end - interval.start >= minutesInDay;
+    if (spansSeveralDays) return interval;
+    return ruleIntervals.findLast(({ start }) => start === interval.start) ?? [];
   });
 }
 
@@ -82,5 +87,5 @@ const cache = new LRUCache<string, { weeklyHours: OpeningInterval[] | null }>({
  * Returns null when the value is invalid, ambiguous or not the same every week.
  */
 export function parseWeeklyHours(openingHours: string): OpeningInterval[] | null {
-  return cache.memo(openingHours).weeklyHours;
+  return openingHours.length > MAX_VALUE_LENGTH ? null : cache.memo(openingHours).weeklyHours;
 }
