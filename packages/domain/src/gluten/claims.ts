@@ -1,0 +1,91 @@
+import { takeRightWhile, takeWhile } from 'es-toolkit';
+import {
+  ADVISORY_ROLES,
+  hasAnyRole,
+  hasRole,
+  isFood,
+  type Item,
+  type Role,
+  type Section,
+  type Token,
+} from '../labels';
+
+/** The largest distance between a claim and its food, as in "gluten free white sliced bread". */
+const MAX_CLAIM_DISTANCE = 5;
+
+function isClaimToken(token: Token, section: Section): boolean {
+  return hasRole(token, 'claim') || (hasRole(token, 'gluten') && section.negatedTokens.has(token));
+}
+
+function hasOtherFood(item: Item, section: Section): boolean {
+  return item.tokens.some((token) => isFood(token) && !section.negatedTokens.has(token));
+}
+
+/** True for "not gluten-free", "we cannot guarantee that it is gluten-free" and "Gluten-free: no". */
+export function hasDeniedClaim(item: Item, section: Section): boolean {
+  const claimIndex = item.tokens.findLastIndex((token) => isClaimToken(token, section));
+  if (claimIndex < 0) return false;
+  const answer = item.children[0]?.tokens ?? [];
+  return (
+    (answer.length === 1 && hasRole(answer[0], 'negator')) ||
+    item.tokens.some((token) => hasRole(token, 'denial'))
+  );
+}
+
+/** Returns the words that describe the food at `index`, including a remark in brackets. */
+function getDescription(item: Item, index: number, section: Section): Token[] {
+  const isSameFood = (token: Token): boolean => !hasAnyRole(token, ['conjunction', 'preposition']);
+  const before = item.tokens.slice(Math.max(index - MAX_CLAIM_DISTANCE, 0), index);
+  const after = takeWhile(item.tokens.slice(index + 1, index + 1 + MAX_CLAIM_DISTANCE), isSameFood);
+  // In "flour gluten-free oats", which lacks a comma, the claim belongs to the oats.
+  const claimIndex = after.findIndex((token) => isClaimToken(token, section));
+  const precedesOtherFood = after.slice(claimIndex + 1).some(isFood);
+
+  const remark = item.children[0];
+  const hasRemark =
+    remark !== undefined &&
+    index + after.length === item.tokens.length - 1 &&
+    remark.tokens.length <= MAX_CLAIM_DISTANCE &&
+    !hasOtherFood(remark, section);
+  return [
+    ...takeRightWhile(before, isSameFood),
+    ...(precedesOtherFood ? [] : after),
+    ...(hasRemark ? remark.tokens : []),
+  ];
+}
+
+/** Returns what the food at `index` of `item` is described as being free from. */
+export function getIngredientClaim(
+  item: Item,
+  index: number,
+  section: Section,
+): 'gluten_free' | 'wheat_free' | null {
+  const description = getDescription(item, index, section);
+  if (description.some((token) => hasRole(token, 'denial'))) return null;
+  if (description.some((token) => isClaimToken(token, section))) return 'gluten_free';
+  const isWheatFree = description.some(
+    (token) => hasRole(token, 'wheat') && section.negatedTokens.has(token),
+  );
+  return isWheatFree ? 'wheat_free' : null;
+}
+
+/** With one of these, a claim describes the factory, the ingredients or another product. */
+const OTHER_SUBJECT_ROLES: Role[] = [...ADVISORY_ROLES, 'heading', 'serving'];
+const MAX_FOOTNOTE_MARK_LENGTH = 8;
+
+/** True for "*gluten-free", which covers only the ingredients that have the same mark. */
+function isFootnote(text: string, item: Item): boolean {
+  const before = text.slice(Math.max(item.start - MAX_FOOTNOTE_MARK_LENGTH, 0), item.start);
+  return /[*†‡°]\s*$/.test(before) && text[item.end] !== '*';
+}
+
+/** True if `item` claims that the whole product is gluten-free. */
+export function isProductClaim(text: string, item: Item, section: Section): boolean {
+  if (!item.tokens.some((token) => isClaimToken(token, section))) return false;
+  if (section.kind === 'serving' || hasDeniedClaim(item, section)) return false;
+  if (item.tokens.some((token) => hasAnyRole(token, OTHER_SUBJECT_ROLES))) return false;
+  if (section.isTitle) return true;
+
+  const describesParent = item.parent?.tokens.slice(-MAX_CLAIM_DISTANCE).some(isFood) ?? false;
+  return !describesParent && !hasOtherFood(item, section) && !isFootnote(text, item);
+}

@@ -1,0 +1,14 @@
+export { getVerdictAdvice } from './advice';
+export { assessIngredientName } from './assessIngredientName';
+export { assessLabelText } from './assessLabelText';
+export { getGlutenRisk, getSeverityRank, isReassuring, isWarning } from './outcomes';
+export { assessScan, getScanRisk, getStoredAssessment, type ScanInput } from './scans';
+export type {
+  FindingKind,
+  GlutenFinding,
+  GlutenFlag,
+  Grain,
+  LabelAssessment,
+  LabelNote,
+  Severity,
+} from './types';

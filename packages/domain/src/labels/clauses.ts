@@ -1,0 +1,115 @@
+import { ADVISORY_ROLES } from './roleGroups';
+import { hasAnyRole, hasRole, isFood, isWord, type Token } from './tokens';
+
+export type CueKind =
+  'heading' | 'declaration' | 'advisory' | 'serving' | 'nutrition' | 'packaging';
+
+/** A sentence, or the part of one that starts at a cue such as "may contain". */
+export interface Clause {
+  cue: CueKind | null;
+  tokens: Token[];
+  hasFood: boolean;
+}
+
+const LOOKAHEAD_TOKEN_COUNT = 4;
+
+/** "Contains 2% or less of" and "contains one or more of" continue an ingredient list. */
+const AMOUNT_WORDS = new Set(['less', 'one', 'two', 'not', 'moins', 'menos']);
+
+function createClause(cue: CueKind | null, tokens: Token[] = []): Clause {
+  return { cue, tokens, hasFood: false };
+}
+
+/** Returns the brackets that have a partner. Photos and typing often lose one of a pair. */
+export function findPairedBrackets(tokens: Token[]): Set<Token> {
+  const pairedBrackets = new Set<Token>();
+  const openBrackets: Token[] = [];
+  for (const token of tokens) {
+    if (token.kind === 'open') openBrackets.push(token);
+    const partner = token.kind === 'close' ? openBrackets.pop() : undefined;
+    if (partner) pairedBrackets.add(partner).add(token);
+  }
+  return pairedBrackets;
+}
+
+function isHeading(tokens: Token[], index: number, clause: Clause): boolean {
+  const following = tokens.slice(index + 1, index + 1 + LOOKAHEAD_TOKEN_COUNT);
+  if (following[0]?.kind === 'colon')
+    return (
+      clause.cue !== 'advisory' ||
+      clause.hasFood ||
+      !clause.tokens.some((token) => hasRole(token, 'advisory'))
+    );
+  if (clause.cue === 'advisory' || clause.cue === 'declaration') return false;
+  if (following.some((token) => hasRole(token, 'prose'))) return false;
+  return clause.tokens.length === 0 || (following[0]?.kind !== 'stop' && following.some(isFood));
+}
+
+function isDeclaration(tokens: Token[], index: number, clause: Clause): boolean {
+  const next = tokens[index + 1];
+  if (next?.kind === 'quantity' || AMOUNT_WORDS.has(next?.text ?? '')) return false;
+  // Inside an advisory, "cereals that contain gluten" and "other allergens" declare nothing.
+  if (clause.cue === 'advisory') return isFood(tokens[index - 1]) || !isWord(tokens[index - 1]);
+  return clause.cue !== 'declaration';
+}
+
+function getCueKind(tokens: Token[], index: number, clause: Clause): CueKind | null {
+  const token = tokens[index];
+  if (hasRole(token, 'heading') && isHeading(tokens, index, clause)) return 'heading';
+  if (hasAnyRole(token, ADVISORY_ROLES)) {
+    const isNewAdvisory =
+      clause.cue !== 'advisory' ||
+      (clause.hasFood && hasRole(token, 'advisory') && isWord(tokens[index + 1]));
+    return isNewAdvisory ? 'advisory' : null;
+  }
+  if (hasRole(token, 'declaration') && isDeclaration(tokens, index, clause)) return 'declaration';
+  if (hasRole(token, 'serving') && clause.cue === null && !clause.hasFood) return 'serving';
+  if (hasRole(token, 'nutrition')) return 'nutrition';
+  return hasRole(token, 'packaging') ? 'packaging' : null;
+}
+
+/** Removes and returns the words that lead to an advisory's cue: the "packed on a" of "site". */
+function takeLeadIn(clause: Clause): Token[] {
+  const lastKeptIndex = clause.tokens.findLastIndex(
+    (token, index) =>
+      !isWord(token) || (isFood(token) && !hasRole(clause.tokens[index + 1], 'negatingSuffix')),
+  );
+  return clause.tokens.splice(lastKeptIndex + 1);
+}
+
+/**
+ * Splits `tokens` into clauses, ordered by their start. An advisory in brackets is its own clause,
+ * and the clause around it continues after it.
+ */
+export function splitClauses(tokens: Token[]): Clause[] {
+  const pairedBrackets = findPairedBrackets(tokens);
+  const clauses: Clause[] = [];
+  function startClause(cue: CueKind | null, leadIn?: Token[]): Clause {
+    const newClause = createClause(cue, leadIn);
+    clauses.push(newClause);
+    return newClause;
+  }
+
+  let clause = startClause(null);
+  let nested: { advisory: Clause; depth: number } | null = null;
+  let depth = 0;
+  for (const [index, token] of tokens.entries()) {
+    if (pairedBrackets.has(token)) depth += token.kind === 'open' ? 1 : -1;
+    if (nested && (depth < nested.depth || token.kind === 'stop')) nested = null;
+
+    const cue = depth === 0 ? getCueKind(tokens, index, clause) : null;
+    if (cue) {
+      clause = startClause(cue, cue === 'advisory' ? takeLeadIn(clause) : []);
+    } else if (clause.cue === 'heading' && token.kind !== 'colon') {
+      clause = startClause(null);
+    } else if (depth > 0 && !nested && hasAnyRole(token, ADVISORY_ROLES)) {
+      nested = { advisory: startClause('advisory'), depth };
+    }
+
+    const owner = nested?.advisory ?? clause;
+    owner.tokens.push(token);
+    owner.hasFood ||= isFood(token);
+    if (token.kind === 'stop' && depth === 0) clause = startClause(null);
+  }
+  return clauses.filter((candidate) => candidate.tokens.some(isWord));
+}

@@ -1,0 +1,100 @@
+import { GRAIN_ROLES, IMPLIED_SOURCE_ROLES } from './roleGroups';
+import { hasAnyRole, hasRole, isFood, isSeparator, isWord, type Token } from './tokens';
+import type { Role } from './vocabulary/types';
+
+/** Bounds the work for each negation. Real "free from" lists are shorter. */
+const MAX_SCOPE_TOKEN_COUNT = 32;
+const MAX_MEMBER_WORD_COUNT = 3;
+
+const SOURCE_ROLES = [...GRAIN_ROLES, ...IMPLIED_SOURCE_ROLES];
+const NEGATABLE_ROLES: Role[] = [...SOURCE_ROLES, 'allergen', 'nutrient'];
+
+function isConjunction(token: Token): boolean {
+  return hasRole(token, 'conjunction');
+}
+
+function isNegatable(token: Token | undefined): boolean {
+  return hasAnyRole(token, NEGATABLE_ROLES);
+}
+
+/** Splits an enumeration at its commas and conjunctions. It ends at any other punctuation. */
+function splitMembers(tokens: Token[]): Token[][] {
+  const members: Token[][] = [[]];
+  for (const token of tokens) {
+    if (isSeparator(token) || isConjunction(token)) members.push([]);
+    else if (isWord(token) || token.kind === 'quantity') members.at(-1)?.push(token);
+    else break;
+  }
+  return members.filter((member) => member.length > 0);
+}
+
+/** True for "wheat", but not for the ingredients "wheat flour" and "wheat 20%". */
+function isAllergenName(member: Token[]): boolean {
+  const foods = member.filter(isFood);
+  return foods.length === 1 && isNegatable(foods[0]) && member.every(isWord);
+}
+
+function isOtherShortName(member: Token[]): boolean {
+  return (
+    member.length <= MAX_MEMBER_WORD_COUNT &&
+    !member.some((token) => hasAnyRole(token, SOURCE_ROLES))
+  );
+}
+
+/**
+ * Returns the terms negated by "free from" or "no" at `index`. An enumeration is negated only if it
+ * cannot be the rest of an ingredient list, as it is in "chocolate without milk, wheat, salt".
+ */
+function findPrefixScope(tokens: Token[], index: number, followsFood: boolean): Token[] {
+  const isListNegator = hasRole(tokens[index], 'listNegator');
+  const hasLeadIn = isListNegator && [':', '-'].includes(tokens[index + 1]?.text ?? '');
+  const startIndex = index + (hasLeadIn ? 2 : 1);
+  const scope = tokens.slice(startIndex, startIndex + MAX_SCOPE_TOKEN_COUNT);
+  const members = splitMembers(scope);
+
+  const isSentence = !followsFood && scope.some(isConjunction);
+  const isAllergenList = isListNegator && (!followsFood || !isWord(tokens[index - 1]));
+  const isEnumeration =
+    (isAllergenList && members.every(isAllergenName)) ||
+    (isSentence &&
+      members.every(
+        (member) => isAllergenName(member) || (isListNegator && isOtherShortName(member)),
+      ));
+  return isEnumeration ? members.flat().filter(isFood) : scope.slice(0, 1).filter(isNegatable);
+}
+
+/** Returns the terms negated by "free" at `index`, as in "wheat, gluten and dairy free". */
+function findSuffixScope(
+  tokens: Token[],
+  index: number,
+  firstFoodIndex: number,
+  isAllergenStatement: boolean,
+): Token[] {
+  const previous = tokens[index - 1];
+  if (!previous || !isNegatable(previous)) return [];
+  if (index - firstFoodIndex > MAX_SCOPE_TOKEN_COUNT) return [previous];
+
+  const scope = tokens.slice(firstFoodIndex, index);
+  const isEnumeration =
+    !tokens.slice(index + 1, index + 1 + MAX_MEMBER_WORD_COUNT).some(isFood) &&
+    scope.some(isConjunction) &&
+    scope.every(
+      (token) =>
+        isNegatable(token) || isConjunction(token) || (!isAllergenStatement && isSeparator(token)),
+    );
+  return isEnumeration ? scope.filter(isFood) : [previous];
+}
+
+/** Returns the food terms that one sentence states to be absent. */
+export function findNegatedTokens(tokens: Token[], isAllergenStatement: boolean): Set<Token> {
+  const firstFoodIndex = tokens.findIndex(isFood);
+  return new Set(
+    tokens.flatMap((token, index) => {
+      if (hasRole(token, 'negatingSuffix')) {
+        return findSuffixScope(tokens, index, firstFoodIndex, isAllergenStatement);
+      }
+      const isPrefix = hasRole(token, 'negator') || hasRole(token, 'listNegator');
+      return isPrefix ? findPrefixScope(tokens, index, firstFoodIndex < index) : [];
+    }),
+  );
+}

@@ -1,0 +1,56 @@
+import { maxBy, sumBy } from 'es-toolkit';
+import type { IncompleteCause } from '../records';
+import { getKnownWordShare, type Section } from './sections';
+import { hasRole, isWord, type Token, tokenizeLabel } from './tokens';
+import { type Language, LANGUAGES } from './vocabulary/types';
+
+const MIN_KNOWN_WORD_SHARE = 0.55;
+const MIN_HEADED_KNOWN_WORD_SHARE = 0.75;
+const MAX_FOREIGN_WORD_SHARE = 0.04;
+
+const NON_LATIN_WORD_PATTERN = /[^\d a-z]{2}/;
+
+function isForeignWord(token: Token): boolean {
+  return hasRole(token, 'foreign') || (isWord(token) && NON_LATIN_WORD_PATTERN.test(token.text));
+}
+
+/** True for the list in a supported language on a packet that also has other languages. */
+function isSelfContainedList({ kind, followsHeading, tokens }: Section): boolean {
+  return (
+    kind === 'list' &&
+    followsHeading &&
+    !tokens.some(isForeignWord) &&
+    getKnownWordShare(tokens) >= MIN_HEADED_KNOWN_WORD_SHARE
+  );
+}
+
+/** Returns why `sections` have no ingredient list that the vocabulary covers, or null. */
+export function findUnreadableCause(sections: Section[]): IncompleteCause | null {
+  if (sections.some(isSelfContainedList)) return null;
+
+  const words = sections.flatMap((section) => section.tokens.filter(isWord));
+  if (words.filter(isForeignWord).length > MAX_FOREIGN_WORD_SHARE * words.length) {
+    return 'unsupported_language';
+  }
+  const candidateTokens = sections
+    .filter(({ kind }) => kind === 'list' || kind === 'other')
+    .flatMap((section) => section.tokens);
+  const hasList = sections.some((section) => section.kind === 'list');
+  const isRecognized = getKnownWordShare(candidateTokens) >= MIN_KNOWN_WORD_SHARE;
+  return hasList && isRecognized ? null : 'no_ingredient_list';
+}
+
+/** Each known word has one vote, shared between the languages that have it. */
+export function detectTokenLanguage(tokens: Token[]): Language | null {
+  const countVotes = (language: Language): number =>
+    sumBy(tokens, ({ term, start, end }) =>
+      end - start > 1 && term?.languages.has(language) ? 1 / term.languages.size : 0,
+    );
+  const language = maxBy(LANGUAGES, countVotes);
+  return countVotes(language) > tokens.filter(isForeignWord).length ? language : null;
+}
+
+/** Returns the supported language that most words of `text` belong to, or null. */
+export function detectLanguage(text: string): Language | null {
+  return detectTokenLanguage(tokenizeLabel(text));
+}

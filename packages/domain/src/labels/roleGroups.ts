@@ -1,0 +1,15 @@
+import type { Role } from './vocabulary/types';
+
+/** Terms that name a grain, or gluten itself. */
+export const GRAIN_ROLES: Role[] = ['wheat', 'barley', 'rye', 'oats', 'gluten'];
+
+/** Foods that imply a gluten grain without naming one. */
+export const IMPLIED_SOURCE_ROLES: Role[] = [
+  'milledProduct',
+  'wheatFood',
+  'barleyFood',
+  'genericCereal',
+  'unspecifiedSource',
+];
+
+export const ADVISORY_ROLES: Role[] = ['advisory', 'advisoryContext'];

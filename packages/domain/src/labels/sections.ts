@@ -1,0 +1,136 @@
+import type { TextRange } from '../text';
+import { type Clause, splitClauses } from './clauses';
+import { findNegatedTokens } from './negation';
+import { GRAIN_ROLES } from './roleGroups';
+import {
+  getCoveringRange,
+  hasAnyRole,
+  hasRole,
+  isFood,
+  isSeparator,
+  isUnknownWord,
+  isWord,
+  type Token,
+  tokenizeLabel,
+} from './tokens';
+import type { Role } from './vocabulary/types';
+
+export type SectionKind =
+  | 'heading'
+  | 'list'
+  | 'declaration'
+  | 'advisory'
+  | 'serving'
+  // The product's name, marketing, nutrition, storage and addresses.
+  | 'packaging'
+  // Claims, and text that was not recognized.
+  | 'other';
+
+export interface Section extends TextRange {
+  kind: SectionKind;
+  tokens: Token[];
+  /** The terms that the section states to be absent. */
+  negatedTokens: Set<Token>;
+  followsHeading: boolean;
+  /** True for text above the first heading that is not an ingredient list. */
+  isTitle: boolean;
+}
+
+interface ClauseContext {
+  negatedTokens: Set<Token>;
+  followsHeading: boolean;
+  followsList: boolean;
+  isInNutritionTable: boolean;
+}
+
+const DECLARED_ROLES: Role[] = [...GRAIN_ROLES, 'genericCereal', 'allergen'];
+const MIN_KNOWN_WORD_SHARE = 0.4;
+/** The number of prose words that a cue such as "best before" counts as. */
+const PACKAGING_CUE_WEIGHT = 3;
+/** A colon, the two parts of a decimal number, and a unit. */
+const MAX_WEIGHT_TOKEN_COUNT = 4;
+
+/** Returns the share of words in `tokens` that are in the vocabulary or the lexicon. */
+export function getKnownWordShare(tokens: Token[]): number {
+  const words = tokens.filter((token) => isWord(token) && token.end - token.start > 1);
+  return words.length === 0 ? 0 : 1 - words.filter(isUnknownWord).length / words.length;
+}
+
+function isFollowedByWeight(tokens: Token[], index: number): boolean {
+  const following = tokens.slice(index + 1, index + 1 + MAX_WEIGHT_TOKEN_COUNT);
+  return /^(: )?\d[\d ]*m?g\b/.test(following.map((token) => token.text).join(' '));
+}
+
+/** Returns the foods that suggest an ingredient list, rather than a claim or a nutrition table. */
+function findListedFoods({ tokens }: Clause, context: ClauseContext): Token[] {
+  return tokens.filter((token, index) => {
+    if (!isFood(token) || context.negatedTokens.has(token)) return false;
+    if (!hasRole(token, 'nutrient')) return true;
+    return !context.isInNutritionTable && !isFollowedByWeight(tokens, index);
+  });
+}
+
+function classifyByWords(clause: Clause, context: ClauseContext): SectionKind {
+  const foodCount = findListedFoods(clause, context).length;
+  const proseCount =
+    clause.tokens.filter(
+      (token) => hasRole(token, 'prose') && !isFood(token) && !hasRole(token, 'descriptor'),
+    ).length + (clause.cue === null ? 0 : PACKAGING_CUE_WEIGHT);
+
+  const isHeaded = context.followsHeading && clause.cue === null;
+  const isList = foodCount > (isHeaded ? proseCount / 3 : proseCount);
+  if (isList && getKnownWordShare(clause.tokens) >= MIN_KNOWN_WORD_SHARE) return 'list';
+  return !isList && proseCount > foodCount ? 'packaging' : 'other';
+}
+
+function classifyClause(clause: Clause, context: ClauseContext): SectionKind {
+  const { cue, tokens } = clause;
+  if (cue === 'heading' || cue === 'advisory') return cue;
+  if (cue === 'serving' && !context.followsHeading) return cue;
+  if (cue === 'declaration') {
+    // Some labels use "Contains:" as the heading of the whole list.
+    const foods = findListedFoods(clause, context);
+    const allergenCount = foods.filter((food) => hasAnyRole(food, DECLARED_ROLES)).length;
+    return foods.length > 2 * allergenCount + 1 && tokens.some(isSeparator) ? 'list' : cue;
+  }
+  const isAdvisory = tokens.some((token) => hasRole(token, 'trailingAdvisory'));
+  return isAdvisory && context.followsList ? 'advisory' : classifyByWords(clause, context);
+}
+
+/** Food words above the heading name the product, unless they are enumerated. */
+function markTitles(sections: Section[]): void {
+  const headingIndex = sections.findIndex((section) => section.kind === 'heading');
+  // "Noodles. Sauce ingredients: …" lists only a component, so the noodles are still assessed.
+  const isComponentHeading = isFood(sections[headingIndex - 1]?.tokens.at(-1));
+  for (const section of sections.slice(0, Math.max(headingIndex, 0))) {
+    if (section.kind === 'list' && !section.tokens.some(isSeparator)) {
+      section.kind = isComponentHeading ? 'other' : 'packaging';
+    }
+    section.isTitle = section.kind === 'other' || section.kind === 'packaging';
+  }
+}
+
+/** Separates a label's ingredient lists from its allergen statements and other packet text. */
+export function parseSections(text: string): Section[] {
+  let followsList = false;
+  let isInNutritionTable = false;
+  const sections = splitClauses(tokenizeLabel(text)).map((clause, index, clauses): Section => {
+    const { cue, tokens } = clause;
+    if (cue === 'nutrition' || cue === 'heading') isInNutritionTable = cue === 'nutrition';
+    const followsHeading = clauses[index - 1]?.cue === 'heading';
+    const negatedTokens = findNegatedTokens(tokens, cue === 'advisory' || cue === 'declaration');
+    const context = { negatedTokens, followsHeading, followsList, isInNutritionTable };
+    const kind = classifyClause(clause, context);
+    followsList ||= kind === 'list';
+    return {
+      ...getCoveringRange(tokens),
+      kind,
+      tokens,
+      negatedTokens,
+      followsHeading,
+      isTitle: false,
+    };
+  });
+  markTitles(sections);
+  return sections;
+}

@@ -1,0 +1,74 @@
+import { getTermIndex, type Term } from './termIndex';
+import type { Role } from './vocabulary/types';
+
+const MIN_STEM_LENGTH = 3;
+const MIN_COMPOUND_HEAD_LENGTH = 4;
+const MAX_COMPOUND_LENGTH = 40;
+
+/** The roles that an inflected or compound form keeps. Gluten terms and cues match exactly. */
+const INHERITED_ROLES: Role[] = ['food', 'descriptor', 'prose', 'glutenFreeCrop', 'modifier'];
+
+const INFLECTIONS = [
+  { ending: 's', baseEndings: [''], languages: ['en', 'fr', 'es', 'de', 'nl'] },
+  { ending: 'es', baseEndings: [''], languages: ['en', 'fr', 'es', 'de'] },
+  { ending: 'ies', baseEndings: ['y'], languages: ['en'] },
+  { ending: 'x', baseEndings: [''], languages: ['fr'] },
+  { ending: 'e', baseEndings: [''], languages: ['fr', 'de', 'nl'] },
+  { ending: 'n', baseEndings: [''], languages: ['de', 'nl'] },
+  { ending: 'en', baseEndings: [''], languages: ['de', 'nl'] },
+  { ending: 'er', baseEndings: [''], languages: ['de'] },
+  { ending: 'em', baseEndings: [''], languages: ['de'] },
+  { ending: 'a', baseEndings: ['o'], languages: ['es', 'it'] },
+  { ending: 'as', baseEndings: ['o'], languages: ['es'] },
+  { ending: 'i', baseEndings: ['o', 'e'], languages: ['it'] },
+  { ending: 'e', baseEndings: ['a', 'o'], languages: ['it'] },
+] as const;
+
+function findInflectedTerm(word: string): Term | undefined {
+  const { terms } = getTermIndex();
+  for (const { ending, baseEndings, languages } of INFLECTIONS) {
+    if (!word.endsWith(ending) || word.length - ending.length < MIN_STEM_LENGTH) continue;
+    for (const baseEnding of baseEndings) {
+      const term = terms.get(word.slice(0, -ending.length) + baseEnding);
+      if (term && languages.some((language) => term.languages.has(language))) return term;
+    }
+  }
+  return undefined;
+}
+
+function findSimpleTerm(word: string): Term | undefined {
+  return getTermIndex().terms.get(word) ?? findInflectedTerm(word);
+}
+
+function isCompoundingTerm(term: Term | undefined): term is Term {
+  return term !== undefined && (term.languages.has('de') || term.languages.has('nl'));
+}
+
+/** Returns the last part of a German or Dutch compound whose parts are all known. */
+function findCompoundHead(word: string): Term | undefined {
+  if (word.length > MAX_COMPOUND_LENGTH) return undefined;
+  const partStarts = [0];
+  for (let end = MIN_STEM_LENGTH; end < word.length - 1; end += 1) {
+    const endsKnownPart = partStarts.some((start) => {
+      const part = word.slice(start, end);
+      // A first part may drop its final "e": "Kirschsaft".
+      return part.length >= MIN_STEM_LENGTH && (findSimpleTerm(part) ?? findSimpleTerm(`${part}e`));
+    });
+    if (!endsKnownPart) continue;
+    const head = findSimpleTerm(word.slice(end));
+    const isLongHead = word.length - end >= MIN_COMPOUND_HEAD_LENGTH;
+    if (isCompoundingTerm(head) && (isLongHead || head.roles.has('food'))) return head;
+    partStarts.push(end);
+  }
+  return undefined;
+}
+
+/** Looks up a normalized word: exactly, as an inflected form, or as a compound of known words. */
+export function findWordTerm(word: string): Term | undefined {
+  const exactTerm = getTermIndex().terms.get(word);
+  if (exactTerm) return exactTerm;
+  const baseTerm = findInflectedTerm(word) ?? findCompoundHead(word);
+  if (!baseTerm) return undefined;
+  const roles = INHERITED_ROLES.filter((role) => baseTerm.roles.has(role));
+  return roles.length > 0 ? { roles: new Set(roles), languages: baseTerm.languages } : undefined;
+}

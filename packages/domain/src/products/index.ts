@@ -1,0 +1,1 @@
+export { deriveProductRecord, isUsableSubmission, type ProductSubmission } from './productRecord';
