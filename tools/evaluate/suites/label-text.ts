@@ -33,12 +33,15 @@ function computeCaseMetrics(rows: (z.infer<typeof caseRowSchema> & Prediction)[]
 }
 
 function computeProductMetrics(rows: (z.infer<typeof productRowSchema> & Prediction)[]): Metrics {
-  const [tagged, untagged] = partition(rows, (row) => row.glutenAllergen || row.glutenTraces);
+  const [tagged, otherRows] = partition(rows, (row) => row.glutenAllergen);
+  const [tracesOnly, untagged] = partition(otherRows, (row) => row.glutenTraces);
   const [english, otherLanguages] = partition(tagged, (row) => row.language === 'en');
   const isWarned = ({ outcome }: Prediction): boolean => isWarning(outcome);
   return {
     'Gluten-tagged warned, English': formatRate(english, isWarned),
     'Gluten-tagged warned, other languages': formatRate(otherLanguages, isWarned),
+    // Contributors often enter traces as a tag and leave the advisory out of the text.
+    'Tagged with traces only, warned': formatRate(tracesOnly, isWarned),
     'Untagged and labelled gluten-free, shown as Contains': formatRate(
       untagged.filter((row) => row.glutenFreeLabel),
       (row) => row.outcome === 'contains',

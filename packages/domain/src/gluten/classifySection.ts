@@ -1,4 +1,12 @@
-import { hasRole, isFood, isUnknownWord, isWord, type Item, type Section } from '../labels';
+import {
+  hasRole,
+  isFood,
+  isProse,
+  isUnknownWord,
+  isWord,
+  type Item,
+  type Section,
+} from '../labels';
 import type { TextRange } from '../text';
 import { classifyItem, type ItemContext } from './classifyItem';
 import type { Classification, FindingKind } from './types';
@@ -22,7 +30,7 @@ const STATEMENT_KINDS: FindingKind[] = ['gluten_warning', 'misreading'];
 
 /** In packet text, "biscuit" is an ingredient only between commas, with no prose beside it. */
 function isEnumerated(item: Item, index: number, items: Item[]): boolean {
-  return items.length > 2 && index > 0 && !item.tokens.some((token) => hasRole(token, 'prose'));
+  return items.length > 2 && index > 0 && !item.tokens.some(isProse);
 }
 
 /** True if an advisory names no allergen, stops in mid-list, or has an entry that is not a word. */

@@ -65,12 +65,14 @@ const getTargets = memoize((language: Language): Target[] => {
   );
 });
 
-function findSimilarTarget(word: string, targets: Target[]): Target | undefined {
+function findSimilarTarget(word: string, language: Language): Target | undefined {
   const shape = getShape(word);
-  return targets.find((target) => {
-    if (target.word.length < MIN_EDITABLE_LENGTH) return shape === target.shape;
-    const hasSimilarLength = Math.abs(word.length - target.word.length) <= 1;
-    return shape.startsWith(target.shape) || (hasSimilarLength && distance(word, target.word) <= 1);
+  const hasCompounds = language === 'de' || language === 'nl';
+  return getTargets(language).find((target) => {
+    if (shape === target.shape) return true;
+    if (target.word.length < MIN_EDITABLE_LENGTH) return false;
+    if (hasCompounds && shape.startsWith(target.shape)) return true;
+    return Math.abs(word.length - target.word.length) <= 1 && distance(word, target.word) <= 1;
   });
 }
 
@@ -80,10 +82,9 @@ export function classifyMisreading(
   nextToken: Token | undefined,
   language: Language,
 ): Classification | null {
-  const targets = getTargets(language);
   const joinedText = nextToken && token.text + nextToken.text;
   const target =
-    targets.find(({ word }) => word === joinedText) ??
-    (isUnknownWord(token) ? findSimilarTarget(token.text, targets) : undefined);
+    getTargets(language).find(({ word }) => word === joinedText) ??
+    (isUnknownWord(token) ? findSimilarTarget(token.text, language) : undefined);
   return target ? { kind: 'misreading', grain: target.grain } : null;
 }

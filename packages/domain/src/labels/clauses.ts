@@ -1,5 +1,5 @@
 import { ADVISORY_ROLES } from './roleGroups';
-import { hasAnyRole, hasRole, isFood, isWord, type Token } from './tokens';
+import { hasAnyRole, hasRole, isFood, isProse, isWord, type Token } from './tokens';
 
 export type CueKind =
   'heading' | 'declaration' | 'advisory' | 'serving' | 'nutrition' | 'packaging';
@@ -16,10 +16,6 @@ const LOOKAHEAD_TOKEN_COUNT = 4;
 /** "Contains 2% or less of" and "contains one or more of" continue an ingredient list. */
 const AMOUNT_WORDS = new Set(['less', 'one', 'two', 'not', 'moins', 'menos']);
 
-function createClause(cue: CueKind | null, tokens: Token[] = []): Clause {
-  return { cue, tokens, hasFood: false };
-}
-
 /** Returns the brackets that have a partner. Photos and typing often lose one of a pair. */
 export function findPairedBrackets(tokens: Token[]): Set<Token> {
   const pairedBrackets = new Set<Token>();
@@ -32,17 +28,19 @@ export function findPairedBrackets(tokens: Token[]): Set<Token> {
   return pairedBrackets;
 }
 
+/** Without a colon, "ingredients" is a heading only at the start of a sentence or before a food. */
 function isHeading(tokens: Token[], index: number, clause: Clause): boolean {
   const following = tokens.slice(index + 1, index + 1 + LOOKAHEAD_TOKEN_COUNT);
-  if (following[0]?.kind === 'colon')
-    return (
-      clause.cue !== 'advisory' ||
-      clause.hasFood ||
-      !clause.tokens.some((token) => hasRole(token, 'advisory'))
-    );
+  if (following[0]?.kind === 'colon') return true;
   if (clause.cue === 'advisory' || clause.cue === 'declaration') return false;
-  if (following.some((token) => hasRole(token, 'prose'))) return false;
+  if (following.some(isProse)) return false;
   return clause.tokens.length === 0 || (following[0]?.kind !== 'stop' && following.some(isFood));
+}
+
+/** A second "may contain" starts its own advisory, unlike the "traces" of "may contain nut traces". */
+function isAdvisoryStart(tokens: Token[], index: number, clause: Clause): boolean {
+  if (clause.cue !== 'advisory') return true;
+  return clause.hasFood && hasRole(tokens[index], 'advisory') && !isFood(tokens[index - 1]);
 }
 
 function isDeclaration(tokens: Token[], index: number, clause: Clause): boolean {
@@ -57,10 +55,7 @@ function getCueKind(tokens: Token[], index: number, clause: Clause): CueKind | n
   const token = tokens[index];
   if (hasRole(token, 'heading') && isHeading(tokens, index, clause)) return 'heading';
   if (hasAnyRole(token, ADVISORY_ROLES)) {
-    const isNewAdvisory =
-      clause.cue !== 'advisory' ||
-      (clause.hasFood && hasRole(token, 'advisory') && isWord(tokens[index + 1]));
-    return isNewAdvisory ? 'advisory' : null;
+    return isAdvisoryStart(tokens, index, clause) ? 'advisory' : null;
   }
   if (hasRole(token, 'declaration') && isDeclaration(tokens, index, clause)) return 'declaration';
   if (hasRole(token, 'serving') && clause.cue === null && !clause.hasFood) return 'serving';
@@ -84,8 +79,8 @@ function takeLeadIn(clause: Clause): Token[] {
 export function splitClauses(tokens: Token[]): Clause[] {
   const pairedBrackets = findPairedBrackets(tokens);
   const clauses: Clause[] = [];
-  function startClause(cue: CueKind | null, leadIn?: Token[]): Clause {
-    const newClause = createClause(cue, leadIn);
+  function startClause(cue: CueKind | null, leadIn: Token[] = []): Clause {
+    const newClause = { cue, tokens: leadIn, hasFood: false };
     clauses.push(newClause);
     return newClause;
   }

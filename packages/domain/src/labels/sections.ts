@@ -7,6 +7,7 @@ import {
   hasAnyRole,
   hasRole,
   isFood,
+  isProse,
   isSeparator,
   isUnknownWord,
   isWord,
@@ -14,6 +15,7 @@ import {
   tokenizeLabel,
 } from './tokens';
 import type { Role } from './vocabulary/types';
+import { hasFoodHead } from './wordLookup';
 
 export type SectionKind =
   | 'heading'
@@ -50,10 +52,11 @@ const PACKAGING_CUE_WEIGHT = 3;
 /** A colon, the two parts of a decimal number, and a unit. */
 const MAX_WEIGHT_TOKEN_COUNT = 4;
 
-/** Returns the share of words in `tokens` that are in the vocabulary or the lexicon. */
+/** Returns the share of recognized words in `tokens`. Single letters occur in any noise. */
 export function getKnownWordShare(tokens: Token[]): number {
   const words = tokens.filter((token) => isWord(token) && token.end - token.start > 1);
-  return words.length === 0 ? 0 : 1 - words.filter(isUnknownWord).length / words.length;
+  const knownWords = words.filter((word) => !isUnknownWord(word) || hasFoodHead(word.text));
+  return words.length === 0 ? 0 : knownWords.length / words.length;
 }
 
 function isFollowedByWeight(tokens: Token[], index: number): boolean {
@@ -73,9 +76,7 @@ function findListedFoods({ tokens }: Clause, context: ClauseContext): Token[] {
 function classifyByWords(clause: Clause, context: ClauseContext): SectionKind {
   const foodCount = findListedFoods(clause, context).length;
   const proseCount =
-    clause.tokens.filter(
-      (token) => hasRole(token, 'prose') && !isFood(token) && !hasRole(token, 'descriptor'),
-    ).length + (clause.cue === null ? 0 : PACKAGING_CUE_WEIGHT);
+    clause.tokens.filter(isProse).length + (clause.cue === null ? 0 : PACKAGING_CUE_WEIGHT);
 
   const isHeaded = context.followsHeading && clause.cue === null;
   const isList = foodCount > (isHeaded ? proseCount / 3 : proseCount);

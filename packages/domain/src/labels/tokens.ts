@@ -51,6 +51,11 @@ export function isFood(token: Token | undefined): boolean {
   return hasRole(token, 'food');
 }
 
+/** True for a word that suggests packet text in every language that has it. */
+export function isProse(token: Token): boolean {
+  return hasRole(token, 'prose') && !hasAnyRole(token, ['food', 'descriptor']);
+}
+
 export function isSeparator(token: Token | undefined): boolean {
   return token?.kind === 'separator';
 }

@@ -63,6 +63,16 @@ function findCompoundHead(word: string): Term | undefined {
   return undefined;
 }
 
+/** True for a German or Dutch compound that ends in a food, even if its first part is unknown. */
+export function hasFoodHead(word: string): boolean {
+  const lastStart = Math.min(word.length, MAX_COMPOUND_LENGTH) - MIN_COMPOUND_HEAD_LENGTH;
+  for (let start = MIN_STEM_LENGTH; start <= lastStart; start += 1) {
+    const head = findSimpleTerm(word.slice(start));
+    if (isCompoundingTerm(head) && head.roles.has('food')) return true;
+  }
+  return false;
+}
+
 /** Looks up a normalized word: exactly, as an inflected form, or as a compound of known words. */
 export function findWordTerm(word: string): Term | undefined {
   const exactTerm = getTermIndex().terms.get(word);

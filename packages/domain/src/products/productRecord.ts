@@ -1,4 +1,4 @@
-import { millisecondsInYear } from 'date-fns/constants';
+import { millisecondsInDay } from 'date-fns/constants';
 import { orderBy, sum, zip } from 'es-toolkit';
 import type { LabelOutcome, ProductResponse } from '../contracts/labels';
 import { assessLabelText, getSeverityRank, isWarning } from '../gluten';
@@ -34,6 +34,7 @@ interface Report extends ProductSubmission {
 }
 
 const CLAIM_LINE = 'Gluten-free.\n';
+const MAX_SUBMISSION_AGE_MS = 365 * millisecondsInDay;
 const MIN_AGREEING_ACCOUNT_COUNT = 2;
 
 /** Everything on a viewer's phone that can lift a warning from the shared text. */
@@ -108,7 +109,9 @@ export function deriveProductRecord({
   nowMs,
 }: ProductRecordInput): ProductResponse | null {
   const newestFirst = orderBy(submissions.filter(isUsableSubmission), ['submittedAt'], ['desc']);
-  const recent = newestFirst.filter(({ submittedAt }) => nowMs - submittedAt <= millisecondsInYear);
+  const recent = newestFirst.filter(
+    ({ submittedAt }) => nowMs - submittedAt <= MAX_SUBMISSION_AGE_MS,
+  );
   const reports = (recent.length > 0 ? recent : newestFirst.slice(0, 1)).map(createReport);
   const [newest] = reports;
   const [selected] = orderBy(

@@ -1,21 +1,28 @@
 import type { Lexicon } from '../vocabulary/types';
 
 export const DUTCH_LEXICON: Lexicon = {
-  food: `aardbei abrikoos abrikozen ananas antioxidant appel arachide azijn banaan basilicum bes bessen
-    bieslook biet bloemkool boon boter cacao carbonaat champignon chocolade citroen concentraat
-    conserveermiddel dadel eigeel eiwit emulgator erwt extract framboos frambozen fruit gelatine
-    geleermiddel gember gist glansmiddel gom groente ham hazelnoot honing kaas kalium kaneel karamel
-    kers kikkererwten kip kleurstof knoflook koffie komijn komkommer kool koolzaad koriander kruiden
-    kurkuma lecithine massa middel natrium noot nootmuskaat olie oliën olijf olijven palm paprika
-    pectine peer peper peren perzik peterselie poeder pompoen prei puree raapzaad rietsuiker
-    rijsmiddel room rozemarijn rozijn rund sap saus sinaasappel siroop smaakversterker specerij
-    spinazie stabilisator stremsel stroop suiker thee tijm tomaat tomaten tonijn ui uien vanille
-    varken verdikkingsmiddel vezel vlees vlokken voedingszuur vrucht vulling walnoot walnoten water
-    wei wijn wortel yoghurt zalm zee zoetstof zuur zuursel zuurteregelaar druif druiven`,
-  descriptor: `andere bevattende bruin de een extra gebrand geconcentreerd gedeeltelijk gedroogd
-    gehard gejodeerd gekookt gele gemalen gemodificeerd gepasteuriseerd gerookt geroosterd groen
-    halfvolle het in landbouw mager met natuurlijk oorsprong plantaardig pure rode rood scharrel
-    stukjes teelt verhouding vers volle wisselende wit witte zoet zwart`,
+  food: `aardbei abrikoos abrikozen ananas andijvie antioxidant appel arachide augurk azijn banaan
+    basilicum bes bessen bieslook biet bloemkool boon bosui boter bouillon broccoli cacao carbonaat
+    caroteen cashew champignon chocolade citroen concentraat conserveermiddel courgette dadel dille
+    dressing druif druiven eigeel eiwit emulgator enzym erwt extract filet foelie fosfaat framboos
+    frambozen fruit garnalen gelatine geleermiddel gember gist glansmiddel gom groente ham hazelnoot
+    honing hulpstof ijzer kaas kalium kaneel kappertjes karamel kardemom karnemelk kers kikkererwten
+    kip kippen kleurstof knoflook koffie komijn komkommer kool koolzaad koriander korrel kruiden
+    kruidnagel kurkuma laurier lavas lecithine limoen mango massa melasse middel munt natrium noot
+    nootmuskaat olie oliën olijf olijven oregano paksoi palm paprika pastinaak pectine peen peer
+    peper peren perzik peterselie poeder pompoen prei puree raapzaad radijs rietsuiker rijsmiddel
+    rook room rozemarijn rozijn rucola rund sap saus schil sinaasappel siroop sla slagroom
+    smaakversterker sorbaat specerij sperziebonen spinazie stabilisator stremsel stroop suiker taugé
+    thee tijm tomaat tomaten tonijn ui uien vanille varken venkel verdikkingsmiddel vezel vijg
+    vitamine vlees vlokken voedingszuur vrucht vulling walnoot walnoten water wei wijn wortel
+    yoghurt zalm zee zoetstof zuur zuursel zuurteregelaar`,
+  descriptor: `andere bevatten bevattende blad blauw bleek bruin de dierlijk door een extra gebakken
+    gebrand gebroken geconcentreerd gedeeltelijk gedroogd gegaard gehard geheel gehydrolyseerd
+    gejodeerd gekarameliseerd gekookt gele gemalen gemodificeerd gepasteuriseerd gepeld gepoft
+    gerookt geroosterd gesuikerd gezouten goedgekeurd groen halfvolle het in jong knol landbouw
+    mager met natuur natuurlijk ongeraffineerd oorsprong oplos plantaardig pure rode rood scharrel
+    stukjes teelt toegevoegd veld verhouding vers volle wisselende wit witte zoet zongedroogd zure
+    zwart`,
   prose: `atmosfeer beschermende bij dagen dat deze dit donker droog gekoeld gemaakt gemiddelde
     geproduceerd houdbaar ik koel koelkast koolhydraten kwaliteit na onder ons onze ook op per portie
     product te tot verpakking verpakt verwerkt verzadigde voor waar waarvan wij worden wordt zie zijn`,

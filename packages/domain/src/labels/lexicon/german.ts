@@ -1,26 +1,36 @@
 import type { Lexicon } from '../vocabulary/types';
 
 export const GERMAN_LEXICON: Lexicon = {
-  food: `Alkohol Ananas Antioxidationsmittel Apfel Aprikose Ascorbinsäure Backtriebmittel Basilikum
-    Beere Birne Blatt Blätter Blumenkohl Blüte Bohne Branntwein Brokkoli Brühe Butter Carbonat Carotin
-    Carrageen Champignon Chlorid Citrat Citrone Creme Dattel Diglyceride Eigelb Emulgator Emmentaler
-    Erbse Erdbeere Erdnuss Essig Extrakt Farbstoff Feige Fenchel Feuchthaltemittel Filet Fleisch
-    Flocken Frucht Fruktose Füllung Gelatine Geliermittel Gemüse Geschmacksverstärker Gewürz Gummi
-    Gurke Hähnchen Haselnuss Hefe Heidelbeere Hering Himbeere Holunder Honig Hopfen Huhn Hühner
-    Ingwer Jodat Joghurt Johannisbeere Kaffee Kakao Kalium Karamell Karotte Käse Kichererbsen Kirsche
-    Knoblauch Kohl Kohlensäure Konservierungsstoff Konzentrat Koriander Kraut Kräuter Kultur Kümmel
-    Kürbis Kurkuma Lab Lachs Lauch Lecithin Liebstöckel Lorbeer Majoran Mark Masse Minze Mittel Möhre
-    Mohn Molke Muskat Natrium Nelke Nitrit Öl Olive Orange Palm Paprika Pektin Petersilie Pfeffer
-    Pfirsich Pflanze Pflaume Phosphat Pilz Pistazie Pulver Püree Pute Quark Rahm Raps Rauch Rind
-    Rosine Rosmarin Rübe Saft Sahne Säuerungsmittel Säure Säureregulator Schinken Schnittlauch
-    Schokolade Schwein Sirup Sorbat Soße Speck Spinat Stabilisator Süßungsmittel Tee Teig Thunfisch
-    Thymian Tomate Traube Trennmittel Überzugsmittel Vanille Verdickungsmittel Walnuss Wasser Wein
-    Wurst Würze Wurzel Xanthan Zimt Zitrone Zubereitung Zwiebel`,
-  descriptor: `Anbau andere Anteil biologisch das dem den der die dunkel ein entölt Erzeugnis fein
-    fettarm frisch ganz gefriergetrocknet gehackt gehärtet gekocht gelb gemahlen geräuchert geröstet
-    geschält getrocknet Gewichtsanteil grün haltig hart im in jodiert kontrolliert konzentriert
-    Landwirtschaft mager Meer mindestens mit modifiziert nativ natürlich ökologisch pasteurisiert
-    pflanzlich roh Rohr rot sauer schwarz Speise Stück süß teilweise veränderlich weich weiß`,
+  food: `Acetat Agave Algen Alkohol Ananas Anis Antioxidationsmittel Apfel Aprikose Artischocke
+    Ascorbat Ascorbinsäure Aubergine Backtriebmittel Bambus Basilikum Beere Bete Birne Blatt Blätter
+    Blumenkohl Blüte Bohne Branntwein Brokkoli Brühe Butter Calcium Carbonat Carotin Carrageen
+    Cashew Champignon Chili Chlorid Citrat Citrone Creme Curry Dattel Diglyceride Dressing Eigelb
+    Eis Emmentaler Emulgator Endivie Erbse Erdbeere Erdnuss Essig Ester Extrakt Farbstoff Feige
+    Fenchel Feuchthaltemittel Filet Fleisch Flocken Fond Forelle Frucht Fruktose Füllung Garnele
+    Geflügel Gelatine Geliermittel Gemüse Gerinnungsmittel Geschmacksverstärker Gewürz Gummi Gurke
+    Hagebutte Hähnchen Haselnuss Hefe Heidelbeere Hering Himbeere Holunder Honig Hopfen Huhn Hühner
+    Ingwer Isolat Jodat Joghurt Johannisbeere Kaffee Kakao Kalb Kalium Kapern Karamell Kardamom
+    Karotte Käse Keim Kichererbsen Kirsche Knoblauch Kohl Kohlensäure Konservierungsstoff Konzentrat
+    Koriander Körner Kraut Kräuter Kreuzkümmel Kuh Kultur Kümmel Kürbis Kurkuma Lab Lachs Lactat
+    Lamm Lauch Lebensmittel Lecithin Liebstöckel Limette Lorbeer Magnesium Majoran Mandarine Mango
+    Maracuja Marinade Mark Masse Meerrettich Melone Minze Mischung Mittel Mohn Möhre Molke Muskat
+    Natrium Nelke Nitrit Öl Olive Orange Oregano Palm Paprika Pastinake Pektin Petersilie Pfeffer
+    Pfirsich Pflanze Pflaume Phosphat Pilz Pinie Pistazie Porree Protein Pulver Püree Pute Quark
+    Rahm Raps Rauch Rhabarber Rind Rosine Rosmarin Rübe Saft Sahne Salat Salbei Sauce
+    Säuerungsmittel Säure Säureregulator Schaf Schalotte Schinken Schlagsahne Schnittlauch
+    Schokolade Schote Schwefeldioxid Schwein Sirup Soße Sorbat Spargel Speck Spinat Sprosse
+    Stabilisator Sultanine Süßungsmittel Tee Teig Thunfisch Thymian Tomate Traube Trennmittel
+    Trinkwasser Überzugsmittel Vanille Verdickungsmittel Wacholder Walnuss Wasser Wein Wirsing Wurst
+    Würze Wurzel Xanthan Ziege Zimt Zitrone Zubereitung Zucchini Zwiebel`,
+  descriptor: `Acker Anbau andere Anteil Art biologisch bitter blanchiert blau Bourbon braun das dem
+    den der dick die doppelt dunkel echt ein eingelegt enthalten entölt entrahmt Erzeugnis färbend
+    fein fettarm flüssig frisch frittiert ganz gefriergetrocknet gegart gehackt gehärtet gekocht
+    gelb gemahlen gepufft geräuchert geröstet gesalzen geschält gesüßt getrocknet Gewichtsanteil
+    gewürzt gezuckert grün halb haltig hart hell im in jodiert karamellisiert klein Koch
+    kontrolliert konzentriert Korn Landwirtschaft lang mager Meer mikrobiell mindestens mit
+    modifiziert nativ Natur natürlich ökologisch pasteurisiert pflanzlich rein roh Rohr rot sauer
+    schwarz Speise stark Streifen Stück süß teilweise veränderlich weiß weich wild zart zerkleinert
+    zweifach`,
   prose: `auch auf bei bis bitte Deutschland durchschnittlich Ende für gekühlt geöffnet gesättigt
     geschützt haltbar hergestellt ich innerhalb ist Kohlenhydrate kühl Kühlschrank lecker Licht
     Minuten nach Packung Portion pro Produkt Qualität schütteln Schutzatmosphäre schützen Sie siehe

@@ -5,12 +5,12 @@
 export const UNSUPPORTED_LANGUAGE_WORDS = {
   portuguese: `farinha açúcar leite óleo azeite ovo ovos milho centeio cevada aveia manteiga queijo
     cebola alho cacau sumo suco levedura amêndoa amendoim frango feijão pode conter contém não
-    vestígios traços cereais pão cerveja morango batata molho pimenta limão`,
+    vestígios traços cereais pão cerveja morango molho pimenta limão`,
   catalan: 'blat ordi sègol civada aigua llet llevat xocolata ametlla tomàquet',
   polish: `mąka pszenna pszenny pszenica pszenicy żytnia żyto jęczmień jęczmienny słód owsiane
     cukier woda mleko olej składniki może zawierać glutenu skrobia kasza bezglutenowy`,
-  czechAndSlovak: `mouka múka pšeničná pšenice žitná ječmen ječný lepek lepku cukr cukor voda sůl
-    mléko složení zloženie obsahovat`,
+  czechAndSlovak: `mouka múka pšeničná pšenice žitná ječmen ječný lepek lepku cukr cukor voda mléko
+    složení zloženie obsahovat`,
   nordic: `vete vetemjöl hvede hvedemel hvete hvetemel råg rågmjöl rugmel kornmalt byg bygg havre
     havregryn socker sukker vatten vand vann mjölk mælk smör olja rapsolja ingredienser innehålla
     innehåller indeholde inneholde spår spor glutenfri glutenfritt potatis kryddor jäst ägg grädde`,

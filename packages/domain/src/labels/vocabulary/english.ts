@@ -39,9 +39,9 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
       garbanzo, pea, peas, lentil, lentils, dal, dhal, urad, urid, bean, beans, fava, faba, mung,
       soy, soya, soybean, soybeans, soyabean, edamame, lupin, lupine, almond, almonds, coconut,
       chestnut, hazelnut, peanut, cashew, walnut, pecan, pistachio, nut, tigernut, seed, seeds,
-      flax, flaxseed, linseed, hemp, chia, sesame, sunflower, pumpkin, mustard, carob, guar,
-      konjac, psyllium, banana, plantain, yam, taro, cauliflower, mesquite, jowar, bajra, ragi,
-      cornmeal, polenta`,
+      flax, flaxseed, linseed, hemp, chia, sesame, sunflower, pumpkin, mustard, carob, guar, konjac,
+      psyllium, banana, plantain, yam, taro, cauliflower, mesquite, jowar, bajra, ragi, cornmeal,
+      polenta, matpe, macadamia, acorn, cottonseed, grapeseed, locust`,
     allergen: `milk, dairy, lactose, egg, eggs, soy, soya, soybean, soybeans, nut, nuts, tree nut,
       tree nuts, treenuts, peanut, peanuts, sesame, sesame seeds, mustard, celery, lupin, fish,
       shellfish, crustacean, crustaceans, mollusc, molluscs, mollusks, sulphite, sulphites,
@@ -107,7 +107,8 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
     preposition: 'with, in, on, plus',
     connector: 'of, from, made from, derived from',
     modifier: `whole, wholegrain, grain, organic, white, brown, yellow, blend, mix, fine, toasted,
-      roasted, dried, ground, stoneground, sprouted, based, defatted, powder, puffed, crisp`,
+      roasted, dried, ground, stoneground, sprouted, based, defatted, powder, puffed, crisp, fibre,
+      fiber`,
     neutral: `no gluten containing, no gluten ingredients, no added gluten, without gluten
       containing, non gluten containing, free from gluten containing, contains no gluten containing,
       contains no gluten ingredients, made without gluten containing, made without gluten
@@ -118,5 +119,5 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
       low sugar, low salt, high protein, high in protein, high fibre, high in fibre, high fiber`,
   },
   compoundStems: `wheat buckwheat wheaten barley -flour cauliflour -bread sweetbread -free -starch
-    rye- oat- oats oaten oatmeal`,
+    rye- oat- oats- oaten- oatmeal-`,
 };

@@ -7,7 +7,7 @@ export const GERMAN_VOCABULARY: Vocabulary = {
     rye: 'Roggen',
     oats: 'Hafer',
     gluten: 'Gluten, Klebereiweiß',
-    milledProduct: 'Mehl, Grieß, Gries, Nudeln, Teigwaren, Sauerteig',
+    milledProduct: 'Mehl, Grieß, Gries, Nudeln, Teigwaren, Sauerteig, Teigware',
     wheatFood: `Brot, Brötchen, Paniermehl, Panade, Brösel, Semmel, Zwieback, Keks, Kekse, Waffel,
       Waffeln, Oblate, Oblaten, Gebäck, Biskuit, Blätterteig, Mürbeteig, Spätzle, Lebkuchen, Brezel`,
     barleyFood: 'Bier',
@@ -18,7 +18,8 @@ export const GERMAN_VOCABULARY: Vocabulary = {
     starch: 'Stärke',
     glutenFreeCrop: `Reis, Mais, Kartoffel, Tapioka, Maniok, Hirse, Amarant, Erbsen, Linsen, Bohnen,
       Soja, Lupinen, Mandel, Kokos, Kastanien, Nuss, Kern, Samen, Saat, Lein, Hanf, Sesam, Senf,
-      Sonnenblumen, Johannisbrot, Guar, Konjak, Schalen, Bananen`,
+      Sonnenblumen, Johannisbrot, Guar, Konjak, Schalen, Bananen, Kichererbsen, Erdnuss, Haselnuss,
+      Walnuss, Kürbis, Mohn`,
     allergen: `Milch, Laktose, Ei, Eier, Eiern, Soja, Erdnüsse, Erdnüssen, Nüsse, Nüssen,
       Schalenfrüchte, Schalenfrüchten, Haselnüsse, Mandeln, Sesam, Senf, Sellerie, Lupinen, Fisch,
       Krebstiere, Weichtiere, Sulfite, Konservierungsstoffe, Farbstoffe, Zusatzstoffe`,
@@ -62,6 +63,6 @@ export const GERMAN_VOCABULARY: Vocabulary = {
   compoundStems: `weizen buchweizen dinkel grünkern einkorn- emmer- kamut- gerste gersten roggen
     hafer schäfer malz schmalz gluten graupen mehl mehlig paniermehl grieß nudeln sauerteig stärke
     -brot johannisbrot brötchen brösel semmel keks kekse waffel waffeln -oblaten gebäck gebacken
-    biskuit -bier -kleie bulgur couscous seitan vollkorn -spuren sojasauce sojasoße raspelt
-    -frei -freie -freier -freies -freien -freiem`,
+    biskuit -bier -kleie bulgur couscous seitan vollkorn -spuren sojasauce sojasoße raspelt -frei
+    -freie -freier -freies -freien -freiem teigware teigwaren`,
 };

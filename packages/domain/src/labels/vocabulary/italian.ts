@@ -26,7 +26,8 @@ export const ITALIAN_VOCABULARY: Vocabulary = {
     flavoring: 'aroma, aromi, gusto',
     // "Lievito di birra" is the usual name of baker's yeast, which is grown on molasses.
     similarFood: `pasta di, pasta d, in pasta, pasta nocciola, pasta nocciole, pasta cacao,
-      pasta filata, pasta dura, pasta molle, lievito di birra`,
+      pasta filata, pasta dura, pasta molle, lievito di birra, pasta amara, lievito fresco di birra,
+      lievito secco di birra`,
     buckwheat: 'grano saraceno, saraceno',
     maltodextrin: 'maltodestrina, maltodestrine, malto destrina, malto destrine',
     maltSweetener: 'maltitolo, isomalto, maltosio',
