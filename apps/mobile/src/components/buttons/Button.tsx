@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Icon, type IconName } from '@/components/media/Icon';
+import { Text } from '@/components/text/Text';
 import type { ColorName } from '@/theme/colors';
 import { useFillColor } from '@/theme/fillColor';
 import { useTheme } from '@/theme/ThemeProvider';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
-import { Icon, type IconName } from '../media/Icon';
-import { Text } from '../text/Text';
 import { Touchable } from './Touchable';
 
 export interface Action {

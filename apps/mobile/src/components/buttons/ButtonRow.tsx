@@ -1,9 +1,9 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row } from '../layout/Row';
+import { Row } from '@/components/layout/Row';
 
-/** Percentage of the row that buttons share equally. The remainder allows for the gaps. */
-const SHARED_WIDTH_PERCENT = 90;
+/** Percentage of the row that buttons share equally. The rest allows for gaps and long labels. */
+const SHARED_WIDTH_PERCENT = 80;
 
 /** Places buttons side by side, and wraps those whose labels do not fit. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Icon, type IconName } from '@/components/media/Icon';
 import type { ColorName, Tone } from '@/theme/colors';
 import { useFillColor } from '@/theme/fillColor';
 import { useTheme } from '@/theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, radii } from '@/theme/tokens';
-import { Icon, type IconName } from '../media/Icon';
 import { Touchable } from './Touchable';
 
 type IconButtonVariant = 'filled' | 'tinted' | 'solid' | 'plain';

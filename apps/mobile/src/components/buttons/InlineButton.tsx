@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Icon } from '@/components/media/Icon';
+import { Text } from '@/components/text/Text';
 import type { Tone } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
-import { Icon } from '../media/Icon';
-import { Text } from '../text/Text';
 import type { Action } from './Button';
 import { Touchable } from './Touchable';
 

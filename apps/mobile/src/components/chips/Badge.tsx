@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Row } from '@/components/layout/Row';
+import { Icon, type IconName } from '@/components/media/Icon';
+import { Text } from '@/components/text/Text';
 import type { Tone } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
 import { radii, spacing } from '@/theme/tokens';
-import { Row } from '../layout/Row';
-import { Icon, type IconName } from '../media/Icon';
-import { Text } from '../text/Text';
 
 interface BadgeProps {
   label: string;

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Touchable } from '@/components/buttons/Touchable';
+import type { SelectionRole } from '@/components/forms/SelectionMark';
+import { Icon, type IconName } from '@/components/media/Icon';
+import { Text } from '@/components/text/Text';
 import type { ColorName, Tone } from '@/theme/colors';
 import { useFillColor } from '@/theme/fillColor';
 import { useTheme } from '@/theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
-import { Touchable } from '../buttons/Touchable';
-import type { SelectionRole } from '../forms/SelectionMark';
-import { Icon, type IconName } from '../media/Icon';
-import { Text } from '../text/Text';
 import { ChipFrame } from './ChipFrame';
 
 interface ChipProps {

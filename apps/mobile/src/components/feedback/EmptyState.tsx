@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Button, type Action } from '@/components/buttons/Button';
+import { Column } from '@/components/layout/Column';
+import type { IconName } from '@/components/media/Icon';
+import { PlateIllustration } from '@/components/media/PlateIllustration';
+import { Text } from '@/components/text/Text';
 import type { Tone } from '@/theme/colors';
 import { spacing } from '@/theme/tokens';
-import { Button, type Action } from '../buttons/Button';
-import { Column } from '../layout/Column';
-import type { IconName } from '../media/Icon';
-import { PlateIllustration } from '../media/PlateIllustration';
-import { Text } from '../text/Text';
 
 interface EmptyStateProps {
   icon: IconName;

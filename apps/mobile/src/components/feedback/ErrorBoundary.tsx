@@ -1,5 +1,5 @@
 import { Component, type ReactNode } from 'react';
-import { Screen } from '../layout/Screen';
+import { Screen } from '@/components/layout/Screen';
 import { ErrorState } from './ErrorState';
 
 interface ErrorBoundaryProps {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { Card } from '@/components/layout/Card';
+import { Column } from '@/components/layout/Column';
+import { Row } from '@/components/layout/Row';
 import { radii } from '@/theme/tokens';
-import { Card } from '../layout/Card';
-import { Column } from '../layout/Column';
-import { Row } from '../layout/Row';
 import { Skeleton } from './Skeleton';
 
 /** Placeholders in the shape of `ItemCard`. */

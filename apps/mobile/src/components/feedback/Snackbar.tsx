@@ -1,16 +1,16 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
+import { Button, type Action } from '@/components/buttons/Button';
+import { Row } from '@/components/layout/Row';
+import { Icon, type IconName } from '@/components/media/Icon';
+import { Text } from '@/components/text/Text';
 import { playHaptic, type HapticEffect } from '@/hooks/haptics';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import type { Tone } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
 import { GUTTER, radii, spacing, TRANSITION_DURATION_MS } from '@/theme/tokens';
-import { Button, type Action } from '../buttons/Button';
-import { Row } from '../layout/Row';
-import { Icon, type IconName } from '../media/Icon';
-import { Text } from '../text/Text';
 
 type SnackbarStatus = 'success' | 'error' | 'info';
 
@@ -20,9 +20,15 @@ export interface SnackbarContent {
   action?: Action;
 }
 
-interface SnackbarProps extends SnackbarContent {
-  /** Height of the controls at the bottom of the window, which must stay uncovered. */
+/** The space at the bottom of the window that a snackbar leaves uncovered. */
+export interface SnackbarInsets {
+  /** Height of the tab bar and safe area, which the keyboard covers. */
   bottomInset: number;
+  /** Height of the pinned footer, which stays above the keyboard. */
+  footerHeight: number;
+}
+
+interface SnackbarProps extends SnackbarContent, SnackbarInsets {
   onDismiss: () => void;
 }
 
@@ -40,11 +46,13 @@ export function Snackbar({
   status = 'success',
   action,
   bottomInset,
+  footerHeight,
   onDismiss,
 }: SnackbarProps): ReactNode {
   const { colors } = useTheme();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const { tone, icon, haptic } = STATUS_FEEDBACK[status];
+  const bottom = Math.max(keyboardHeight, bottomInset) + footerHeight + spacing.sm;
 
   useAnnouncement(message);
   useEffect(() => playHaptic(haptic), [haptic]);
@@ -56,7 +64,7 @@ export function Snackbar({
       style={[
         styles.snackbar,
         !action && styles.untouchable,
-        { bottom: keyboardHeight + bottomInset + spacing.sm, backgroundColor: colors.surface },
+        { bottom, backgroundColor: colors.surface },
       ]}
     >
       <View style={[styles.stripe, { backgroundColor: colors[tone] }]} />

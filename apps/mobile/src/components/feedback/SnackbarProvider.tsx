@@ -1,6 +1,6 @@
 import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { ThemeProvider, useTheme } from '@/theme/ThemeProvider';
-import { Snackbar, type SnackbarContent } from './Snackbar';
+import { Snackbar, type SnackbarContent, type SnackbarInsets } from './Snackbar';
 
 const SHORT_DURATION_MS = 3000;
 /** For errors, which take longer to read, and for actions, which take time to reach. */
@@ -9,12 +9,12 @@ const LONG_DURATION_MS = 7000;
 type ShowSnackbar = (content: SnackbarContent) => void;
 
 const ShowSnackbarContext = createContext<ShowSnackbar | null>(null);
-const SetBottomInsetContext = createContext<((inset: number) => void) | null>(null);
+const SetInsetsContext = createContext<((insets: SnackbarInsets) => void) | null>(null);
 
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
   const { isDark } = useTheme();
   const [current, setCurrent] = useState<(SnackbarContent & { id: number }) | null>(null);
-  const [bottomInset, setBottomInset] = useState(0);
+  const [insets, setInsets] = useState<SnackbarInsets>({ bottomInset: 0, footerHeight: 0 });
 
   useEffect(() => {
     if (!current) return;
@@ -30,16 +30,11 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
 
   return (
     <ShowSnackbarContext value={showSnackbar}>
-      <SetBottomInsetContext value={setBottomInset}>{children}</SetBottomInsetContext>
+      <SetInsetsContext value={setInsets}>{children}</SetInsetsContext>
       {/* The opposite theme separates the snackbar from the cards that it covers. */}
       <ThemeProvider appearance={isDark ? 'light' : 'dark'}>
         {current && (
-          <Snackbar
-            key={current.id}
-            {...current}
-            bottomInset={bottomInset}
-            onDismiss={() => setCurrent(null)}
-          />
+          <Snackbar key={current.id} {...current} {...insets} onDismiss={() => setCurrent(null)} />
         )}
       </ThemeProvider>
     </ShowSnackbarContext>
@@ -53,11 +48,14 @@ export function useSnackbar(): ShowSnackbar {
   return showSnackbar;
 }
 
-/** Keeps snackbars `bottomInset` points above the window's bottom edge while `isEnabled`. */
-export function useSnackbarInset(bottomInset: number, isEnabled: boolean): void {
-  const setBottomInset = use(SetBottomInsetContext);
+/** Positions snackbars above `bottomInset` and `footerHeight` while `isEnabled`. */
+export function useSnackbarInsets(
+  { bottomInset, footerHeight }: SnackbarInsets,
+  isEnabled: boolean,
+): void {
+  const setInsets = use(SetInsetsContext);
 
   useEffect(() => {
-    if (isEnabled) setBottomInset?.(bottomInset);
-  }, [bottomInset, isEnabled, setBottomInset]);
+    if (isEnabled) setInsets?.({ bottomInset, footerHeight });
+  }, [bottomInset, footerHeight, isEnabled, setInsets]);
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Column } from '../layout/Column';
-import { Row } from '../layout/Row';
+import { Column } from '@/components/layout/Column';
+import { Row } from '@/components/layout/Row';
 import { ProgressBar } from './ProgressBar';
 
 interface StepProgressProps {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { Row } from '@/components/layout/Row';
+import { Icon } from '@/components/media/Icon';
+import { Text } from '@/components/text/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { Row } from '../layout/Row';
-import { Icon } from '../media/Icon';
-import { Text } from '../text/Text';
 
 export function FieldError({ message }: { message?: string }): ReactNode {
   useAnnouncement(message);

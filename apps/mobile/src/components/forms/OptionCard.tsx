@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Touchable } from '@/components/buttons/Touchable';
+import { RowContent, type RowFields } from '@/components/lists/RowContent';
 import { useFillColor } from '@/theme/fillColor';
 import { useTheme } from '@/theme/ThemeProvider';
 import { radii, spacing } from '@/theme/tokens';
-import { Touchable } from '../buttons/Touchable';
-import { RowContent, type RowFields } from '../lists/RowContent';
 import { SelectionMark, type SelectionRole } from './SelectionMark';
 
 const BORDER_WIDTH = 2;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { IconButton } from '@/components/buttons/IconButton';
+import { Row } from '@/components/layout/Row';
+import { Icon } from '@/components/media/Icon';
 import { useFillColor } from '@/theme/fillColor';
 import { radii, spacing } from '@/theme/tokens';
-import { IconButton } from '../buttons/IconButton';
-import { Row } from '../layout/Row';
-import { Icon } from '../media/Icon';
 import { ThemedTextInput, type ThemedTextInputProps } from './ThemedTextInput';
 
 interface SearchFieldProps extends Omit<ThemedTextInputProps, 'style'> {

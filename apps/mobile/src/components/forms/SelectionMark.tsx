@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Icon, type IconName } from '../media/Icon';
+import { Icon, type IconName } from '@/components/media/Icon';
 
 export type SelectionRole = 'radio' | 'checkbox';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { IconButton } from '@/components/buttons/IconButton';
+import { ChipFrame } from '@/components/chips/ChipFrame';
+import { Text } from '@/components/text/Text';
 import { playHaptic } from '@/hooks/haptics';
 import { useFillColor } from '@/theme/fillColor';
-import { IconButton } from '../buttons/IconButton';
-import { ChipFrame } from '../chips/ChipFrame';
-import { Text } from '../text/Text';
 
 interface StepperProps {
   value: number;

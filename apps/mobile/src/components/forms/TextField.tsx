@@ -1,11 +1,11 @@
 import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Column } from '@/components/layout/Column';
+import { Row } from '@/components/layout/Row';
+import { Text } from '@/components/text/Text';
 import { IsOnSurfaceContext, useFillColor } from '@/theme/fillColor';
 import { useTheme } from '@/theme/ThemeProvider';
 import { CONTROL_HEIGHT, radii, spacing, typography } from '@/theme/tokens';
-import { Column } from '../layout/Column';
-import { Row } from '../layout/Row';
-import { Text } from '../text/Text';
 import { FieldError } from './FieldError';
 import { ThemedTextInput, type ThemedTextInputProps } from './ThemedTextInput';
 

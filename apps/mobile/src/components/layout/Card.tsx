@@ -6,11 +6,11 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { Touchable } from '@/components/buttons/Touchable';
 import type { Tone } from '@/theme/colors';
 import { IsOnSurfaceContext, useFillColor } from '@/theme/fillColor';
 import { useTheme } from '@/theme/ThemeProvider';
 import { radii, spacing, type SpacingName } from '@/theme/tokens';
-import { Touchable } from '../buttons/Touchable';
 
 /** Lets a wrapper attach actions to a pressable card, the element that a screen reader focuses. */
 export const CardActionsContext = createContext<

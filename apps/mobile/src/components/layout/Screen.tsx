@@ -10,10 +10,11 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { SnackbarInsets } from '@/components/feedback/Snackbar';
+import { useSnackbarInsets } from '@/components/feedback/SnackbarProvider';
+import { TopBar, type TopBarProps } from '@/components/navigation/TopBar';
 import { useTheme } from '@/theme/ThemeProvider';
 import { GUTTER, spacing, TAB_BUTTON_OVERLAP } from '@/theme/tokens';
-import { useSnackbarInset } from '../feedback/SnackbarProvider';
-import { TopBar, type TopBarProps } from '../navigation/TopBar';
 
 /** Space kept visible below the caret, enough for a field's padding and error line. */
 const CARET_CLEARANCE = 56;
@@ -61,7 +62,9 @@ export function Screen({
         { backgroundColor, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      {isInNavigator && <FocusedScreenEffects snackbarInset={bottomInset + footerHeight} />}
+      {isInNavigator && (
+        <FocusedScreenEffects bottomInset={bottomInset} footerHeight={footerHeight} />
+      )}
       {backdrop ? <View style={StyleSheet.absoluteFill}>{backdrop}</View> : null}
       <TopBar {...topBarProps} />
       {layout === 'scroll' ? (
@@ -102,10 +105,10 @@ export function Screen({
 }
 
 /** Navigators keep several screens mounted. Only the focused one sets the window-wide state. */
-function FocusedScreenEffects({ snackbarInset }: { snackbarInset: number }): ReactNode {
+function FocusedScreenEffects(snackbarInsets: SnackbarInsets): ReactNode {
   const { isDark } = useTheme();
   const isFocused = useIsFocused();
-  useSnackbarInset(snackbarInset, isFocused);
+  useSnackbarInsets(snackbarInsets, isFocused);
 
   return isFocused && <StatusBar style={isDark ? 'light' : 'dark'} />;
 }

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { SnackbarProvider } from '@/components/feedback/SnackbarProvider';
 import { ThemeProvider, type ThemeProviderProps } from '@/theme/ThemeProvider';
-import { SnackbarProvider } from '../feedback/SnackbarProvider';
 
 /** Mounts the root providers that the shared components depend on. */
 export function UiProvider({ appearance, children }: ThemeProviderProps): ReactNode {

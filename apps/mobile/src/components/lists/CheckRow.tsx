@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { SelectionMark, type SelectionRole } from '../forms/SelectionMark';
-import type { IconName } from '../media/Icon';
+import { SelectionMark, type SelectionRole } from '@/components/forms/SelectionMark';
+import type { IconName } from '@/components/media/Icon';
 import { ListRow } from './ListRow';
 import type { RowFields } from './RowContent';
 

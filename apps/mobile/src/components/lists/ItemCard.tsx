@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Card } from '../layout/Card';
+import { Card } from '@/components/layout/Card';
 import { RowContent, type RowFields } from './RowContent';
 
 interface ItemCardProps extends RowFields {

@@ -1,8 +1,8 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/layout/Card';
 import { useTheme } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
-import { Card } from '../layout/Card';
 
 /** A card with a divider between each pair of children. */
 export function ListGroup({ children }: { children: ReactNode }): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Touchable } from '@/components/buttons/Touchable';
 import { spacing } from '@/theme/tokens';
-import { Touchable } from '../buttons/Touchable';
 import { RowContent, type RowFields } from './RowContent';
 
 interface ListRowProps extends RowFields {

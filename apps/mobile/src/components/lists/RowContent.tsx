@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Column } from '@/components/layout/Column';
+import { Row } from '@/components/layout/Row';
+import { Icon, type IconName } from '@/components/media/Icon';
+import { IconTile } from '@/components/media/IconTile';
+import { Text } from '@/components/text/Text';
 import type { ColorName, Tone } from '@/theme/colors';
 import type { TextVariant } from '@/theme/tokens';
-import { Column } from '../layout/Column';
-import { Row } from '../layout/Row';
-import { Icon, type IconName } from '../media/Icon';
-import { IconTile } from '../media/IconTile';
-import { Text } from '../text/Text';
 
 export interface RowFields {
   title: string;
@@ -49,7 +49,7 @@ export function RowContent({
   return (
     <Row>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} size={tileSize} />)}
-      <Column isFlexible style={styles.text}>
+      <Column gap={children ? 'xs' : 'none'} isFlexible>
         <Text variant={titleVariant} color={titleColor} numberOfLines={titleLineCount}>
           {title}
         </Text>
@@ -72,6 +72,5 @@ export function RowContent({
 }
 
 const styles = StyleSheet.create({
-  text: { gap: 2 },
   value: { maxWidth: '40%' },
 });

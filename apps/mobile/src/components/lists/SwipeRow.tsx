@@ -1,15 +1,15 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { Action } from '@/components/buttons/Button';
+import { Touchable } from '@/components/buttons/Touchable';
+import { CardActionsContext } from '@/components/layout/Card';
+import { Row } from '@/components/layout/Row';
+import { Icon } from '@/components/media/Icon';
+import { Text } from '@/components/text/Text';
 import type { Tone } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
 import { radii, spacing } from '@/theme/tokens';
-import type { Action } from '../buttons/Button';
-import { Touchable } from '../buttons/Touchable';
-import { CardActionsContext } from '../layout/Card';
-import { Row } from '../layout/Row';
-import { Icon } from '../media/Icon';
-import { Text } from '../text/Text';
 
 /** Longer than any drag, so that a closed row leaves rightward swipes to the pager or navigator. */
 const UNREACHABLE_DRAG_OFFSET = 10_000;

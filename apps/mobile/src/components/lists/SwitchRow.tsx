@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
-import { lightTheme } from '@/theme/colors';
-import { useTheme } from '@/theme/ThemeProvider';
+import { SwitchIndicator } from '@/components/forms/SwitchIndicator';
 import { ListRow } from './ListRow';
 import type { RowFields } from './RowContent';
 
@@ -10,30 +8,14 @@ interface SwitchRowProps extends Pick<RowFields, 'title' | 'subtitle' | 'icon' |
   onChange: (isOn: boolean) => void;
 }
 
-/** The whole row is the control. The native switch only displays its state. */
 export function SwitchRow({ isOn, onChange, ...fields }: SwitchRowProps): ReactNode {
-  const { colors } = useTheme();
-
   return (
     <ListRow
       {...fields}
       role="switch"
       isChecked={isOn}
       onPress={() => onChange(!isOn)}
-      trailing={
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={isOn}
-            trackColor={{ true: colors.primary, false: colors.mutedText }}
-            ios_backgroundColor={colors.mutedText}
-            thumbColor={lightTheme.colors.background}
-          />
-        </View>
-      }
+      trailing={<SwitchIndicator isOn={isOn} />}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  indicator: { pointerEvents: 'none' },
-});

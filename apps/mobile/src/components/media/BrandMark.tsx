@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import { Column } from '@/components/layout/Column';
 import { HOLE_CENTERS, HOLE_RADIUS, PLATE_INNER_RADIUS, PLATE_RADIUS } from '@/theme/brandGeometry';
 import type { Tone } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
-import { Column } from '../layout/Column';
 import { Icon, type IconName } from './Icon';
 
 const VIEW_BOX = [-PLATE_RADIUS, -PLATE_RADIUS, 2 * PLATE_RADIUS, 2 * PLATE_RADIUS].join(' ');

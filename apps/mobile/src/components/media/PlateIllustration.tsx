@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
+import { Row } from '@/components/layout/Row';
 import type { Tone } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
-import { Row } from '../layout/Row';
 import { BrandMark } from './BrandMark';
 import type { IconName } from './Icon';
 

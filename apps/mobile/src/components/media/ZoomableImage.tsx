@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import { IconButton } from '@/components/buttons/IconButton';
+import { Card } from '@/components/layout/Card';
 import { spacing } from '@/theme/tokens';
-import { IconButton } from '../buttons/IconButton';
-import { Card } from '../layout/Card';
 import { useZoom } from './useZoom';
 
 interface ZoomableImageProps {

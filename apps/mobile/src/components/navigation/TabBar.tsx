@@ -2,11 +2,11 @@ import { TabBarLayoutCallbackContext, type BottomTabBarProps } from '@react-navi
 import type { Route } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '@/theme/ThemeProvider';
+import { Touchable } from '@/components/buttons/Touchable';
+import { Icon, type IconName } from '@/components/media/Icon';
+import { Text } from '@/components/text/Text';
+import { ThemeProvider, useTheme } from '@/theme/ThemeProvider';
 import { radii, spacing, TAB_BUTTON_OVERLAP } from '@/theme/tokens';
-import { Touchable } from '../buttons/Touchable';
-import { Icon, type IconName } from '../media/Icon';
-import { Text } from '../text/Text';
 
 const ICON_SIZE = 24;
 const RAISED_BUTTON_SIZE = 52;
@@ -15,9 +15,22 @@ interface TabBarProps extends BottomTabBarProps {
   /** Icons by route name. */
   icons: Record<string, IconName>;
   raisedRouteName: string;
+  /** The bar uses the dark theme while this route is selected. */
+  darkRouteName?: string;
 }
 
-export function TabBar({
+export function TabBar(props: TabBarProps): ReactNode {
+  const { state, darkRouteName } = props;
+  const isDark = useTheme().isDark || state.routes[state.index]?.name === darkRouteName;
+
+  return (
+    <ThemeProvider appearance={isDark ? 'dark' : 'light'}>
+      <TabList {...props} />
+    </ThemeProvider>
+  );
+}
+
+function TabList({
   state,
   descriptors,
   navigation,

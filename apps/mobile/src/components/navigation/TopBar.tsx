@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/buttons/IconButton';
+import { Row } from '@/components/layout/Row';
+import { Text } from '@/components/text/Text';
 import { GUTTER, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
-import { IconButton } from '../buttons/IconButton';
-import { Row } from '../layout/Row';
-import { Text } from '../text/Text';
 
 export interface TopBarProps {
   title?: string;

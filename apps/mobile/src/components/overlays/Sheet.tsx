@@ -6,16 +6,16 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/buttons/IconButton';
+import { Column } from '@/components/layout/Column';
+import { Row } from '@/components/layout/Row';
+import { Text } from '@/components/text/Text';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { IsOnSurfaceContext } from '@/theme/fillColor';
 import { ThemeProvider, useTheme } from '@/theme/ThemeProvider';
 import { GUTTER, radii, spacing } from '@/theme/tokens';
-import { IconButton } from '../buttons/IconButton';
-import { Column } from '../layout/Column';
-import { Row } from '../layout/Row';
-import { Text } from '../text/Text';
 
 interface OpenSheetProps {
   /** Called when the user dismisses the sheet. It must set `isOpen` to false. */
@@ -34,7 +34,7 @@ export function Sheet({ isOpen, ...sheetProps }: OpenSheetProps & { isOpen: bool
 function OpenSheet({ onClose, title, isDismissible = true, children }: OpenSheetProps): ReactNode {
   const { isDark, colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const modalRef = useRef<BottomSheetModal>(null);
 
   // The modal's portal outlives this component until the closing animation ends.

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Row } from '../layout/Row';
-import { Icon } from '../media/Icon';
+import { Row } from '@/components/layout/Row';
+import { Icon } from '@/components/media/Icon';
 import { Text } from './Text';
 
 export function Disclaimer({ children }: { children: string }): ReactNode {

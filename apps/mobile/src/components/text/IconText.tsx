@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { Column } from '@/components/layout/Column';
+import { Row } from '@/components/layout/Row';
+import { Icon, type IconName } from '@/components/media/Icon';
 import type { ColorName } from '@/theme/colors';
-import { Column } from '../layout/Column';
-import { Row } from '../layout/Row';
-import { Icon, type IconName } from '../media/Icon';
 import { Text } from './Text';
 
 interface IconTextProps {

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { Column } from '../layout/Column';
+import { StyleSheet } from 'react-native';
+import { Column } from '@/components/layout/Column';
+import { spacing } from '@/theme/tokens';
 import { Text } from './Text';
 
 interface PageHeadingProps {
@@ -9,7 +11,7 @@ interface PageHeadingProps {
 
 export function PageHeading({ title, description }: PageHeadingProps): ReactNode {
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={styles.heading}>
       <Text variant="headline" role="heading">
         {title}
       </Text>
@@ -17,3 +19,7 @@ export function PageHeading({ title, description }: PageHeadingProps): ReactNode
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { paddingBottom: spacing.xs },
+});

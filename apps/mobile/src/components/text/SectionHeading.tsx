@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Action } from '@/components/buttons/Button';
+import { InlineButton } from '@/components/buttons/InlineButton';
+import { Row } from '@/components/layout/Row';
 import { spacing } from '@/theme/tokens';
-import type { Action } from '../buttons/Button';
-import { InlineButton } from '../buttons/InlineButton';
-import { Row } from '../layout/Row';
 import { Text } from './Text';
 
 interface SectionHeadingProps {
@@ -13,7 +13,7 @@ interface SectionHeadingProps {
 
 export function SectionHeading({ title, action }: SectionHeadingProps): ReactNode {
   return (
-    <Row justify="space-between" style={!action && styles.withoutAction}>
+    <Row justify="space-between" style={action ? styles.withAction : styles.withoutAction}>
       <Text variant="labelStrong" color="mutedText" role="heading">
         {title}
       </Text>
@@ -23,5 +23,7 @@ export function SectionHeading({ title, action }: SectionHeadingProps): ReactNod
 }
 
 const styles = StyleSheet.create({
+  // The action's touch target supplies the space around the title.
+  withAction: { marginBottom: -spacing.sm },
   withoutAction: { paddingTop: spacing.sm },
 });

@@ -1,0 +1,40 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import { Text } from '@/components/text/Text';
+import { Sheet } from './Sheet';
+
+function renderSheet({ isOpen = true, isDismissible = true } = {}) {
+  const onClose = jest.fn();
+  render(
+    <Sheet title="Sort" isOpen={isOpen} isDismissible={isDismissible} onClose={onClose}>
+      <Text>Newest first</Text>
+    </Sheet>,
+  );
+  return { onClose };
+}
+
+it('mounts no content while closed', () => {
+  renderSheet({ isOpen: false });
+
+  expect(screen.queryByText('Newest first')).toBeNull();
+});
+
+it('calls onClose from its close button', () => {
+  const { onClose } = renderSheet();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  [true, 1],
+  [false, 0],
+])('consumes the Android back press when isDismissible is %s', (isDismissible, closeCount) => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const { onClose } = renderSheet({ isDismissible });
+  const handleBackPress = addEventListener.mock.lastCall![1] as () => boolean;
+
+  expect(handleBackPress()).toBe(true);
+  expect(onClose).toHaveBeenCalledTimes(closeCount);
+});
