@@ -13,13 +13,20 @@ export { hasGlutenFreeVariant, toGlutenFreeReference } from './glutenFreeVariant
 export { getMacros, sumMacros } from './macros';
 export { findMostSpecificFood, resolveFoodName, toUnrecognizedReference } from './names';
 export type { Connector } from './parsing/grammar';
-export { findFoodsInText, getTermFoods, scanTerms, type Term } from './parsing/terms';
-export { getPhraseKey } from './parsing/tokens';
+export {
+  findFoodsInText,
+  getTermFoods,
+  isGenericFoodWord,
+  scanTerms,
+  type Term,
+} from './parsing/terms';
+export { getPhraseKey, getStem } from './parsing/tokens';
 export { type FoodState, type FoodUnit, getGrams } from './portions';
 export type { FoodFamily } from './schema';
 export { searchFoods } from './search';
 export {
   containsDairy,
+  FAMILY_NAMES,
   getFodmapGroups,
   getPatternTags,
   isVegetarianFood,

@@ -45,6 +45,8 @@ export function resolveFoodName(text: string): FoodReference {
   const food = findMostSpecificFood(getTermFoods(terms));
   if (!food || terms.some(preventsMatch)) return toUnrecognizedReference(text);
   // "Plain or gluten-free flour" does not state which one was used.
-  const hasAlternative = terms.some((term) => term.kind === 'connector' && term.connector === 'or');
-  return isGlutenFree && !hasAlternative ? toGlutenFreeReference(food) : toFoodReference(food);
+  const isSingleItem = terms.every(
+    (term) => term.kind !== 'connector' || term.connector === 'comma',
+  );
+  return isGlutenFree && isSingleItem ? toGlutenFreeReference(food) : toFoodReference(food);
 }

@@ -7,7 +7,7 @@ export interface PatternTag {
   name: string;
 }
 
-const FAMILY_NAMES: Record<FoodFamily, string> = {
+export const FAMILY_NAMES: Record<FoodFamily, string> = {
   milk: 'dairy',
   egg: 'eggs',
   peanuts: 'peanuts',

@@ -106,7 +106,6 @@ export const CEREALS: FoodDefinition[] = [
     id: 'corn-cereal',
     name: 'corn cereal',
     aliases: ['chex', 'corn pops', 'cocoa puffs', 'trix', 'fruity pebbles'],
-    parentId: 'cereal',
     gluten: 'check_label',
     families: ['corn'],
     per100g: { usdaId: 'fndds:57132000', kcal: 369, proteinG: 7.9, carbsG: 77.1, fatG: 2.6 },
@@ -115,7 +114,6 @@ export const CEREALS: FoodDefinition[] = [
   {
     id: 'granola',
     name: 'granola',
-    parentId: 'cereal',
     gluten: 'oats',
     families: ['nuts'],
     per100g: { usdaId: 'fndds:57227000', kcal: 420, proteinG: 9.8, carbsG: 67.3, fatG: 13 },

@@ -4,7 +4,7 @@ export const DESSERTS: FoodDefinition[] = [
   {
     id: 'dessert',
     name: 'dessert',
-    aliases: ['pud', 'afters'],
+    aliases: ['pud'],
     gluten: 'check_label',
     per100g: { usdaId: 'fndds:53100100', kcal: 352, proteinG: 2.8, carbsG: 53.6, fatG: 14.8 },
     portions: { serving: 100 },

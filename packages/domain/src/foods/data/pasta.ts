@@ -65,7 +65,6 @@ export const PASTA: FoodDefinition[] = [
   {
     id: 'gluten-free-pasta',
     name: 'gluten-free pasta',
-    aliases: ['brown rice pasta'],
     per100g: { usdaId: 'fndds:56140100', kcal: 179, proteinG: 3.2, carbsG: 38, fatG: 1 },
     portions: { serving: 200 },
     uncookedPer100g: { usdaId: 'sr28:20091', kcal: 357, proteinG: 7.5, carbsG: 79.3, fatG: 2.1 },
@@ -80,6 +79,14 @@ export const PASTA: FoodDefinition[] = [
     fodmapGroups: ['gos'],
     per100g: { usdaId: 'fndds:56140100', kcal: 179, proteinG: 3.2, carbsG: 38, fatG: 1 },
     portions: { serving: 200 },
+  },
+  {
+    id: 'brown-rice-pasta',
+    name: 'brown rice pasta',
+    per100g: { usdaId: 'fndds:56140100', kcal: 179, proteinG: 3.2, carbsG: 38, fatG: 1 },
+    portions: { serving: 200 },
+    uncookedPer100g: { usdaId: 'sr28:20091', kcal: 357, proteinG: 7.5, carbsG: 79.3, fatG: 2.1 },
+    uncookedPortions: { cup: 100 },
   },
   {
     id: 'ravioli',

@@ -1,3 +1,4 @@
+import { meanBy } from 'es-toolkit';
 import type { TextRange } from '../../text';
 import type { Food } from '../catalog';
 import type { Lexeme } from './grammar';
@@ -8,8 +9,9 @@ import { type Token, tokenizeFoodText } from './tokens';
 /** A lexeme and its position in the text. */
 export type Term = Lexeme & TextRange;
 
-/** Accepts "1.5", "1,5", "1,000" and "3/4". The result is not finite for any other text. */
+/** Accepts "1.5", "1,5", "1,000", "3/4" and "2-3". The result is not finite for other text. */
 function parseNumber(text: string): number {
+  if (/\d[–-]/.test(text)) return meanBy(text.split(/[–-]/), Number);
   const [numerator, denominator = 1] = text
     .replace(/,(?=\d{3}$)/, '')
     .replace(',', '.')
@@ -17,10 +19,16 @@ function parseNumber(text: string): number {
   return numerator ? Number(numerator) / Number(denominator) : NaN;
 }
 
+/** True for words such as "snack" and "bar", which can stand for a food of any kind. */
+export function isGenericFoodWord(lexeme: Lexeme): boolean {
+  return lexeme.kind === 'occasion' || (lexeme.kind === 'unit' && lexeme.isShape === true);
+}
+
 /** True for "lemon slice" or "chicken bites", which are not simply lemon and chicken. */
 function isUnlistedProduct(previous: Term, current: Lexeme): boolean {
-  const namesProduct = current.kind === 'occasion' || (current.kind === 'unit' && current.isShape);
-  return namesProduct === true && previous.kind === 'food' && previous.food.glutenClass === 'none';
+  return (
+    previous.kind === 'food' && previous.food.glutenClass === 'none' && isGenericFoodWord(current)
+  );
 }
 
 function matchTerms(tokens: Token[]): Term[] {

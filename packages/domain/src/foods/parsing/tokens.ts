@@ -10,7 +10,7 @@ export interface Token extends TextRange {
 
 /** Percentages, times of day and diameters are not amounts. */
 const IGNORED_NUMBER = /\d{1,3}(?:[.:]\d\d?)?[ -]?(?:%|[ap]m\b|inch(?:es)?\b|cm\b)|\d\d?:\d\d/;
-const NUMBER = /\d+(?:[.,/]\d+)?/;
+const NUMBER = /\d+(?:[.,/–-]\d+)?/;
 const LATIN_WORD = /w\/o\b|w\/|[a-zß-öø-ž][a-zß-öø-ž\u0300-\u036f]*(?:['’][a-z]+)?/;
 const PUNCTUATION = /[\n.,;!?&+/()[\]–—•…¼½¾⅓⅔⅛]| - /;
 /** Emoji and other scripts can name a food, so they are tokens too. */
@@ -22,7 +22,7 @@ const TOKEN_PATTERN = new RegExp(
 );
 
 /** `pluralize` returns "browny" for "brownies" and "quich" for "quiches", so endings are unified. */
-function getStem(word: string): string {
+export function getStem(word: string): string {
   if (word.length <= 3) return word;
   const singular = word.endsWith('s') ? pluralize.singular(word) : word;
   if (singular.length > 3 && singular.endsWith('y')) return `${singular.slice(0, -1)}i`;
