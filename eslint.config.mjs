@@ -24,6 +24,7 @@ const platformModules = {
 };
 const screenModules = {
   regex: '(^@|\\.\\.)/screens/|^(\\.\\./)+[A-Z]\\w*/',
+  caseSensitive: true,
   message: 'Only src/navigation imports a screen directory. Move shared code to src/features.',
 };
 const statefulModules = {
