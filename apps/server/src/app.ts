@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { fastify, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
@@ -7,6 +6,7 @@ import { MINUTE_MS } from './durations';
 import { registerAccountRoutes } from './features/account/routes';
 import { registerAuthRoutes } from './features/auth/routes';
 import { registerHealthRoutes } from './features/health/routes';
+import { registerMealRoutes } from './features/meals/routes';
 import { registerMediaRoutes } from './features/media/routes';
 import { registerNotificationRoutes, registerReceiptRoutes } from './features/subscriptions/routes';
 import { registerSyncRoutes } from './features/sync/routes';
@@ -17,6 +17,7 @@ import { handleError, handleUnknownRoute } from './http/errorHandler';
 import { createLoggerOptions, type LogOptions, logResponse } from './http/logging';
 import { registerOpenApi } from './http/openApi';
 import { limitRequestRate, type RateLimits } from './http/rateLimits';
+import { setSecurityHeaders } from './http/securityHeaders';
 import type { FoodPhotoRecognizer } from './services/foodPhoto/FoodPhotoRecognizer';
 import type { Mailer } from './services/mail/Mailer';
 import type { MediaStore } from './services/media/MediaStore';
@@ -58,6 +59,7 @@ function registerAuthenticatedRoutes(scope: App, dependencies: AppDependencies):
   registerAccountRoutes(scope, dependencies);
   registerSyncRoutes(scope, dependencies);
   registerMediaRoutes(scope, dependencies);
+  registerMealRoutes(scope, dependencies);
   registerVenueRoutes(scope, dependencies);
   registerReceiptRoutes(scope, dependencies);
 }
@@ -86,7 +88,7 @@ export async function createApp(
   app.addHook('onResponse', logResponse);
 
   await registerPlugins?.(app);
-  await app.register(helmet);
+  app.addHook('onRequest', setSecurityHeaders);
   await app.register(rateLimit, { global: false });
   limitRequestRate(app, { max: dependencies.rateLimits.requestsPerMinutePerIp });
 

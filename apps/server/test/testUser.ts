@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import type { VerifyCodeResponse } from '@platesift/domain/contracts/account';
+import type { User, VerifyCodeResponse } from '@platesift/domain/contracts/account';
 import type { SyncResponse } from '@platesift/domain/contracts/sync';
 import type { InjectOptions, LightMyRequestResponse } from 'fastify';
 import type { FakeMailer } from '../dev/fakeMailer';
@@ -32,6 +32,7 @@ export function createClient(app: App, token: string) {
     delete: (url: string) => sendRequest({ method: 'DELETE', url }),
     callAi: (url: string, payload: object, idempotencyKey: string = randomUUID()) =>
       sendPost(url, payload, { 'idempotency-key': idempotencyKey }),
+    readUser: async () => parseSuccess<User>(await sendRequest({ url: '/me' })),
     async uploadPhoto(jpeg: Buffer) {
       const response = await sendPost('/media', jpeg, { 'content-type': 'image/jpeg' });
       return parseSuccess<{ photoKey: string }>(response).photoKey;

@@ -19,6 +19,10 @@ function matchExpired(status: StoredOperation['status']): SQL | undefined {
   return and(eq(aiOperations.status, status), lte(aiOperations.expiresAt, Date.now()));
 }
 
+function matchKey(userId: string, idempotencyKey: string): SQL | undefined {
+  return and(eq(aiOperations.userId, userId), eq(aiOperations.idempotencyKey, idempotencyKey));
+}
+
 function matchReservation({ reservationId }: StoredOperation): SQL | undefined {
   return and(eq(aiOperations.reservationId, reservationId), eq(aiOperations.status, 'reserved'));
 }
@@ -64,7 +68,7 @@ export function reserveOperation(
     const [previousOperation] = await transaction
       .select()
       .from(aiOperations)
-      .where(and(eq(aiOperations.userId, userId), eq(aiOperations.idempotencyKey, idempotencyKey)));
+      .where(matchKey(userId, idempotencyKey));
     if (previousOperation) {
       assertReplayable(previousOperation, inputHash);
       return previousOperation;
@@ -105,6 +109,17 @@ export function completeOperation(
       await refundCall(transaction, operation.userId, operation.chargedMonth);
     }
   });
+}
+
+/** Makes the next request with `idempotencyKey` run, and be charged, as a new operation. */
+export async function deleteCompletedOperation(
+  transaction: Executor,
+  userId: string,
+  idempotencyKey: string,
+): Promise<void> {
+  await transaction
+    .delete(aiOperations)
+    .where(and(matchKey(userId, idempotencyKey), eq(aiOperations.status, 'completed')));
 }
 
 export async function purgeExpiredOperations(database: Database): Promise<void> {
