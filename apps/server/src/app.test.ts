@@ -1,0 +1,90 @@
+import { describe, expect, it } from 'vitest';
+import { createChanges } from '../test/records';
+import { countParallelOutcomes, getOutcome } from '../test/responses';
+import { createSecondInstance, useTestServer } from '../test/testServer';
+import { createClient } from '../test/testUser';
+import { DEFAULT_RATE_LIMITS } from './http/rateLimits';
+
+const server = useTestServer();
+const MEBIBYTE = 1024 * 1024;
+const JSON_HEADERS = { 'content-type': 'application/json' };
+
+it('sets security headers', async () => {
+  expect((await server.app.inject('/health')).headers).toMatchObject({
+    'strict-transport-security': expect.stringContaining('max-age='),
+    'x-content-type-options': 'nosniff',
+    'cache-control': 'no-store',
+  });
+});
+
+it('generates the OpenAPI document from the contracts', async () => {
+  const { paths } = (await server.app.inject('/openapi.json')).json();
+
+  const { requestBody, responses } = paths['/auth/verify'].post;
+  expect(requestBody.content['application/json'].schema.required).toEqual(['email', 'code']);
+  expect(Object.keys(responses)).toEqual(['200', 'default']);
+  expect(Object.keys(paths['/media'].post.requestBody.content)).toEqual(['image/jpeg']);
+});
+
+describe('bad input', () => {
+  it.each([
+    ['/unknown', '404 not_found'],
+    ['/media/%zz', '400 invalid_request'],
+  ])('answers GET %s with %s', async (url, expected) => {
+    expect(getOutcome(await server.app.inject(url))).toBe(expected);
+  });
+
+  it.each([
+    ['malformed JSON', '{"cursor":', 'not valid JSON'],
+    ['an empty body', '', 'cannot be empty'],
+    ['a wrong type', '{"cursor":"0","changes":[]}', 'cursor'],
+    ['deep nesting', '['.repeat(100_000) + ']'.repeat(100_000), 'expected object'],
+    ['501 changes', JSON.stringify({ cursor: 0, changes: createChanges('entries', 501) }), '500'],
+  ])('explains %s', async (_name, body, expectedText) => {
+    const user = await server.signIn();
+
+    expect((await user.post('/sync', body, JSON_HEADERS)).json()).toEqual({
+      code: 'invalid_request',
+      message: expect.stringContaining(expectedText),
+    });
+  });
+
+  it.each([
+    ['/auth/email', 'application/json', MEBIBYTE / 8],
+    ['/media', 'image/jpeg', 5 * MEBIBYTE],
+    ['/sync', 'application/json', 8 * MEBIBYTE],
+  ])('names the body limit of %s', async (url, contentType, limit) => {
+    const user = await server.signIn();
+
+    const response = await user.post(url, Buffer.alloc(limit + 1), { 'content-type': contentType });
+
+    expect(getOutcome(response)).toBe('413 payload_too_large');
+    expect(response.json().message).toContain(`${limit} bytes`);
+  });
+});
+
+describe('rate limits', () => {
+  const createLimitedApp = (limits) =>
+    createSecondInstance(server, { rateLimits: { ...DEFAULT_RATE_LIMITS, ...limits } });
+
+  it('limits an IP address before authentication', async () => {
+    const app = await createLimitedApp({ requestsPerMinutePerIp: 1 });
+    await app.inject('/me');
+
+    const response = await app.inject('/me');
+
+    expect(getOutcome(response)).toBe('429 rate_limited');
+    expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
+  });
+
+  it('limits each account separately', async () => {
+    const app = await createLimitedApp({ requestsPerMinutePerAccount: 2 });
+    const users = [await server.signIn(), await server.signIn()];
+
+    const outcomes = await countParallelOutcomes(6, (index) =>
+      createClient(app, users[index % 2].token).get('/me'),
+    );
+
+    expect(outcomes).toEqual({ '200': 4, '429 rate_limited': 2 });
+  });
+});
