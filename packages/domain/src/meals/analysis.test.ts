@@ -63,6 +63,9 @@ describe('gluten risk of a text', () => {
     'sausages and mash with gravy',
     'crispy tofu',
     'fried haddock',
+    'haddock, fried',
+    'meat-free mince',
+    'jacket potato with chilli',
     'stuffed mushrooms',
     'burger, no bun',
   ])('is possible for "%s"', (text) => {
@@ -79,6 +82,10 @@ describe('gluten risk of a text', () => {
     'rice и пельмени',
     'coffee and a snack',
     'tea and a slice',
+    'coffee and a snack at work',
+    'steak and a pint',
+    'corn crunchies',
+    'onion flavoured rings',
     'maybe gluten free pasta',
   ])('is unknown for "%s"', (text) => {
     expect(analyzeMealText(text).glutenRisk).toBe('unknown');
@@ -93,6 +100,8 @@ describe('gluten risk of a text', () => {
     'stir fry with tamari',
     'rice noodles with prawns and lime',
     'pan-fried salmon',
+    'prawns with garlic and chilli',
+    'gluten and dairy free brownie',
     'chiken and brocolli',
     'For lunch, I had a jacket potato with cheddar',
     'ginger ale',

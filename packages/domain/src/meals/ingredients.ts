@@ -26,11 +26,11 @@ import type { Phrase } from './phrases';
 /** After these connectors, a phrase can change the components of the dish before it. */
 const MODIFYING_CONNECTORS = new Set<Connector>(['with', 'on', 'made_with']);
 
-/** Foods that usually have a coating when fried, or a thickened sauce when creamy. */
-const COATED_CATEGORIES = new Set<FoodCategory>(['meat', 'fish', 'shellfish']);
+/** These foods often gain gluten when they are fried, creamy or imitated. */
+const MEAT_AND_FISH_CATEGORIES = new Set<FoodCategory>(['meat', 'curedMeat', 'fish', 'shellfish']);
 
-function getPreparationParts(terms: Term[], mainFood: Food): DishPart[] {
-  if (!COATED_CATEGORIES.has(mainFood.category)) return [];
+function getPreparationParts(terms: Term[], dish: DishPart[]): DishPart[] {
+  if (!dish.some(({ food }) => MEAT_AND_FISH_CATEGORIES.has(food.category))) return [];
   return terms.flatMap((term) => {
     const food = term.kind === 'preparation' && getFood(term.impliedFoodId);
     return food ? { food, isGlutenFree: false, isImplied: true } : [];
@@ -54,7 +54,7 @@ function getPhraseParts({ terms }: Phrase, glutenFreeTerms: Set<Term>): DishPart
     const food = resolvePlantMilk(term.food, mainFood);
     return expandDish({ food, isGlutenFree: glutenFreeTerms.has(term), isImplied: false });
   });
-  return removeDuplicates([...parts, ...getPreparationParts(terms, mainFood)]);
+  return removeDuplicates([...parts, ...getPreparationParts(terms, parts)]);
 }
 
 /** This bounds a dish's size by the catalog's, which keeps parsing linear in the text's length. */
@@ -83,7 +83,11 @@ function getMealParts(phrases: Phrase[]): DishPart[] {
   for (const phrase of phrases) {
     if (phrase.negatedFood) dish = removeComponent(dish, phrase.negatedFood);
     const phraseParts = getPhraseParts(phrase, glutenFreeTerms);
-    if (phraseParts.length === 0) continue;
+    if (phraseParts.length === 0) {
+      // The preparation follows its food in "cod, fried".
+      completedParts.push(...getPreparationParts(phrase.terms, dish));
+      continue;
+    }
 
     const parts = removeReplacedParts(phraseParts, phraseParts, 'with');
     if (MODIFYING_CONNECTORS.has(phrase.connector)) {

@@ -5,6 +5,8 @@ import { analyzeMealText } from './analysis';
 it.each<[string, Record<string, number>]>([
   ['two eggs', { egg: 100 }],
   ['half an avocado', { avocado: 75 }],
+  ['a bowl of 200g rice', { rice: 200 }],
+  ['a piece of 10-12 inch pizza', { pizza: 110 }],
   ['200g rice', { rice: 200 }],
   ['rice (200 g)', { rice: 200 }],
   ['two hundred grams of rice', { rice: 200 }],

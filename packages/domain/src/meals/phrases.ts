@@ -1,11 +1,5 @@
-import {
-  type Connector,
-  type Food,
-  getTermFoods,
-  isGenericFoodWord,
-  scanTerms,
-  type Term,
-} from '../foods';
+import { type Connector, type Food, getTermFoods, scanTerms, type Term } from '../foods';
+import { disambiguateChili, markUnnamedFoods } from './ambiguities';
 
 /** The terms between two connectors, such as "two slices of GF toast". */
 export interface Phrase {
@@ -52,20 +46,9 @@ function applyNegation(phrase: Phrase, text: string): Phrase {
   };
 }
 
-/** In "coffee and a snack" or "tea and a slice", the last word is a food that is not named. */
-function markUnnamedFoods(phrase: Phrase): Phrase {
-  const isAmount = phrase.connector === 'comma' && phrase.terms[0]?.kind === 'number';
-  if (isAmount || phrase.terms.some(({ kind }) => kind === 'food' || kind === 'preposition'))
-    return phrase;
-  const terms = phrase.terms.map((term): Term =>
-    isGenericFoodWord(term) ? { kind: 'unknown', start: term.start, end: term.end } : term,
-  );
-  return { ...phrase, terms };
-}
-
 export function parsePhrases(text: string): Phrase[] {
   const phrases: Phrase[] = [];
-  for (const phrase of splitTerms(scanTerms(text))) {
+  for (const phrase of splitTerms(disambiguateChili(scanTerms(text), text))) {
     const previous = phrases.at(-1);
     const continuesNegation =
       phrase.connector === 'or' && previous?.negatedFood && previous.terms.length === 0;

@@ -30,6 +30,16 @@ export const BISCUITS: FoodDefinition[] = [
     portions: { serving: 35, piece: 30 },
   },
   {
+    id: 'peanut-butter-cookie',
+    name: 'peanut butter cookie',
+    parentId: 'cookie',
+    gluten: 'wheat',
+    families: ['milk', 'peanuts'],
+    fodmapGroups: ['fructans'],
+    per100g: { usdaId: 'fndds:53234000', kcal: 473, proteinG: 8.9, carbsG: 58.1, fatG: 23.8 },
+    portions: { serving: 35, piece: 30 },
+  },
+  {
     id: 'chocolate-chip-cookie',
     name: 'chocolate chip cookie',
     aliases: ['choc chip cookie'],

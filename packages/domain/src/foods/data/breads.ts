@@ -382,6 +382,7 @@ export const BREADS: FoodDefinition[] = [
       'thin crust',
       'thick crust',
       'stuffed crust',
+      'medium crust',
     ],
     gluten: 'wheat',
     fodmapGroups: ['fructans'],

@@ -266,7 +266,7 @@ export const BRITISH_DISHES: FoodDefinition[] = [
   {
     id: 'baby-food',
     name: 'baby food',
-    aliases: ['toddler meal'],
+    aliases: ['toddler meal', 'toddler food'],
     gluten: 'check_label',
     per100g: { usdaId: 'fndds:11480000', kcal: 75, proteinG: 4.9, carbsG: 9.1, fatG: 2.1 },
     portions: { serving: 110, packet: 113 },

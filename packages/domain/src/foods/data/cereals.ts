@@ -148,6 +148,20 @@ export const CEREALS: FoodDefinition[] = [
     portions: { serving: 240, cup: 240 },
   },
   {
+    id: 'buckwheat-porridge',
+    name: 'buckwheat porridge',
+    componentIds: ['buckwheat', 'milk'],
+    per100g: { usdaId: 'fndds:56203066', kcal: 116, proteinG: 5.6, carbsG: 16.2, fatG: 3.2 },
+    portions: { serving: 240, cup: 240 },
+  },
+  {
+    id: 'quinoa-porridge',
+    name: 'quinoa porridge',
+    componentIds: ['quinoa', 'milk'],
+    per100g: { usdaId: 'fndds:56203066', kcal: 116, proteinG: 5.6, carbsG: 16.2, fatG: 3.2 },
+    portions: { serving: 240, cup: 240 },
+  },
+  {
     id: 'semolina-porridge',
     name: 'semolina porridge',
     aliases: ['cream of wheat', 'upma'],

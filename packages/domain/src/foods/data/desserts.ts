@@ -260,7 +260,7 @@ export const DESSERTS: FoodDefinition[] = [
   {
     id: 'ice-cream-bar',
     name: 'ice cream bar',
-    aliases: ['magnum', 'choc ice'],
+    aliases: ['magnum', 'choc ice', 'fudgesicle', 'creamsicle'],
     gluten: 'check_label',
     families: ['milk'],
     fodmapGroups: ['lactose'],
@@ -297,7 +297,7 @@ export const DESSERTS: FoodDefinition[] = [
   {
     id: 'ice-lolly',
     name: 'ice lolly',
-    aliases: ['popsicle', 'ice pop', 'freezer pop', 'snow cone'],
+    aliases: ['popsicle', 'ice pop', 'freezer pop', 'snow cone', 'fruit juice bar'],
     per100g: { usdaId: 'fndds:91610900', kcal: 79, proteinG: 0, carbsG: 19.2, fatG: 0.2 },
     portions: { serving: 50 },
   },

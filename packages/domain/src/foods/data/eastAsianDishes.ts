@@ -154,7 +154,7 @@ export const EAST_ASIAN_DISHES: FoodDefinition[] = [
   {
     id: 'beef-with-broccoli',
     name: 'beef with broccoli',
-    aliases: ['beef and broccoli'],
+    aliases: ['beef and broccoli', 'broccoli beef'],
     componentIds: ['beef', 'broccoli', 'soy-sauce'],
     per100g: { usdaId: 'fndds:27415110', kcal: 160, proteinG: 10.4, carbsG: 5.1, fatG: 10.6 },
     portions: { serving: 250 },

@@ -12,6 +12,7 @@ export const EGGS: FoodDefinition[] = [
   {
     id: 'fried-egg',
     name: 'fried egg',
+    aliases: ['sunny side up', 'egg over easy'],
     parentId: 'egg',
     families: ['egg'],
     per100g: { usdaId: 'fndds:31105030', kcal: 192, proteinG: 11.6, carbsG: 0.9, fatG: 15.8 },

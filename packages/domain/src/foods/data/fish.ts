@@ -11,6 +11,7 @@ export const FISH: FoodDefinition[] = [
   {
     id: 'white-fish',
     name: 'white fish',
+    aliases: ['perch', 'pike', 'carp', 'mullet'],
     parentId: 'fish',
     families: ['fish'],
     per100g: { usdaId: 'fndds:26158110', kcal: 143, proteinG: 22, carbsG: 0, fatG: 5.8 },

@@ -4,6 +4,7 @@ export const FRUIT: FoodDefinition[] = [
   {
     id: 'fruit',
     name: 'fruit',
+    aliases: ['citrus'],
     per100g: { usdaId: 'fndds:63100100', kcal: 68, proteinG: 0.7, carbsG: 16.2, fatG: 0.2 },
     portions: { serving: 75, piece: 150 },
   },
@@ -40,7 +41,7 @@ export const FRUIT: FoodDefinition[] = [
   {
     id: 'clementine',
     name: 'clementine',
-    aliases: ['satsuma', 'mandarin', 'tangerine', 'mandarin orange', 'easy peeler'],
+    aliases: ['satsuma', 'mandarin', 'tangerine', 'mandarin orange', 'easy peeler', 'kumquat'],
     per100g: { usdaId: 'fndds:61100600', kcal: 53, proteinG: 0.8, carbsG: 13.3, fatG: 0.3 },
     portions: { serving: 85, piece: 75 },
   },

@@ -35,6 +35,7 @@ export const HOT_DRINKS: FoodDefinition[] = [
   {
     id: 'white-coffee',
     name: 'white coffee',
+    aliases: ['coffee drink'],
     componentIds: ['coffee', 'milk'],
     per100g: { usdaId: 'fndds:92130010', kcal: 14, proteinG: 0.1, carbsG: 1.9, fatG: 0.7 },
     portions: { serving: 300 },

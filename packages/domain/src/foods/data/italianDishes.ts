@@ -85,7 +85,7 @@ export const ITALIAN_DISHES: FoodDefinition[] = [
   {
     id: 'macaroni-cheese',
     name: 'macaroni cheese',
-    aliases: ['mac and cheese', 'macaroni and cheese', 'mac cheese', 'easy mac'],
+    aliases: ['mac and cheese', 'macaroni and cheese', 'mac cheese', 'easy mac', 'mac n cheese'],
     componentIds: ['pasta', 'cheese-sauce', 'cheese'],
     per100g: { usdaId: 'fndds:58145110', kcal: 223, proteinG: 8.7, carbsG: 23.1, fatG: 10.5 },
     portions: { serving: 230 },

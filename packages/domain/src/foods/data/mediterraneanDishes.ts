@@ -157,7 +157,7 @@ export const MEDITERRANEAN_DISHES: FoodDefinition[] = [
   {
     id: 'coq-au-vin',
     name: 'coq au vin',
-    aliases: ['chicken chasseur', 'chicken marsala', 'chicken piccata'],
+    aliases: ['chicken chasseur', 'chicken marsala', 'chicken piccata', 'veal marsala'],
     componentIds: ['chicken', 'wine', 'flour', 'onion', 'mushroom'],
     per100g: { usdaId: 'fndds:27142100', kcal: 121, proteinG: 10.7, carbsG: 3.5, fatG: 7.2 },
     portions: { serving: 300 },
@@ -169,6 +169,22 @@ export const MEDITERRANEAN_DISHES: FoodDefinition[] = [
     gluten: 'check_label',
     per100g: { usdaId: 'fndds:27113100', kcal: 150, proteinG: 10.1, carbsG: 6.2, fatG: 9.3 },
     portions: { serving: 280 },
+  },
+  {
+    id: 'fricassee',
+    name: 'fricassée',
+    aliases: ['a la king'],
+    componentIds: ['white-sauce', 'onion'],
+    per100g: { usdaId: 'fndds:27142100', kcal: 121, proteinG: 10.7, carbsG: 3.5, fatG: 7.2 },
+    portions: { serving: 280 },
+  },
+  {
+    id: 'pepper-steak',
+    name: 'pepper steak',
+    aliases: ['steak au poivre', 'steak diane'],
+    componentIds: ['steak', 'peppercorn-sauce'],
+    per100g: { usdaId: 'fndds:27416150', kcal: 145, proteinG: 11.9, carbsG: 4.3, fatG: 9.1 },
+    portions: { serving: 220 },
   },
   {
     id: 'goulash',

@@ -163,7 +163,13 @@ export const SANDWICHES: FoodDefinition[] = [
   {
     id: 'peanut-butter-and-jam-sandwich',
     name: 'peanut butter and jam sandwich',
-    aliases: ['peanut butter and jelly sandwich', 'pbj', 'pb and j', 'peanut butter and jelly'],
+    aliases: [
+      'peanut butter and jelly sandwich',
+      'pbj',
+      'pb and j',
+      'peanut butter and jelly',
+      'pb&j',
+    ],
     parentId: 'sandwich',
     componentIds: ['bread', 'peanut-butter', 'jam'],
     per100g: { usdaId: 'fndds:42302010', kcal: 361, proteinG: 11.4, carbsG: 45.2, fatG: 16.6 },

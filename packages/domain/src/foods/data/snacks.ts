@@ -37,6 +37,7 @@ export const SNACKS: FoodDefinition[] = [
       'nacho chips',
       'takis',
       'nacho cheese doritos',
+      'corn nuts',
     ],
     gluten: 'check_label',
     families: ['corn'],
@@ -202,7 +203,7 @@ export const SNACKS: FoodDefinition[] = [
   {
     id: 'pork-scratchings',
     name: 'pork scratchings',
-    aliases: ['pork rinds', 'crackling', 'chicharron'],
+    aliases: ['pork rinds', 'crackling', 'chicharron', 'pork skin rinds'],
     gluten: 'check_label',
     families: ['meat'],
     per100g: { usdaId: 'fndds:22709010', kcal: 544, proteinG: 61.3, carbsG: 0, fatG: 31.3 },

@@ -112,6 +112,13 @@ export const SOFT_DRINKS: FoodDefinition[] = [
     portions: { serving: 248 },
   },
   {
+    id: 'diet-juice-drink',
+    name: 'diet juice drink',
+    aliases: ['diet fruit drink', 'diet fruit juice drink', 'crystal light'],
+    per100g: { usdaId: 'fndds:92550040', kcal: 1, proteinG: 0, carbsG: 0.5, fatG: 0 },
+    portions: { serving: 240 },
+  },
+  {
     id: 'fruit-squash',
     name: 'fruit squash',
     aliases: ['orange squash', 'cordial', 'blackcurrant squash', 'lemon squash', 'glass of squash'],
@@ -207,6 +214,14 @@ export const SOFT_DRINKS: FoodDefinition[] = [
     portions: { serving: 250 },
   },
   {
+    id: 'sugar-free-energy-drink',
+    name: 'sugar-free energy drink',
+    aliases: ['sugar free red bull', 'diet energy drink'],
+    families: ['caffeine'],
+    per100g: { usdaId: 'fndds:95313200', kcal: 4, proteinG: 0.2, carbsG: 0.7, fatG: 0.1 },
+    portions: { serving: 250 },
+  },
+  {
     id: 'sports-drink',
     name: 'sports drink',
     aliases: ['gatorade', 'powerade'],
@@ -228,6 +243,14 @@ export const SOFT_DRINKS: FoodDefinition[] = [
     families: ['caffeine'],
     per100g: { usdaId: 'fndds:92308000', kcal: 32, proteinG: 0, carbsG: 7.9, fatG: 0 },
     portions: { serving: 372 },
+  },
+  {
+    id: 'unsweetened-iced-tea',
+    name: 'unsweetened iced tea',
+    aliases: ['diet iced tea', 'unsweetened iced black tea'],
+    families: ['caffeine'],
+    per100g: { usdaId: 'fndds:92308020', kcal: 1, proteinG: 0, carbsG: 0.3, fatG: 0 },
+    portions: { serving: 360 },
   },
   {
     id: 'bubble-tea',
@@ -285,6 +308,24 @@ export const SOFT_DRINKS: FoodDefinition[] = [
     gluten: 'check_label',
     per100g: { usdaId: 'fndds:92610020', kcal: 88, proteinG: 1.1, carbsG: 20.4, fatG: 0.1 },
     portions: { serving: 248 },
+  },
+  {
+    id: 'eggnog',
+    name: 'eggnog',
+    gluten: 'check_label',
+    families: ['milk', 'egg'],
+    fodmapGroups: ['lactose'],
+    per100g: { usdaId: 'fndds:11531000', kcal: 88, proteinG: 4.5, carbsG: 8.1, fatG: 4.2 },
+    portions: { serving: 256 },
+  },
+  {
+    id: 'infant-formula',
+    name: 'infant formula',
+    aliases: ['formula milk', 'toddler formula'],
+    families: ['milk'],
+    fodmapGroups: ['lactose'],
+    per100g: { usdaId: 'fndds:11710481', kcal: 58, proteinG: 1.7, carbsG: 5.9, fatG: 3.1 },
+    portions: { serving: 120 },
   },
   {
     id: 'protein-shake',

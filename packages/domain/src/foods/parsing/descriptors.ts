@@ -7,7 +7,7 @@ const COOKING_METHODS = `
   chargrilled chilled cooked cooled cured defrosted fermented frozen griddled grilled heated iced
   melted microwave microwaved pickled poached prepared reheated roast roasted salted saute sauteed
   scrambled seared simmered slow smoked softened steamed stewed sweetened thawed toasted warmed
-  whipped wilted frying cooking greasing dusting drizzling roasting boiling`;
+  whipped wilted frying cooking greasing dusting drizzling roasting boiling oven pan rare done`;
 
 const CUTS = `
   beaten boneless chopped chunks chunky coarse coarsely cored crumbled crushed cube cubed cubes cut
@@ -23,7 +23,8 @@ const QUALITIES = `
   lite low mature medium mild mixed natural nonfat organic pink plain pure purple red reduced regular
   ripe runny seedless simple single skinny smooth soft sour sparkling spicy still strong sweet tinned
   unsalted unsmoked unsweetened virgin warm weak white whole wild yellow floury waxy assorted
-  carbonated caffeine calcium calorie enriched fortified sodium vitamin vitamins size optional`;
+  carbonated caffeine calcium calorie enriched fortified sodium vitamin vitamins size optional
+  df granulated liquid lowfat packaged prepackaged skim skimmed unroasted`;
 
 const OPINIONS = `
   amazing comforting decadent delicious delightful easy favorite favourite flavorful flavourful
@@ -34,11 +35,11 @@ const VERBS = `
   am are ate be been bought consisted consisting consumed drank drinking drizzled eat eaten eating
   enjoy enjoyed enjoying featured featuring finished garnish garnished got grabbed had has have
   having included indulged is made munched opted ordered relished savored savoured serve served
-  shared sipped sipping snacked sprinkled start started taste topped tossed was were`;
+  shared sipped sipping snacked sprinkled start started taste topped tossed was washed were`;
 
 const FUNCTION_WORDS = `
   about again all also approx approximately around both by each from her his i it its ive just
-  lots lot me more my myself of off only our out plenty quite really that their them this too up
+  lots lot me more my myself of off only our plenty quite really that their them this too up
   very we which while x`;
 
 const TIMES_AND_LOCATIONS = `

@@ -85,7 +85,7 @@ const SHAPES: [string, FoodUnit][] = [
 
 const SIZES: [string, number][] = [
   ['mini, miniature, tiny, fun size, bite size', 0.4],
-  ['small, little, bit of, kids, snack size', 0.7],
+  ['small, little, bit of, snack size', 0.7],
   ['large, big, generous, heaped, heaping', 1.3],
   ['extra large, huge, massive, giant, jumbo, king size, double', 1.7],
 ];
@@ -105,18 +105,27 @@ const CONNECTORS: [string, Connector][] = [
 
 /** "Egg-free" does not mention egg as an ingredient. "Wheat-free" is not a gluten-free claim. */
 const FREE_FROM_SUBJECTS =
-  'dairy milk lactose egg nut peanut soy soya sugar fat oil salt caffeine alcohol meat wheat grain onion garlic yeast';
+  'dairy milk lactose egg nut peanut soy soya sugar fat oil salt caffeine alcohol wheat grain onion garlic yeast';
 
 const OTHER_ENTRIES: GrammarEntry[] = [
   ['gluten free, glutenfree, gf, g/f, free from gluten', { kind: 'gluten_free' }],
   ['gluten free version, gluten free option, gf version, gf option', { kind: 'gluten_free' }],
+  ['gluten and dairy free, gluten & dairy free, gluten and wheat free', { kind: 'gluten_free' }],
+  ['dairy and gluten free, wheat and gluten free', { kind: 'gluten_free' }],
   ['a, an, another', { kind: 'article' }],
   ['the, any, some, added, extra', { kind: 'determiner' }],
   ['for, at, during, as, after, before, to', { kind: 'preposition' }],
-  ['breakfast, brunch, lunch, dinner, supper, snack, meal, treat, drink', { kind: 'occasion' }],
+  [
+    'breakfast, brunch, lunch, dinner, supper, snack, meal, treat, drink, roast',
+    { kind: 'occasion' },
+  ],
   ['raw, uncooked, dry, dried', { kind: 'uncooked' }],
   ['flavour, flavor, flavoured, flavored', { kind: 'flavor' }],
   ['fried, crunchy, crisp', { kind: 'preparation', impliedFoodId: 'crispy-coating' }],
+  [
+    'vegan, vegetarian, meatless, meat free, plant based',
+    { kind: 'preparation', impliedFoodId: 'meat-substitute' },
+  ],
   ['creamy', { kind: 'preparation', impliedFoodId: 'sauce' }],
   [
     'pan fried, air fried, free range, corn fed, grass fed, low fat, low carb',

@@ -53,6 +53,14 @@ export const getLexicon = once((): Lexicon => {
   return lexicon;
 });
 
+/** The plural of an adjective names a product, as in "corn crunchies". */
+function resolvePlural(word: string, lexeme: Lexeme): Lexeme {
+  if (!word.endsWith('s')) return lexeme;
+  const isAdjective = lexeme.kind === 'preparation' || lexeme.kind === 'size';
+  if (isAdjective && !word.endsWith('ss')) return { kind: 'unknown' };
+  return getLexicon().pluralOnlyLexemes.get(word) ?? lexeme;
+}
+
 interface PhraseMatch {
   lexeme: Lexeme;
   tokenCount: number;
@@ -60,7 +68,7 @@ interface PhraseMatch {
 
 /** Returns the longest phrase that starts at `tokens[startIndex]`, or that token as unknown. */
 export function matchPhrase(tokens: Token[], startIndex: number): PhraseMatch {
-  const { root, pluralOnlyLexemes, descriptors } = getLexicon();
+  const { root, descriptors } = getLexicon();
   const word = tokens[startIndex]?.text ?? '';
   let lexeme: Lexeme = { kind: descriptors.has(word) ? 'descriptor' : 'unknown' };
   let tokenCount = 1;
@@ -74,6 +82,5 @@ export function matchPhrase(tokens: Token[], startIndex: number): PhraseMatch {
       tokenCount = index - startIndex + 1;
     }
   }
-  if (tokenCount === 1) lexeme = pluralOnlyLexemes.get(word) ?? lexeme;
-  return { lexeme, tokenCount };
+  return { lexeme: tokenCount === 1 ? resolvePlural(word, lexeme) : lexeme, tokenCount };
 }

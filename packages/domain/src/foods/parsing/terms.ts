@@ -9,6 +9,8 @@ import { type Token, tokenizeFoodText } from './tokens';
 /** A lexeme and its position in the text. */
 export type Term = Lexeme & TextRange;
 
+const ADJECTIVE_KINDS = new Set<Lexeme['kind']>(['descriptor', 'size', 'flavor']);
+
 /** Accepts "1.5", "1,5", "1,000", "3/4" and "2-3". The result is not finite for other text. */
 function parseNumber(text: string): number {
   if (/\d[–-]/.test(text)) return meanBy(text.split(/[–-]/), Number);
@@ -33,22 +35,23 @@ function isUnlistedProduct(previous: Term, current: Lexeme): boolean {
 
 function matchTerms(tokens: Token[]): Term[] {
   const terms: Term[] = [];
+  let lastSignificantTerm: Term | undefined;
   let index = 0;
   for (let token = tokens[0]; token; token = tokens[index]) {
     const { lexeme, tokenCount } = matchPhrase(tokens, index);
     index += tokenCount;
     const { start } = token;
     const { end } = tokens[index - 1] ?? token;
-    const previous = terms.at(-1);
     const value = lexeme.kind === 'unknown' ? parseNumber(token.text) : NaN;
 
     if (Number.isFinite(value)) {
       terms.push({ kind: 'number', value, start, end });
-    } else if (previous && isUnlistedProduct(previous, lexeme)) {
-      terms.push({ kind: 'unknown', start: previous.start, end });
+    } else if (lastSignificantTerm && isUnlistedProduct(lastSignificantTerm, lexeme)) {
+      terms.push({ kind: 'unknown', start: lastSignificantTerm.start, end });
     } else {
       terms.push({ start, end, ...lexeme });
     }
+    if (!ADJECTIVE_KINDS.has(lexeme.kind)) lastSignificantTerm = terms.at(-1);
   }
   return terms;
 }
