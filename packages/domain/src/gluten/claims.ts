@@ -12,9 +12,17 @@ import {
 
 /** The largest distance between a claim and its food, as in "gluten free white sliced bread". */
 const MAX_CLAIM_DISTANCE = 5;
+const MAX_FOOTNOTE_MARK_LENGTH = 8;
+
+/** With one of these, a claim describes the factory, the ingredients or another product. */
+const OTHER_SUBJECT_ROLES: Role[] = [...ADVISORY_ROLES, 'heading', 'serving', 'otherProduct'];
 
 function isClaimToken(token: Token, section: Section): boolean {
   return hasRole(token, 'claim') || (hasRole(token, 'gluten') && section.negatedTokens.has(token));
+}
+
+function isWheatFreeToken(token: Token, section: Section): boolean {
+  return hasRole(token, 'wheat') && section.negatedTokens.has(token);
 }
 
 function hasOtherFood(item: Item, section: Section): boolean {
@@ -23,8 +31,10 @@ function hasOtherFood(item: Item, section: Section): boolean {
 
 /** True for "not gluten-free", "we cannot guarantee that it is gluten-free" and "Gluten-free: no". */
 export function hasDeniedClaim(item: Item, section: Section): boolean {
-  const claimIndex = item.tokens.findLastIndex((token) => isClaimToken(token, section));
-  if (claimIndex < 0) return false;
+  const hasClaim = item.tokens.some(
+    (token) => isClaimToken(token, section) || isWheatFreeToken(token, section),
+  );
+  if (!hasClaim) return false;
   const answer = item.children[0]?.tokens ?? [];
   return (
     (answer.length === 1 && hasRole(answer[0], 'negator')) ||
@@ -63,15 +73,8 @@ export function getIngredientClaim(
   const description = getDescription(item, index, section);
   if (description.some((token) => hasRole(token, 'denial'))) return null;
   if (description.some((token) => isClaimToken(token, section))) return 'gluten_free';
-  const isWheatFree = description.some(
-    (token) => hasRole(token, 'wheat') && section.negatedTokens.has(token),
-  );
-  return isWheatFree ? 'wheat_free' : null;
+  return description.some((token) => isWheatFreeToken(token, section)) ? 'wheat_free' : null;
 }
-
-/** With one of these, a claim describes the factory, the ingredients or another product. */
-const OTHER_SUBJECT_ROLES: Role[] = [...ADVISORY_ROLES, 'heading', 'serving'];
-const MAX_FOOTNOTE_MARK_LENGTH = 8;
 
 /** True for "*gluten-free", which covers only the ingredients that have the same mark. */
 function isFootnote(text: string, item: Item): boolean {
@@ -81,10 +84,11 @@ function isFootnote(text: string, item: Item): boolean {
 
 /** True if `item` claims that the whole product is gluten-free. */
 export function isProductClaim(text: string, item: Item, section: Section): boolean {
-  if (!item.tokens.some((token) => isClaimToken(token, section))) return false;
+  const claimIndex = item.tokens.findIndex((token) => isClaimToken(token, section));
+  if (claimIndex < 0 || hasRole(item.tokens[claimIndex - 1], 'preposition')) return false;
   if (section.kind === 'serving' || hasDeniedClaim(item, section)) return false;
   if (item.tokens.some((token) => hasAnyRole(token, OTHER_SUBJECT_ROLES))) return false;
-  if (section.isTitle) return true;
+  if (section.isTitle && !item.parent) return true;
 
   const describesParent = item.parent?.tokens.slice(-MAX_CLAIM_DISTANCE).some(isFood) ?? false;
   return !describesParent && !hasOtherFood(item, section) && !isFootnote(text, item);

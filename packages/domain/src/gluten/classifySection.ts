@@ -1,15 +1,8 @@
-import {
-  hasRole,
-  isFood,
-  isProse,
-  isUnknownWord,
-  isWord,
-  type Item,
-  type Section,
-} from '../labels';
+import { hasRole, isProse, type Item, type Section } from '../labels';
 import type { TextRange } from '../text';
 import { classifyItem, type ItemContext } from './classifyItem';
 import type { Classification, FindingKind } from './types';
+import { hasUnreadableAllergens } from './unreadableAllergens';
 
 export type LabelContext = Omit<ItemContext, 'section' | 'includesImpliedSources'>;
 
@@ -23,7 +16,6 @@ export interface ClassifiedRange {
 /** A longer "serving suggestion" has probably run into the ingredient list. */
 const MAX_SERVING_TOKEN_COUNT = 20;
 const MAX_QUOTED_PARENT_LENGTH = 80;
-const MIN_UNREAD_ALLERGEN_LENGTH = 3;
 
 /** The kinds that keep their meaning inside an advisory. */
 const STATEMENT_KINDS: FindingKind[] = ['gluten_warning', 'misreading'];
@@ -31,26 +23,6 @@ const STATEMENT_KINDS: FindingKind[] = ['gluten_warning', 'misreading'];
 /** In packet text, "biscuit" is an ingredient only between commas, with no prose beside it. */
 function isEnumerated(item: Item, index: number, items: Item[]): boolean {
   return items.length > 2 && index > 0 && !item.tokens.some(isProse);
-}
-
-/** True if an advisory names no allergen, stops in mid-list, or has an entry that is not a word. */
-function isUnreadableAdvisory({ tokens }: Section, items: Item[]): boolean {
-  const cueIndex = tokens.findIndex((token) => hasRole(token, 'advisory'));
-  if (cueIndex < 0) return tokens.length === 1;
-
-  const lastToken = tokens.at(-1);
-  const isCutOff = lastToken?.text === ',' || hasRole(lastToken, 'conjunction');
-  const hasSubject = tokens
-    .slice(cueIndex)
-    .some((token) => isFood(token) || hasRole(token, 'audience'));
-  const hasUnknownEntry = items.some(
-    (item) =>
-      item.end - item.start >= MIN_UNREAD_ALLERGEN_LENGTH &&
-      item.tokens.filter(isWord).every(isUnknownWord),
-  );
-  const endsInUnknownEntry =
-    isUnknownWord(tokens.findLast(isWord)) && hasRole(tokens.filter(isWord).at(-2), 'conjunction');
-  return isCutOff || !hasSubject || hasUnknownEntry || endsInUnknownEntry;
 }
 
 /** "Including cereals containing gluten" names gluten, except in "see ingredients in bold". */
@@ -102,7 +74,7 @@ export function classifySection(
   const named = isStatement ? itemRanges.flatMap((range) => range.classifications) : [];
   if (hasGlutenReference(section)) named.push({ kind: 'source', grain: null });
   const classifications = named.map(kind === 'advisory' ? convertToAdvisory : convertToDeclaration);
-  if (kind === 'advisory' && isUnreadableAdvisory(section, items)) {
+  if (hasUnreadableAllergens(section)) {
     classifications.push({ kind: 'unreadable_advisory', grain: null });
   }
   const statementRange = { highlightRange: section, ingredientRange: section, classifications };

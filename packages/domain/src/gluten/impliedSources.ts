@@ -14,17 +14,22 @@ import type { Classification } from './types';
 const MAX_QUALIFIER_DISTANCE = 4;
 /** A sub-list is ordered by weight, so its flour is among its first items. */
 const MAX_INSPECTED_CHILD_COUNT = 12;
-const MAX_CHILD_TOKEN_COUNT = 10;
+const MAX_NAME_TOKEN_COUNT = 10;
 
 const CROP_ROLES: Role[] = ['glutenFreeCrop', 'buckwheat', 'glutinousRice', 'oats'];
 const STAPLE_ROLES: Role[] = [...GRAIN_ROLES, 'milledProduct', 'starch'];
-const FLOUR_SOURCE_ROLES: Role[] = [...CROP_ROLES, ...STAPLE_ROLES];
+
 const TRANSPARENT_ROLES: Role[] = ['modifier', 'milledProduct', 'genericCereal'];
 
 /** The languages that say "rice flour", where the others say "flour of rice". */
 const QUALIFIER_FIRST_LANGUAGES: Language[] = ['en', 'de', 'nl'];
 
 const UNSPECIFIED_SOURCE: Classification = { kind: 'unspecified_source', grain: null };
+
+/** Returns the roles of the crops that `product` can be made from instead of wheat. */
+function getCropRoles(product: Token | undefined): Role[] {
+  return hasRole(product, 'groundProduct') ? [...CROP_ROLES, 'seedCrop'] : CROP_ROLES;
+}
 
 /** Returns the words that can say what the product at `index` is made from. */
 function findQualifiers(tokens: Token[], index: number): (Token | undefined)[] {
@@ -40,48 +45,62 @@ function findQualifiers(tokens: Token[], index: number): (Token | undefined)[] {
     .slice(index + 1, index + 1 + MAX_QUALIFIER_DISTANCE)
     .filter((token) => token.kind !== 'quantity' && !hasRole(token, 'modifier'));
   const hasConnector = hasRole(after[0], 'connector');
+  const sharesQualifierLastLanguage = languages.some(
+    (language) => !isQualifierFirst(language) && after[0]?.term?.languages.has(language),
+  );
   return [
     languages.some(isQualifierFirst) ? before.findLast(isQualifier) : undefined,
     hasConnector ? after[1] : undefined,
-    languages.every(isQualifierFirst) ? undefined : after[0],
+    sharesQualifierLastLanguage ? after[0] : undefined,
   ];
 }
 
+function getFoods(item: Item): Token[] {
+  return item.tokens.slice(0, MAX_NAME_TOKEN_COUNT).filter(isFood);
+}
+
+function getMainChildren(item: Item): Item[] {
+  return item.children.slice(0, MAX_INSPECTED_CHILD_COUNT);
+}
+
+function namesOnlyAllergens(item: Item): boolean {
+  return getFoods(item).every((food) => hasRole(food, 'allergen'));
+}
+
 /** True for "rice" and "potato starch", but not for "sunflower oil". */
-function namesFlourSource(item: Item): boolean {
-  const foods = item.tokens.slice(0, MAX_CHILD_TOKEN_COUNT).filter(isFood);
+function namesFlourSource(item: Item, cropRoles: Role[]): boolean {
+  const foods = getFoods(item);
   return (
     foods.some((food) => hasAnyRole(food, STAPLE_ROLES)) ||
-    (foods.some((food) => !hasRole(food, 'allergen')) &&
-      foods.every((food) => hasAnyRole(food, FLOUR_SOURCE_ROLES)))
+    (!namesOnlyAllergens(item) && foods.every((food) => hasAnyRole(food, cropRoles)))
+  );
+}
+
+function isLastFood({ tokens }: Item, index: number): boolean {
+  return (
+    tokens.length - index <= MAX_NAME_TOKEN_COUNT &&
+    !tokens.slice(index + 1).some((token) => hasAnyRole(token, ['conjunction', 'preposition']))
   );
 }
 
 /** True if the sub-list gives the food's composition, unlike "biscuit (contains milk, soya)". */
 function hasDecidingSubList(item: Item, index: number): boolean {
-  const following = item.tokens.slice(index + 1, index + 2 + MAX_CHILD_TOKEN_COUNT);
-  // In "pasta with sauce (tomato, corn starch)", the sub-list describes the sauce.
-  const endsItem =
-    following.length <= MAX_CHILD_TOKEN_COUNT &&
-    !following.some((token) => hasAnyRole(token, ['conjunction', 'preposition']));
-  const children = item.children.slice(0, MAX_INSPECTED_CHILD_COUNT);
   const token = item.tokens[index];
-
+  const children = getMainChildren(item);
   if (hasRole(token, 'unspecifiedSource')) {
-    const namesIngredient = ({ tokens }: Item): boolean =>
-      tokens
-        .slice(0, MAX_CHILD_TOKEN_COUNT)
-        .some((word) => isFood(word) && !hasRole(word, 'allergen'));
-    return endsItem && children.length > 1 && children.some(namesIngredient);
+    return isLastFood(item, index) && children.length > 1 && !children.every(namesOnlyAllergens);
   }
-  const components = children.flatMap((child) => [
-    child,
-    ...child.children.slice(0, MAX_INSPECTED_CHILD_COUNT),
-  ]);
-  if (endsItem) return components.some(namesFlourSource);
-  return components.some(({ tokens }) =>
-    tokens.slice(0, MAX_CHILD_TOKEN_COUNT).some((word) => hasRole(word, 'milledProduct')),
-  );
+
+  const components = [...children, ...children.flatMap(getMainChildren)];
+  if (isLastFood(item, index)) {
+    return components.some((component) => namesFlourSource(component, getCropRoles(token)));
+  }
+  // The sub-list of "biscuit with cocoa (rice flour, …)" covers both foods. That of "pasta with
+  // sauce (tomato, rice flour)" does not, and shows it by not starting with the flour.
+  return children
+    .slice(0, 1)
+    .flatMap(getFoods)
+    .some((food) => hasRole(food, 'milledProduct'));
 }
 
 /** True for "biscuit flavour", "cookie dough flavour" and "arôme biscuit". */
@@ -102,9 +121,9 @@ export function classifyImpliedSource(item: Item, index: number): Classification
 
   if (hasAnyRole(token, ['milledProduct', 'genericCereal'])) {
     const qualifiers = findQualifiers(item.tokens, index);
-    if (qualifiers.some((qualifier) => hasAnyRole(qualifier, CROP_ROLES))) return null;
-    if (hasRole(token, 'genericCereal') || qualifiers.some(isUnknownWord))
-      return UNSPECIFIED_SOURCE;
+    if (qualifiers.some((qualifier) => hasAnyRole(qualifier, getCropRoles(token)))) return null;
+    const hasUnknownCrop = hasRole(token, 'groundProduct') && qualifiers.some(isUnknownWord);
+    if (hasUnknownCrop || hasRole(token, 'genericCereal')) return UNSPECIFIED_SOURCE;
   } else if (namesFlavoring(item, index)) {
     return null;
   }

@@ -1,9 +1,9 @@
-import { uniq } from 'es-toolkit';
+import { lowerFirst, uniq, upperFirst } from 'es-toolkit';
 import type { LabelOutcome } from '../contracts/labels';
 import type { DietSettings, ProductScanFields, RiskAssessment } from '../records';
 import { assessLabelText } from './assessLabelText';
 import { getGlutenRisk, getSeverityRank, isWarning } from './outcomes';
-import type { LabelAssessment } from './types';
+import type { GlutenFlag, LabelAssessment } from './types';
 
 export type ScanInput = Pick<
   ProductScanFields,
@@ -53,14 +53,16 @@ export function getStoredAssessment({
   };
 }
 
+function formatRiskReason({ ingredient, ingredientIndex, reason }: GlutenFlag): string {
+  const isQuotable = ingredientIndex !== null && ingredient.length <= MAX_QUOTED_INGREDIENT_LENGTH;
+  return isQuotable ? `${upperFirst(ingredient)}: ${lowerFirst(reason)}` : reason;
+}
+
 /** Returns the gluten risk of a diary entry that is created from a scan. */
 export function getScanRisk({ outcome, flagged }: LabelAssessment): RiskAssessment {
-  const flagReasons = flagged.map(
-    ({ ingredient, reason }) =>
-      `${Array.from(ingredient).slice(0, MAX_QUOTED_INGREDIENT_LENGTH).join('')} – ${reason}`,
-  );
   return {
     glutenRisk: getGlutenRisk(outcome),
-    riskReasons: flagReasons.length > 0 ? uniq(flagReasons) : [OUTCOME_REASONS[outcome]],
+    riskReasons:
+      flagged.length > 0 ? uniq(flagged.map(formatRiskReason)) : [OUTCOME_REASONS[outcome]],
   };
 }

@@ -1,5 +1,5 @@
 import { GRAIN_ROLES, IMPLIED_SOURCE_ROLES } from './roleGroups';
-import { hasAnyRole, hasRole, isFood, isSeparator, isWord, type Token } from './tokens';
+import { hasAnyRole, hasRole, isFood, isProse, isSeparator, isWord, type Token } from './tokens';
 import type { Role } from './vocabulary/types';
 
 /** Bounds the work for each negation. Real "free from" lists are shorter. */
@@ -28,10 +28,11 @@ function splitMembers(tokens: Token[]): Token[][] {
   return members.filter((member) => member.length > 0);
 }
 
-/** True for "wheat", but not for the ingredients "wheat flour" and "wheat 20%". */
+/** True for "wheat" and "de blé", but not for "wheat flour", "wheat 20%" or "made with wheat". */
 function isAllergenName(member: Token[]): boolean {
-  const foods = member.filter(isFood);
-  return foods.length === 1 && isNegatable(foods[0]) && member.every(isWord);
+  const [name, next, ...rest] = hasRole(member[0], 'connector') ? member.slice(1) : member;
+  // Prose after the name is the next statement, on a packet that omits its full stops.
+  return isNegatable(name) && (next === undefined || (isProse(next) && !rest.some(isFood)));
 }
 
 function isOtherShortName(member: Token[]): boolean {

@@ -8,17 +8,27 @@ const MIN_KNOWN_WORD_SHARE = 0.55;
 const MIN_HEADED_KNOWN_WORD_SHARE = 0.75;
 const MAX_FOREIGN_WORD_SHARE = 0.04;
 
-const NON_LATIN_WORD_PATTERN = /[^\d a-z]{2}/;
+/** The Spanish and Italian headings that Portuguese and Romanian share, with many food words. */
+const AMBIGUOUS_HEADINGS = new Set(['ingredientes', 'ingrediente']);
+
+/** One ideograph, or two other non-Latin letters: a single one may be the Greek letter of "µg". */
+const NON_LATIN_WORD_PATTERN = /[\u4e00-\u9fff]|[^\d a-z]{2}/;
 
 function isForeignWord(token: Token): boolean {
   return hasRole(token, 'foreign') || (isWord(token) && NON_LATIN_WORD_PATTERN.test(token.text));
 }
 
-/** True for the list in a supported language on a packet that also has other languages. */
-function isSelfContainedList({ kind, followsHeading, tokens }: Section): boolean {
+/** True for the list in a supported language on a packet that may also have other languages. */
+function isSelfContainedList(
+  { kind, tokens }: Section,
+  index: number,
+  sections: Section[],
+): boolean {
+  const previous = sections[index - 1];
   return (
     kind === 'list' &&
-    followsHeading &&
+    previous?.kind === 'heading' &&
+    !previous.tokens.some((token) => AMBIGUOUS_HEADINGS.has(token.text)) &&
     !tokens.some(isForeignWord) &&
     getKnownWordShare(tokens) >= MIN_HEADED_KNOWN_WORD_SHARE
   );
@@ -26,9 +36,9 @@ function isSelfContainedList({ kind, followsHeading, tokens }: Section): boolean
 
 /** Returns why `sections` have no ingredient list that the vocabulary covers, or null. */
 export function findUnreadableCause(sections: Section[]): IncompleteCause | null {
-  if (sections.some(isSelfContainedList)) return null;
-
   const words = sections.flatMap((section) => section.tokens.filter(isWord));
+  if (words.some((word) => hasRole(word, 'foreignGrain'))) return 'unsupported_language';
+  if (sections.some(isSelfContainedList)) return null;
   if (words.filter(isForeignWord).length > MAX_FOREIGN_WORD_SHARE * words.length) {
     return 'unsupported_language';
   }

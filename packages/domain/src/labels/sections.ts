@@ -33,7 +33,7 @@ export interface Section extends TextRange {
   tokens: Token[];
   /** The terms that the section states to be absent. */
   negatedTokens: Set<Token>;
-  followsHeading: boolean;
+  isLast: boolean;
   /** True for text above the first heading that is not an ingredient list. */
   isTitle: boolean;
 }
@@ -47,6 +47,9 @@ interface ClauseContext {
 
 const DECLARED_ROLES: Role[] = [...GRAIN_ROLES, 'genericCereal', 'allergen'];
 const MIN_KNOWN_WORD_SHARE = 0.4;
+const MIN_NUTRITION_ROW_COUNT = 3;
+/** Under a heading, a list without a full stop may run on into packet text. */
+const MAX_HEADED_PROSE_RATIO = 3;
 /** The number of prose words that a cue such as "best before" counts as. */
 const PACKAGING_CUE_WEIGHT = 3;
 /** A colon, the two parts of a decimal number, and a unit. */
@@ -64,12 +67,22 @@ function isFollowedByWeight(tokens: Token[], index: number): boolean {
   return /^(: )?\d[\d ]*m?g\b/.test(following.map((token) => token.text).join(' '));
 }
 
+function hasOnlyNutrientAmounts(tokens: Token[]): boolean {
+  const foods = tokens.filter(isFood);
+  const quantityCount = tokens.filter((token) => token.kind === 'quantity').length;
+  return (
+    Math.min(foods.length, quantityCount) >= MIN_NUTRITION_ROW_COUNT &&
+    foods.every((food) => hasRole(food, 'nutrient'))
+  );
+}
+
 /** Returns the foods that suggest an ingredient list, rather than a claim or a nutrition table. */
 function findListedFoods({ tokens }: Clause, context: ClauseContext): Token[] {
+  const isNutritionTable = context.isInNutritionTable || hasOnlyNutrientAmounts(tokens);
   return tokens.filter((token, index) => {
     if (!isFood(token) || context.negatedTokens.has(token)) return false;
     if (!hasRole(token, 'nutrient')) return true;
-    return !context.isInNutritionTable && !isFollowedByWeight(tokens, index);
+    return !isNutritionTable && !isFollowedByWeight(tokens, index);
   });
 }
 
@@ -79,7 +92,7 @@ function classifyByWords(clause: Clause, context: ClauseContext): SectionKind {
     clause.tokens.filter(isProse).length + (clause.cue === null ? 0 : PACKAGING_CUE_WEIGHT);
 
   const isHeaded = context.followsHeading && clause.cue === null;
-  const isList = foodCount > (isHeaded ? proseCount / 3 : proseCount);
+  const isList = foodCount > (isHeaded ? proseCount / MAX_HEADED_PROSE_RATIO : proseCount);
   if (isList && getKnownWordShare(clause.tokens) >= MIN_KNOWN_WORD_SHARE) return 'list';
   return !isList && proseCount > foodCount ? 'packaging' : 'other';
 }
@@ -128,7 +141,7 @@ export function parseSections(text: string): Section[] {
       kind,
       tokens,
       negatedTokens,
-      followsHeading,
+      isLast: index === clauses.length - 1,
       isTitle: false,
     };
   });

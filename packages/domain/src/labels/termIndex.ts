@@ -3,6 +3,7 @@ import { tokenizeWords } from '../text';
 import { splitCompound } from './compounds';
 import { LEXICONS } from './lexicon';
 import {
+  UNSUPPORTED_LANGUAGE_GRAINS,
   UNSUPPORTED_LANGUAGE_NEGATORS,
   UNSUPPORTED_LANGUAGE_WORDS,
 } from './lexicon/unsupportedLanguages';
@@ -56,6 +57,9 @@ export const getTermIndex = once((): TermIndex => {
   for (const language of LANGUAGES) addLanguage(index, language);
   for (const list of Object.values(UNSUPPORTED_LANGUAGE_WORDS)) {
     for (const word of list.split(/\s+/)) addPhrase(index, word, ['foreign']);
+  }
+  for (const word of UNSUPPORTED_LANGUAGE_GRAINS.split(/\s+/)) {
+    addPhrase(index, word, ['foreign', 'foreignGrain']);
   }
   for (const phrase of UNSUPPORTED_LANGUAGE_NEGATORS.split(',')) {
     addPhrase(index, phrase, ['foreign', 'negator']);

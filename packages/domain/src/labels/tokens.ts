@@ -134,7 +134,8 @@ function matchPhrase(
   startIndex: number,
 ): { phrase: Token; tokenCount: number } {
   const { terms, phrasePrefixes } = getTermIndex();
-  let match = { phrase: { ...first, term: findWordTerm(first.text) }, tokenCount: 1 };
+  const word = isWord(first) ? { ...first, term: findWordTerm(first.text) } : first;
+  let match = { phrase: word, tokenCount: 1 };
   let key = first.text;
   for (let tokenCount = 2; phrasePrefixes.has(key); tokenCount += 1) {
     const last = tokens[startIndex + tokenCount - 1];
@@ -152,9 +153,9 @@ export function tokenizeLabel(text: string): Token[] {
   let nextIndex = 0;
   splitIntoTokens(text).forEach((token, index, singleTokens) => {
     if (index < nextIndex) return;
-    const match = isWord(token) ? matchPhrase(token, singleTokens, index) : undefined;
-    tokens.push(match?.phrase ?? token);
-    nextIndex = index + (match?.tokenCount ?? 1);
+    const { phrase, tokenCount } = matchPhrase(token, singleTokens, index);
+    tokens.push(phrase);
+    nextIndex = index + tokenCount;
   });
   return tokens;
 }

@@ -6,7 +6,14 @@ const MIN_COMPOUND_HEAD_LENGTH = 4;
 const MAX_COMPOUND_LENGTH = 40;
 
 /** The roles that an inflected or compound form keeps. Gluten terms and cues match exactly. */
-const INHERITED_ROLES: Role[] = ['food', 'descriptor', 'prose', 'glutenFreeCrop', 'modifier'];
+const INHERITED_ROLES: Role[] = [
+  'food',
+  'descriptor',
+  'prose',
+  'glutenFreeCrop',
+  'seedCrop',
+  'modifier',
+];
 
 const INFLECTIONS = [
   { ending: 's', baseEndings: [''], languages: ['en', 'fr', 'es', 'de', 'nl'] },

@@ -1,1 +1,6 @@
-export { deriveProductRecord, isUsableSubmission, type ProductSubmission } from './productRecord';
+export {
+  deriveProductRecord,
+  isUsableSubmission,
+  type ProductSubmission,
+  RECENT_SUBMISSION_AGE_MS,
+} from './productRecord';

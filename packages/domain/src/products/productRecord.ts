@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { orderBy, sum, zip } from 'es-toolkit';
+import { intersection, orderBy, partition } from 'es-toolkit';
 import type { LabelOutcome, ProductResponse } from '../contracts/labels';
-import { assessLabelText, getSeverityRank, isWarning } from '../gluten';
+import { assessLabelText, getSeverityRank, isWarning, type LabelOptions } from '../gluten';
 import { DEFAULT_DIET_SETTINGS, type IncompleteCause, MAX_LABEL_TEXT_LENGTH } from '../records';
 
 /** One account's reading of a product's label. */
@@ -29,12 +29,12 @@ interface Report extends ProductSubmission {
   sharedText: string;
   /** With default settings. */
   outcome: LabelOutcome;
-  /** The outcome's severity rank under each of `VIEWER_OPTIONS`. */
-  severityRanks: number[];
 }
 
+/** Recipes change, so an older submission can warn but cannot reassure. */
+export const RECENT_SUBMISSION_AGE_MS = 365 * millisecondsInDay;
+
 const CLAIM_LINE = 'Gluten-free.\n';
-const MAX_SUBMISSION_AGE_MS = 365 * millisecondsInDay;
 const MIN_AGREEING_ACCOUNT_COUNT = 2;
 
 /** Everything on a viewer's phone that can lift a warning from the shared text. */
@@ -45,28 +45,29 @@ const VIEWER_OPTIONS = [false, true].flatMap((eatsGlutenFreeOats) =>
   })),
 );
 
-function getSharedText({ ingredientsText, hasConfirmedClaim }: ProductSubmission): string {
-  const needsClaimLine =
-    hasConfirmedClaim &&
-    ingredientsText.length + CLAIM_LINE.length <= MAX_LABEL_TEXT_LENGTH &&
-    !assessLabelText(ingredientsText).hasGlutenFreeClaim;
-  return needsClaimLine ? CLAIM_LINE + ingredientsText : ingredientsText;
+/** Assesses `text` as a viewer's phone does. */
+function getSharedOutcome(text: string, options: LabelOptions): LabelOutcome {
+  return assessLabelText(text, { ...options, source: 'product_record' }).outcome;
 }
 
-function createReport(submission: ProductSubmission): Report {
-  const sharedText = getSharedText(submission);
-  const options = {
-    source: 'product_record',
-    incompleteCause: submission.incompleteCause,
-  } as const;
-  return {
-    ...submission,
-    sharedText,
-    outcome: assessLabelText(sharedText, options).outcome,
-    severityRanks: VIEWER_OPTIONS.map((viewerOptions) =>
-      getSeverityRank(assessLabelText(sharedText, { ...options, ...viewerOptions }).outcome),
-    ),
-  };
+/** The response has no field for a confirmed claim, so it becomes the first line of the text. */
+function getSharedText({ ingredientsText, hasConfirmedClaim }: ProductSubmission): string {
+  const claimedText = CLAIM_LINE + ingredientsText;
+  const addsOnlyClaim =
+    hasConfirmedClaim &&
+    claimedText.length <= MAX_LABEL_TEXT_LENGTH &&
+    !ingredientsText.startsWith(CLAIM_LINE) &&
+    getSharedOutcome(claimedText, {}) === getSharedOutcome(ingredientsText, { hasConfirmedClaim });
+  return addsOnlyClaim ? claimedText : ingredientsText;
+}
+
+/** Returns the readable submissions, in their order. */
+function createReports(submissions: ProductSubmission[]): Report[] {
+  return submissions.flatMap((submission) => {
+    const sharedText = getSharedText(submission);
+    const outcome = getSharedOutcome(sharedText, { incompleteCause: submission.incompleteCause });
+    return outcome === 'unreadable' ? [] : { ...submission, sharedText, outcome };
+  });
 }
 
 /** False for an unreadable label, which must not replace the account's earlier submission. */
@@ -77,22 +78,33 @@ export function isUsableSubmission(
   return assessLabelText(ingredientsText, { source, incompleteCause }).outcome !== 'unreadable';
 }
 
-/**
- * True if `selected` may reassure the viewer: no report is more severe under any viewer's options,
- * and the viewer or two existing accounts read a whole list. A deleted account never counts, since
- * its owner could register again and agree with themselves.
- */
-function isConfirmed(selected: Report, reports: Report[], viewerId: string | null): boolean {
-  const isMostSevere = reports.every((report) =>
-    zip(report.severityRanks, selected.severityRanks).every(([rank, limit]) => rank <= limit),
-  );
-  const accountIds = new Set(
-    reports.flatMap((report) =>
-      report.incompleteCause === null ? (report.submitterId ?? []) : [],
+/** Returns the reports that no other exceeds in severity, in their order. */
+function findMostSevere(reports: Report[], getOutcome: (report: Report) => LabelOutcome): Report[] {
+  const ranks = reports.map((report) => getSeverityRank(getOutcome(report)));
+  const maxRank = Math.max(...new Set(ranks));
+  return reports.filter((_, index) => ranks[index] === maxRank);
+}
+
+/** Returns the `candidates` that remain the most severe whatever a viewer's options lift. */
+function findMostSevereForAllViewers(candidates: Report[], reports: Report[]): Report[] {
+  if (candidates[0]?.outcome !== 'may_contain') return candidates;
+  return VIEWER_OPTIONS.map((options) =>
+    findMostSevere(reports, ({ sharedText, incompleteCause }) =>
+      getSharedOutcome(sharedText, { ...options, incompleteCause }),
     ),
+  ).reduce((remaining, mostSevere) => intersection(remaining, mostSevere), candidates);
+}
+
+/**
+ * True if the viewer, or two other accounts, read a whole list. A deleted account never counts,
+ * since its owner could register again and agree with themselves.
+ */
+function hasEnoughReaders(reports: Report[], viewerId: string | null): boolean {
+  const completeReports = reports.filter((report) => report.incompleteCause === null);
+  const accountIds = new Set(completeReports.flatMap((report) => report.submitterId ?? []));
+  return (
+    accountIds.size >= MIN_AGREEING_ACCOUNT_COUNT || (viewerId !== null && accountIds.has(viewerId))
   );
-  const isOwnReading = viewerId !== null && accountIds.has(viewerId);
-  return isMostSevere && (isOwnReading || accountIds.size >= MIN_AGREEING_ACCOUNT_COUNT);
 }
 
 function hasConflict(reports: Report[]): boolean {
@@ -101,32 +113,34 @@ function hasConflict(reports: Report[]): boolean {
   return outcomes.size > 1 && reports.some((report) => isWarning(report.outcome));
 }
 
-/** Derives the shared record that `viewerId` sees, or null if no submission is usable. */
+/** Derives the shared record that `viewerId` sees, or null if no submission is readable. */
 export function deriveProductRecord({
   barcode,
   submissions,
   viewerId,
   nowMs,
 }: ProductRecordInput): ProductResponse | null {
-  const newestFirst = orderBy(submissions.filter(isUsableSubmission), ['submittedAt'], ['desc']);
-  const recent = newestFirst.filter(
-    ({ submittedAt }) => nowMs - submittedAt <= MAX_SUBMISSION_AGE_MS,
+  const newestFirst = orderBy(submissions, ['submittedAt'], ['desc']);
+  const [recent, outdated] = partition(
+    newestFirst,
+    ({ submittedAt }) => nowMs - submittedAt <= RECENT_SUBMISSION_AGE_MS,
   );
-  const reports = (recent.length > 0 ? recent : newestFirst.slice(0, 1)).map(createReport);
+  const recentReports = createReports(recent);
+  const isOutdated = recentReports.length === 0;
+  const reports = isOutdated ? createReports(outdated).slice(0, 1) : recentReports;
+
+  const candidates = findMostSevere(reports, (report) => report.outcome);
+  const [agreedReport] = findMostSevereForAllViewers(candidates, reports);
+  const selected = agreedReport ?? candidates[0];
   const [newest] = reports;
-  const [selected] = orderBy(
-    reports,
-    [(report) => getSeverityRank(report.outcome), (report) => sum(report.severityRanks)],
-    ['desc', 'desc'],
-  );
-  if (!newest || !selected) return null;
+  if (!selected || !newest) return null;
 
   // The cause is also set beside a warning, because the viewer's oats setting may lift the warning.
-  const recordCause = isConfirmed(selected, reports, viewerId) ? null : 'unconfirmed_record';
+  const isConfirmed = agreedReport !== undefined && hasEnoughReaders(reports, viewerId);
+  const recentCause = isConfirmed ? selected.incompleteCause : 'unconfirmed_record';
   const { verdict, incompleteCause } = assessLabelText(selected.sharedText, {
     source: 'product_record',
-    incompleteCause:
-      recent.length === 0 ? 'outdated_record' : (recordCause ?? selected.incompleteCause),
+    incompleteCause: isOutdated ? 'outdated_record' : recentCause,
   });
   return {
     barcode,

@@ -66,22 +66,22 @@ export const ENGLISH_LEXICON: Lexicon = {
     extra fair fairtrade farmed fatty fed fermented ferric ferrous filtered fire firming flavored
     flavoured folic following food for fortified fragment freeze french fresh freshness fried frozen
     full fully fumaric g gel gelling glazing golden grade granulated granule grated greek green
-    grilled grown half halves hard heavy high himalayan hot hulled humectant hydrated hydrogenated
-    hydrolysed hydrolyzed in includes including indian infused instant invert iodised iodized irish
-    isolated italian jack kg kosher l lactic lake large lean less light liquid live long low lowfat
-    maintain malic mashed mass mature max mcg mechanically medium methyl mexican mg microbial mild
-    milled min minced minimum mixed mixture ml modified moisture mold mono monterey more natural
-    naturally navy non nonfat northern nutritional oleic on one origin other oz pacific part
-    partially pasteurised pasteurized pearl peeled percent phosphoric pickled piece pink pinto
-    pitted plain plant plus pod powdered precooked prepared preserve preserved pressed prevent
-    process processed processing promote proportion protect pure purified purple raising raw
-    reconstituted red reduced refined rehydrated rendered retain retention ripe roast rolled s
-    salted scottish sea seasoned seedless self semi semisweet separated sheep shelled shredded skim
-    skimmed skinless skipjack slice sliced small smoked soft soluble sorbic sour spanish sparkling
-    split spread spring star steamed steel strong style sulfur sulphur sun sundried sustainable
-    sweet sweetened swiss table tart tartaric textured thai than the thickening titanium to total
-    trade tree two unbleached unrefined unsalted unsweetened variable varying vegan vegetarian
-    virgin vital whipping wild with young`,
+    grilled grown half halves hard heavy high himalayan homemade hot hulled humectant hydrated
+    hydrogenated hydrolysed hydrolyzed in includes including indian infused instant invert iodised
+    iodized irish isolated italian jack kg kosher l lactic lake large lean less light liquid live
+    long low lowfat maintain malic mashed mass mature max mcg mechanically medium methyl mexican mg
+    microbial mild milled min minced minimum mixed mixture ml modified moisture mold mono monterey
+    more natural naturally navy non nonfat northern nutritional oleic on one origin other oz pacific
+    part partially pasteurised pasteurized patent pearl peeled percent phosphoric pickled piece pink
+    pinto pitted plain plant plus pod powdered precooked prepared preserve preserved pressed prevent
+    process processed processing promote proportion protect pure purified purple purpose raising raw
+    reconstituted red reduced refined regular rehydrated rendered retain retention ripe rising roast
+    rolled s salted scottish sea seasoned seedless self semi semisweet separated sheep shelled
+    shredded sifted skim skimmed skinless skipjack slice sliced small smoked soft soluble sorbic
+    sour spanish sparkling split spread spring star steamed steel strong style sulfur sulphur sun
+    sundried superfine sustainable sweet sweetened swiss table tart tartaric textured thai than the
+    thickening titanium to total trade tree two unbleached unbromated unenriched unrefined unsalted
+    unsweetened variable varying vegan vegetarian virgin vital whipping wild with young`,
   prose: `about add address advice after again allergic allergy always am anything are atmosphere
     available avoid away bag bake bar barely barn batch be beat because been before below best
     better boil bottle bowl box brand bring but buy cal call can carbohydrate care carton cheat

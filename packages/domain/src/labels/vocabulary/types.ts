@@ -15,6 +15,8 @@ export interface IngredientTerms {
   gluten: PhraseList;
   /** Wheat unless a `glutenFreeCrop` qualifies it: "flour", but not "rice flour". */
   milledProduct: PhraseList;
+  /** The milled products and cereals that are also made from nuts and seeds. */
+  groundProduct: PhraseList;
   /** Wheat unless a sub-list or a claim says otherwise: "biscuit", and "almond biscuit" too. */
   wheatFood: PhraseList;
   /** Barley unless a sub-list or a claim says otherwise. */
@@ -26,7 +28,10 @@ export interface IngredientTerms {
   /** Exempt from allergen labeling when made from wheat (EU 1169/2011, Annex II). */
   derivative: PhraseList;
   starch: PhraseList;
+  /** Gluten-free grains, roots and pulses. */
   glutenFreeCrop: PhraseList;
+  /** Qualifies only a `groundProduct`: "sesame flour" has no wheat, but "sesame noodles" do. */
+  seedCrop: PhraseList;
   /** Allergens other than cereals, and the additives that "free from" lists name. */
   allergen: PhraseList;
   /** Words of a nutrition table that are also ingredients. */
@@ -58,6 +63,8 @@ export interface StatementTerms {
   glutenWarning: PhraseList;
   /** Claims other than a negated "gluten". */
   claim: PhraseList;
+  /** Shows that a claim is about another product: "gluten-free version available". */
+  otherProduct: PhraseList;
   /** Negates the next term. */
   negator: PhraseList;
   /** Negates the list of allergens that follows. */
@@ -102,4 +109,5 @@ export interface Lexicon {
   prose: WordList;
 }
 
-export type Role = keyof IngredientTerms | keyof StatementTerms | keyof Lexicon | 'foreign';
+export type Role =
+  keyof IngredientTerms | keyof StatementTerms | keyof Lexicon | 'foreign' | 'foreignGrain';
