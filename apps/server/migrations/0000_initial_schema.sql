@@ -62,6 +62,21 @@ CREATE TABLE `photos` (
 	CONSTRAINT `photos_userId_photoKey_pk` PRIMARY KEY(`userId`,`photoKey`)
 );
 --> statement-breakpoint
+CREATE TABLE `product_submissions` (
+	`id` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`barcode` varchar(13) character set ascii collate ascii_bin NOT NULL,
+	`submitterId` varchar(36) character set ascii collate ascii_bin,
+	`name` varchar(120) NOT NULL,
+	`ingredientsText` text NOT NULL,
+	`source` varchar(8) character set ascii collate ascii_bin NOT NULL,
+	`incompleteCause` varchar(32) character set ascii collate ascii_bin,
+	`hasConfirmedClaim` boolean NOT NULL,
+	`findingsKey` varchar(255) character set ascii collate ascii_bin NOT NULL,
+	`submittedAt` bigint NOT NULL,
+	CONSTRAINT `product_submissions_id` PRIMARY KEY(`id`),
+	CONSTRAINT `barcodeSubmitter` UNIQUE(`barcode`,`submitterId`)
+);
+--> statement-breakpoint
 CREATE TABLE `analyses` (
 	`userId` varchar(36) character set ascii collate ascii_bin NOT NULL,
 	`id` varchar(36) character set ascii collate ascii_bin NOT NULL,
@@ -258,6 +273,7 @@ ALTER TABLE `sessions` ADD CONSTRAINT `sessions_userId_users_id_fk` FOREIGN KEY 
 ALTER TABLE `ai_operations` ADD CONSTRAINT `ai_operations_userId_users_id_fk` FOREIGN KEY (`userId`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `usage_counters` ADD CONSTRAINT `usage_counters_userId_users_id_fk` FOREIGN KEY (`userId`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `photos` ADD CONSTRAINT `photos_userId_users_id_fk` FOREIGN KEY (`userId`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `product_submissions` ADD CONSTRAINT `product_submissions_submitterId_users_id_fk` FOREIGN KEY (`submitterId`) REFERENCES `users`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `analyses` ADD CONSTRAINT `analyses_userId_users_id_fk` FOREIGN KEY (`userId`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `analyses` ADD CONSTRAINT `analyses_userId_id_entries_userId_id_fk` FOREIGN KEY (`userId`,`id`) REFERENCES `entries`(`userId`,`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `entries` ADD CONSTRAINT `entries_userId_users_id_fk` FOREIGN KEY (`userId`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
