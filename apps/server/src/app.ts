@@ -7,7 +7,9 @@ import { registerAccountRoutes } from './features/account/routes';
 import { registerAuthRoutes } from './features/auth/routes';
 import { registerHealthRoutes } from './features/health/routes';
 import { registerMealRoutes } from './features/meals/routes';
+import { registerLabelRoutes } from './features/labels/routes';
 import { registerMediaRoutes } from './features/media/routes';
+import { registerProductRoutes } from './features/products/routes';
 import { registerNotificationRoutes, registerReceiptRoutes } from './features/subscriptions/routes';
 import { registerSyncRoutes } from './features/sync/routes';
 import { registerVenueRoutes } from './features/venues/routes';
@@ -59,6 +61,8 @@ function registerAuthenticatedRoutes(scope: App, dependencies: AppDependencies):
   registerAccountRoutes(scope, dependencies);
   registerSyncRoutes(scope, dependencies);
   registerMediaRoutes(scope, dependencies);
+  registerLabelRoutes(scope, dependencies);
+  registerProductRoutes(scope, dependencies);
   registerMealRoutes(scope, dependencies);
   registerVenueRoutes(scope, dependencies);
   registerReceiptRoutes(scope, dependencies);

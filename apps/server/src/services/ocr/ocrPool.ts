@@ -1,8 +1,9 @@
+import type { Language } from '@platesift/domain/labels';
 import { Semaphore } from 'es-toolkit';
 import { Pool } from 'tarn';
 import { OcrTimeoutError, OcrUnavailableError } from './errors';
 import { startTesseractWorker, type TesseractWorker } from './tesseractWorker';
-import type { OcrLanguage, RecognizeLines } from './types';
+import type { RecognizeLines } from './types';
 
 export interface OcrLimits {
   /** The number of jobs that run at once. Each occupies one CPU core. */
@@ -28,7 +29,7 @@ const DEFAULT_LIMITS: OcrLimits = {
 const WORKER_IDLE_TIMEOUT_MS = 10 * 60_000;
 
 /** A worker holds about 90 MB, so only English has more than one. */
-function createWorkerPool(language: OcrLanguage, concurrency: number): Pool<TesseractWorker> {
+function createWorkerPool(language: Language, concurrency: number): Pool<TesseractWorker> {
   return new Pool<TesseractWorker>({
     create: () => startTesseractWorker(language),
     validate: (worker) => worker.isRunning(),
@@ -43,12 +44,12 @@ function createWorkerPool(language: OcrLanguage, concurrency: number): Pool<Tess
 export function createOcrPool(limits: Partial<OcrLimits> = {}): OcrPool {
   const { concurrency, maxQueueLength, recognitionTimeoutMs } = { ...DEFAULT_LIMITS, ...limits };
   const slots = new Semaphore(concurrency);
-  const workerPools = new Map<OcrLanguage, Pool<TesseractWorker>>();
+  const workerPools = new Map<Language, Pool<TesseractWorker>>();
   let admittedJobCount = 0;
   let isClosed = false;
 
   async function useWorker<Result>(
-    language: OcrLanguage,
+    language: Language,
     task: (worker: TesseractWorker) => Promise<Result>,
   ): Promise<Result> {
     if (isClosed) throw new OcrUnavailableError('The OCR pool is closed');

@@ -1,9 +1,10 @@
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import type { Worker as Thread } from 'node:worker_threads';
+import type { Language } from '@platesift/domain/labels';
 import Tesseract from 'tesseract.js';
 import { OcrUnavailableError } from './errors';
-import type { OcrLanguage, OcrLine, OcrOptions } from './types';
+import type { OcrLine, OcrOptions } from './types';
 
 declare module 'tesseract.js' {
   interface Worker {
@@ -20,7 +21,7 @@ export interface TesseractWorker {
   terminate(reason?: Error): Promise<void>;
 }
 
-const TESSERACT_LANGUAGE_CODES: Record<OcrLanguage, string> = {
+const TESSERACT_LANGUAGE_CODES: Record<Language, string> = {
   en: 'eng',
   fr: 'fra',
   de: 'deu',
@@ -29,9 +30,11 @@ const TESSERACT_LANGUAGE_CODES: Record<OcrLanguage, string> = {
   nl: 'nld',
 };
 
-const PAGE_SEGMENTATION_MODES: Record<OcrOptions['layout'], Tesseract.PSM> = {
-  block: Tesseract.PSM.SINGLE_BLOCK,
-  sparse: Tesseract.PSM.SPARSE_TEXT,
+// Tesseract reads a doubtful line again as a negative, unless `tessedit_do_invert` is 0.
+const LAYOUT_PARAMETERS: Record<OcrOptions['layout'], Partial<Tesseract.WorkerParams>> = {
+  line: { tessedit_pageseg_mode: Tesseract.PSM.RAW_LINE, tessedit_do_invert: '0' },
+  block: { tessedit_pageseg_mode: Tesseract.PSM.SINGLE_BLOCK, tessedit_do_invert: '1' },
+  sparse: { tessedit_pageseg_mode: Tesseract.PSM.SPARSE_TEXT, tessedit_do_invert: '1' },
 };
 
 function getLanguageDataDirectory(languageCode: string): string {
@@ -55,7 +58,7 @@ function extractLines(page: Tesseract.Page): OcrLine[] {
     .filter((line) => line.words.length > 0);
 }
 
-export async function startTesseractWorker(language: OcrLanguage): Promise<TesseractWorker> {
+export async function startTesseractWorker(language: Language): Promise<TesseractWorker> {
   const languageCode = TESSERACT_LANGUAGE_CODES[language];
   const tesseract = await Tesseract.createWorker(languageCode, Tesseract.OEM.LSTM_ONLY, {
     // Without `langPath` the data is downloaded; without `cacheMethod` it is copied to the cwd.
@@ -80,10 +83,7 @@ export async function startTesseractWorker(language: OcrLanguage): Promise<Tesse
   });
 
   async function runRecognition(image: Buffer, layout: OcrOptions['layout']): Promise<OcrLine[]> {
-    await tesseract.setParameters({
-      tessedit_pageseg_mode: PAGE_SEGMENTATION_MODES[layout],
-      debug_file: '/dev/null',
-    });
+    await tesseract.setParameters({ ...LAYOUT_PARAMETERS[layout], debug_file: '/dev/null' });
     const { data } = await tesseract.recognize(image, {}, { text: false, blocks: true });
     return extractLines(data);
   }

@@ -1,4 +1,4 @@
-export type OcrLanguage = 'en' | 'fr' | 'de' | 'es' | 'it' | 'nl';
+import type { Language } from '@platesift/domain/labels';
 
 /** Pixel coordinates; `right` and `bottom` are exclusive. */
 export interface Box {
@@ -20,9 +20,12 @@ export interface OcrLine {
 }
 
 export interface OcrOptions {
-  language: OcrLanguage;
-  /** `block` reads rows across the whole image; `sparse` finds scattered words. */
-  layout: 'block' | 'sparse';
+  language: Language;
+  /**
+   * `line` is one straight line of dark text, `block` reads rows across the whole image, and
+   * `sparse` finds scattered words.
+   */
+  layout: 'line' | 'block' | 'sparse';
 }
 
 /** `image` is an encoded file: JPEG, PNG or PGM. */

@@ -1,0 +1,51 @@
+import { clamp } from 'es-toolkit';
+import sharp, { type Sharp } from 'sharp';
+import { MAX_PHOTO_SIDE_PIXELS } from '@platesift/domain/contracts/media';
+
+/** One byte per pixel, row by row. 0 is black. */
+export interface GrayImage {
+  pixels: Uint8Array;
+  width: number;
+  height: number;
+}
+
+const MAX_ENLARGEMENT = 3;
+
+async function renderGrayImage(pipeline: Sharp): Promise<GrayImage> {
+  const { data, info } = await pipeline.greyscale().raw().toBuffer({ resolveWithObject: true });
+  return { pixels: data, width: info.width, height: info.height };
+}
+
+/** Enlarges a small photo, so that thresholding keeps its glyphs apart. */
+export async function decodePhoto(photo: Buffer): Promise<GrayImage> {
+  const pipeline = sharp(photo, { autoOrient: true });
+  const { width, height } = await pipeline.metadata();
+  const side = Math.min(MAX_PHOTO_SIDE_PIXELS, Math.max(width, height) * MAX_ENLARGEMENT);
+  return renderGrayImage(pipeline.resize(side, side, { fit: 'inside' }));
+}
+
+export function transformImage(
+  { pixels, width, height }: GrayImage,
+  addOperations: (pipeline: Sharp) => Sharp,
+): Promise<GrayImage> {
+  return renderGrayImage(addOperations(sharp(pixels, { raw: { width, height, channels: 1 } })));
+}
+
+/** Interpolates bilinearly. A point outside the image has the value of the nearest edge. */
+export function samplePixel({ pixels, width, height }: GrayImage, x: number, y: number): number {
+  const clampedX = clamp(x, 0, width - 1);
+  const clampedY = clamp(y, 0, height - 1);
+  const column = Math.floor(clampedX);
+  const row = Math.floor(clampedY);
+  const weightX = clampedX - column;
+  const index = row * width + column;
+  const upper = (pixels[index] ?? 0) * (1 - weightX) + (pixels[index + 1] ?? 0) * weightX;
+  const lower =
+    (pixels[index + width] ?? 0) * (1 - weightX) + (pixels[index + width + 1] ?? 0) * weightX;
+  return upper + (lower - upper) * (clampedY - row);
+}
+
+/** Encodes a binary PGM file, which Tesseract reads without decompression. */
+export function encodePgm({ pixels, width, height }: GrayImage): Buffer {
+  return Buffer.concat([Buffer.from(`P5\n${width} ${height}\n255\n`), pixels]);
+}

@@ -1,0 +1,63 @@
+import type { Language } from '@platesift/domain/labels';
+import type { RecognizeLines } from '../../../services/ocr/types';
+import { getWidth, type Interval } from '../imaging/geometry';
+import { encodePgm, type GrayImage } from '../imaging/grayImage';
+import { type LineFormat, renderLineImage } from '../imaging/lineImage';
+import type { TextLine } from '../imaging/textLines';
+import { removeStrayMarks, type Word } from './words';
+
+export interface PositionedWord extends Word, Interval {}
+
+export interface LineReading extends TextLine {
+  words: PositionedWord[];
+  /** The x coordinates of the sides of printed strokes, in ascending order. */
+  strokeEdges: number[];
+}
+
+export interface LinePass {
+  recognizeLines: RecognizeLines;
+  image: GrayImage;
+  language: Language;
+  format: LineFormat;
+}
+
+export const STANDARD_FORMAT: LineFormat = { textHeight: 28, glyphWidth: 0.55, minStretch: 1 };
+/** Tesseract makes different errors on wider letters. */
+export const WIDE_FORMAT: LineFormat = { textHeight: 32, glyphWidth: 0.75, minStretch: 1.3 };
+
+/** The total length of the lines of one pass, in text heights: about 6,000 characters. */
+const MAX_PASS_LENGTH = 4000;
+
+async function readLine(pass: LinePass, line: TextLine): Promise<LineReading> {
+  const { recognizeLines, image, language, format } = pass;
+  const lineImage = renderLineImage(image, line, format);
+  const ocrLines = await recognizeLines(encodePgm(lineImage), { language, layout: 'line' });
+  const words = ocrLines
+    .flatMap((ocrLine) => ocrLine.words)
+    .map(({ text, confidence, box }) => ({
+      text,
+      confidence,
+      left: lineImage.getPhotoX(box.left),
+      right: lineImage.getPhotoX(box.right),
+    }));
+  return { ...line, words: removeStrayMarks(words), strokeEdges: lineImage.strokeEdges };
+}
+
+/** Reads `lines` in order. Those past `MAX_PASS_LENGTH` get no words. */
+export async function readLines(pass: LinePass, lines: TextLine[]): Promise<LineReading[]> {
+  const readings: LineReading[] = [];
+  let totalLength = 0;
+  for (const line of lines) {
+    totalLength += getWidth(line) / line.textHeight;
+    readings.push(
+      totalLength <= MAX_PASS_LENGTH
+        ? await readLine(pass, line)
+        : { ...line, words: [], strokeEdges: [] },
+    );
+  }
+  return readings;
+}
+
+export function getWords(readings: LineReading[]): PositionedWord[] {
+  return readings.flatMap((reading) => reading.words);
+}

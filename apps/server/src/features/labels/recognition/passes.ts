@@ -1,0 +1,88 @@
+import { detectLanguage, type Language } from '@platesift/domain/labels';
+import { OcrTimeoutError } from '../../../services/ocr/errors';
+import type { RecognizeLines } from '../../../services/ocr/types';
+import { encodePgm } from '../imaging/grayImage';
+import type { Page } from '../imaging/page';
+import {
+  getWords,
+  type LineReading,
+  readLines,
+  STANDARD_FORMAT,
+  WIDE_FORMAT,
+} from './lineReadings';
+import type { SampledPage } from './orientation';
+import {
+  countKnownWords,
+  getMeanConfidence,
+  isDoubtfulWord,
+  isText,
+  joinWords,
+  removeStrayMarks,
+} from './words';
+import { difference, maxBy, minBy, zip } from 'es-toolkit';
+
+const MIN_SETTLED_CONFIDENCE = 85;
+const MIN_UNREAD_GLYPH_COUNT = 10;
+/** When two readings are compared, one known word counts as this much mean confidence. */
+const KNOWN_WORD_SCORE = 5;
+
+function selectLanguage(readings: LineReading[]): Language {
+  return detectLanguage(joinWords(getWords(readings))) ?? 'en';
+}
+
+/** Reads every line in the language of the sample. */
+export async function readAllLines(
+  recognizeLines: RecognizeLines,
+  { page, sample }: SampledPage,
+): Promise<LineReading[]> {
+  const language = selectLanguage(sample);
+  const reusedReadings = language === 'en' ? sample : [];
+  const pass = { recognizeLines, image: page.image, language, format: STANDARD_FORMAT };
+  return [...reusedReadings, ...(await readLines(pass, page.lines.slice(reusedReadings.length)))];
+}
+
+function needsRereading({ words, glyphs }: LineReading): boolean {
+  if (countKnownWords(words) === 0 && glyphs.length < MIN_UNREAD_GLYPH_COUNT) return false;
+  return words.some(isDoubtfulWord) || getMeanConfidence(words) < MIN_SETTLED_CONFIDENCE;
+}
+
+function scoreReading({ words }: LineReading): number {
+  return getMeanConfidence(words) + countKnownWords(words) * KNOWN_WORD_SCORE;
+}
+
+/** Reads doubtful lines again. Both results have every line, with its better or worse reading. */
+export async function rereadDoubtfulLines(
+  recognizeLines: RecognizeLines,
+  { image }: Page,
+  readings: LineReading[],
+): Promise<{ preferred: LineReading[]; rejected: LineReading[] }> {
+  const doubtful = readings.filter(needsRereading);
+  const settled = difference(readings, doubtful);
+  const pass = { recognizeLines, image, language: selectLanguage(readings), format: WIDE_FORMAT };
+  const pairs = zip(doubtful, await readLines(pass, doubtful));
+  return {
+    preferred: [...settled, ...pairs.map((pair) => maxBy(pair, scoreReading))],
+    rejected: [...settled, ...pairs.map((pair) => minBy(pair, scoreReading))],
+  };
+}
+
+/** Reads the page with Tesseract's own line detection, which finds some lines that ours does not. */
+export async function readWholePage(
+  recognizeLines: RecognizeLines,
+  { image }: Page,
+  readings: LineReading[],
+): Promise<string> {
+  const language = selectLanguage(readings);
+  try {
+    const lines = await recognizeLines(encodePgm(image), { language, layout: 'block' });
+    return lines
+      .map(({ words }) => removeStrayMarks(words))
+      .filter(isText)
+      .map(joinWords)
+      .join('\n');
+  } catch (error) {
+    // Texture can stall this pass on every attempt, and the earlier passes already have a result.
+    if (error instanceof OcrTimeoutError) return '';
+    throw error;
+  }
+}
