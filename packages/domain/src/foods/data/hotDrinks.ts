@@ -141,7 +141,7 @@ export const HOT_DRINKS: FoodDefinition[] = [
   {
     id: 'hot-chocolate',
     name: 'hot chocolate',
-    aliases: ['cocoa', 'hot cocoa', 'drinking chocolate'],
+    aliases: ['mug of cocoa', 'cup of cocoa', 'hot cocoa', 'drinking chocolate'],
     componentIds: ['milk'],
     gluten: 'check_label',
     per100g: { usdaId: 'fndds:11512005', kcal: 72, proteinG: 1.8, carbsG: 13.9, fatG: 1 },

@@ -130,6 +130,7 @@ export const SANDWICHES: FoodDefinition[] = [
   {
     id: 'club-sandwich',
     name: 'club sandwich',
+    aliases: ['turkey club', 'chicken club'],
     parentId: 'sandwich',
     componentIds: ['bread', 'chicken', 'bacon', 'lettuce', 'tomato'],
     per100g: { usdaId: 'fndds:27540127', kcal: 234, proteinG: 16, carbsG: 18.4, fatG: 10.6 },

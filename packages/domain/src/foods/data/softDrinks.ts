@@ -166,6 +166,7 @@ export const SOFT_DRINKS: FoodDefinition[] = [
       'cream soda',
       'orange soda',
       'lucozade',
+      '7up',
     ],
     fodmapGroups: ['fructose'],
     per100g: { usdaId: 'fndds:92410510', kcal: 40, proteinG: 0.1, carbsG: 10.1, fatG: 0 },

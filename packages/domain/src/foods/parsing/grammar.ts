@@ -14,7 +14,9 @@ export type Lexeme =
   | { kind: 'connector'; connector: Connector }
   /** Adds the food `impliedFoodId` to meat or fish, and nothing to eggs or vegetables. */
   | { kind: 'preparation'; impliedFoodId: string }
-  | { kind: 'article' | 'determiner' | 'preposition' | 'occasion' }
+  | { kind: 'article' | 'determiner' | 'preposition' }
+  /** Describes a named food, or stands for an unnamed one: "roast lamb", "a roast". */
+  | { kind: 'generic' }
   | { kind: 'gluten_free' | 'uncooked' | 'flavor' | 'descriptor' | 'unknown' };
 
 type GrammarEntry = [phrases: string, lexeme: Lexeme];

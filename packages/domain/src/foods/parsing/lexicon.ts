@@ -55,10 +55,10 @@ export const getLexicon = once((): Lexicon => {
 
 /** The plural of an adjective names a product, as in "corn crunchies". */
 function resolvePlural(word: string, lexeme: Lexeme): Lexeme {
-  if (!word.endsWith('s')) return lexeme;
+  if (!word.endsWith('s') || word.endsWith('ss')) return lexeme;
   const isAdjective = lexeme.kind === 'preparation' || lexeme.kind === 'size';
-  if (isAdjective && !word.endsWith('ss')) return { kind: 'unknown' };
-  return getLexicon().pluralOnlyLexemes.get(word) ?? lexeme;
+  const fallback: Lexeme = isAdjective ? { kind: 'unknown' } : lexeme;
+  return getLexicon().pluralOnlyLexemes.get(word) ?? fallback;
 }
 
 interface PhraseMatch {

@@ -11,7 +11,7 @@ export interface Token extends TextRange {
 /** Percentages, times of day and diameters are not amounts. */
 const IGNORED_NUMBER = /\d{1,3}(?:[.:-]\d\d?)?[ -]?(?:%|[ap]m\b|inch(?:es)?\b|cm\b)|\d\d?:\d\d/;
 const NUMBER = /\d+(?:[.,/–-]\d+)?/;
-const LATIN_WORD = /w\/o\b|w\/|[a-zß-öø-ž][a-zß-öø-ž\u0300-\u036f]*(?:['’][a-z]+)?/;
+const LATIN_WORD = /w\/o\b|w\/|[a-zß-öø-ž][\u0300-\u036fa-zß-öø-ž]*(?:['’][a-z]+)?/;
 const PUNCTUATION = /[\n.,;!?&+/()[\]–—•…¼½¾⅓⅔⅛]| - /;
 /** Emoji and other scripts can name a food, so they are tokens too. */
 const OTHER_TEXT = /[^\s!-~‘’“”×]+/;
