@@ -27,6 +27,16 @@ describe('results', () => {
     expect(flagged.map(({ ingredient }) => ingredient)).toEqual(['starch (wheat)']);
   });
 
+  it('highlights only the flagged words of a long list without commas', () => {
+    const text =
+      'rice sugar salt cocoa honey dates oats raisins figs almonds cashews barley milk cream eggs';
+
+    expect(assessLabelText(text).flagged.map(({ ingredient }) => ingredient)).toEqual([
+      'oats',
+      'barley',
+    ]);
+  });
+
   it('lists the top-level ingredients without the surrounding text', () => {
     const text =
       'Choco bar. INGREDIENTS: _Milk_ choco-\nlate (sugar, cocoa), puffed\nrice 12,5 %, E330. May contain nuts. Store cool.';

@@ -8,6 +8,7 @@ import {
   type Section,
   type Token,
 } from '../labels';
+import type { TextRange } from '../text';
 import { getIngredientClaim, hasDeniedClaim } from './claims';
 import { isProcessedDerivative, isWheatStarch } from './derivatives';
 import { classifyImpliedSource } from './impliedSources';
@@ -22,6 +23,10 @@ export interface ItemContext {
   includesImpliedSources: boolean;
   /** The language whose misread terms are detected, or null for text that OCR did not produce. */
   ocrLanguage: Language | null;
+}
+
+export interface ClassifiedTerm extends Classification {
+  range: TextRange;
 }
 
 const GLUTEN_WARNING: Classification = { kind: 'gluten_warning', grain: null };
@@ -63,10 +68,11 @@ function classifyToken(
 }
 
 /** Returns every gluten finding in one item, as if the item were an ingredient. */
-export function classifyItem(item: Item, context: ItemContext): Classification[] {
-  const classifications = item.tokens.flatMap(
-    (token, index) => classifyToken(token, index, item, context) ?? [],
-  );
-  if (hasDeniedClaim(item, context.section)) classifications.push(GLUTEN_WARNING);
-  return classifications;
+export function classifyItem(item: Item, context: ItemContext): ClassifiedTerm[] {
+  const terms = item.tokens.flatMap((token, index): ClassifiedTerm[] => {
+    const classification = classifyToken(token, index, item, context);
+    return classification ? [{ ...classification, range: token }] : [];
+  });
+  if (hasDeniedClaim(item, context.section)) terms.push({ ...GLUTEN_WARNING, range: item });
+  return terms;
 }

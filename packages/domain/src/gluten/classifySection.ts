@@ -1,10 +1,11 @@
-import { hasRole, isProse, type Item, type Section } from '../labels';
+import { groupBy } from 'es-toolkit';
+import { getCoveringRange, hasRole, isProse, type Item, type Section } from '../labels';
 import type { TextRange } from '../text';
-import { classifyItem, type ItemContext } from './classifyItem';
+import { type ClassifiedTerm, classifyItem, type ItemContext } from './classifyItem';
 import type { Classification, FindingKind } from './types';
 import { hasUnreadableAllergens } from './unreadableAllergens';
 
-export type LabelContext = Omit<ItemContext, 'section' | 'includesImpliedSources'>;
+type LabelContext = Omit<ItemContext, 'section' | 'includesImpliedSources'>;
 
 export interface ClassifiedRange {
   highlightRange: TextRange;
@@ -15,6 +16,8 @@ export interface ClassifiedRange {
 
 /** A longer "serving suggestion" has probably run into the ingredient list. */
 const MAX_SERVING_TOKEN_COUNT = 20;
+/** A longer item is a list without its commas, in which only the flagged words are highlighted. */
+const MAX_INGREDIENT_TOKEN_COUNT = 14;
 const MAX_QUOTED_PARENT_LENGTH = 80;
 
 /** The kinds that keep their meaning inside an advisory. */
@@ -49,7 +52,33 @@ function getIngredientRange(item: Item): TextRange {
   return range.end > item.end && range.end - range.start <= MAX_QUOTED_PARENT_LENGTH ? range : item;
 }
 
-/** Returns one range for each ingredient of a section, or one for a whole allergen statement. */
+function createItemRanges(item: Item, terms: ClassifiedTerm[]): ClassifiedRange[] {
+  if (terms.length === 0) return [];
+  if (item.tokens.length <= MAX_INGREDIENT_TOKEN_COUNT) {
+    return [
+      { highlightRange: item, ingredientRange: getIngredientRange(item), classifications: terms },
+    ];
+  }
+  // The parts of a compound word have one range.
+  return Object.values(groupBy(terms, ({ range }) => range.start)).map((classifications) => {
+    const range = getCoveringRange(classifications.map((term) => term.range));
+    return { highlightRange: range, ingredientRange: range, classifications };
+  });
+}
+
+function createStatementRange(section: Section, terms: Classification[]): ClassifiedRange {
+  const named: Classification[] = hasGlutenReference(section)
+    ? [...terms, { kind: 'source', grain: null }]
+    : terms;
+  const classifications = named.map(
+    section.kind === 'advisory' ? convertToAdvisory : convertToDeclaration,
+  );
+  if (hasUnreadableAllergens(section))
+    classifications.push({ kind: 'unreadable_advisory', grain: null });
+  return { highlightRange: section, ingredientRange: section, classifications };
+}
+
+/** Returns one range for each flagged ingredient, or one for a whole allergen statement. */
 export function classifySection(
   section: Section,
   items: Item[],
@@ -61,22 +90,14 @@ export function classifySection(
   if (isServingSuggestion && context.ocrLanguage === null) return [];
 
   const isPacketText = kind === 'packaging' || kind === 'serving';
-  const itemRanges = items.map((item, index) => {
+  function findTerms(item: Item, index: number): ClassifiedTerm[] {
     const includesImpliedSources = !isPacketText || isEnumerated(item, index, items);
-    return {
-      highlightRange: item,
-      ingredientRange: getIngredientRange(item),
-      classifications: classifyItem(item, { ...context, section, includesImpliedSources }),
-    };
-  });
-
-  const isStatement = kind === 'advisory' || kind === 'declaration';
-  const named = isStatement ? itemRanges.flatMap((range) => range.classifications) : [];
-  if (hasGlutenReference(section)) named.push({ kind: 'source', grain: null });
-  const classifications = named.map(kind === 'advisory' ? convertToAdvisory : convertToDeclaration);
-  if (hasUnreadableAllergens(section)) {
-    classifications.push({ kind: 'unreadable_advisory', grain: null });
+    return classifyItem(item, { ...context, section, includesImpliedSources });
   }
-  const statementRange = { highlightRange: section, ingredientRange: section, classifications };
-  return isStatement ? [statementRange] : [...itemRanges, statementRange];
+
+  if (kind === 'advisory' || kind === 'declaration') {
+    return [createStatementRange(section, items.flatMap(findTerms))];
+  }
+  const itemRanges = items.flatMap((item, index) => createItemRanges(item, findTerms(item, index)));
+  return [...itemRanges, createStatementRange(section, [])];
 }

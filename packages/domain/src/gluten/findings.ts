@@ -40,5 +40,10 @@ export function createFinding(
   const grains = formatGrains(classifications.filter(({ kind }) => kind === primary.kind));
   const reason = REASONS[primary.kind](grains);
   const hasConflict = hasProductClaim && severity === 'contains';
-  return { ...primary, severity, reason: hasConflict ? `${reason} ${CLAIM_CONFLICT}` : reason };
+  return {
+    kind: primary.kind,
+    grain: primary.grain,
+    severity,
+    reason: hasConflict ? `${reason} ${CLAIM_CONFLICT}` : reason,
+  };
 }

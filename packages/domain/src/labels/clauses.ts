@@ -1,3 +1,4 @@
+import { takeRightWhile } from 'es-toolkit';
 import { ADVISORY_ROLES } from './roleGroups';
 import { hasAnyRole, hasRole, isFood, isProse, isWord, type Token } from './tokens';
 
@@ -12,6 +13,7 @@ export interface Clause {
 }
 
 const LOOKAHEAD_TOKEN_COUNT = 4;
+const MAX_LEAD_IN_TOKEN_COUNT = 12;
 
 /** "Contains 2% or less of" and "contains one or more of" continue an ingredient list. */
 const AMOUNT_WORDS = new Set(['less', 'one', 'two', 'not', 'moins', 'menos']);
@@ -63,13 +65,14 @@ function getCueKind(tokens: Token[], index: number, clause: Clause): CueKind | n
   return hasRole(token, 'packaging') ? 'packaging' : null;
 }
 
-/** Removes and returns the words that lead to an advisory's cue: the "packed on a" of "site". */
-function takeLeadIn(clause: Clause): Token[] {
-  const lastKeptIndex = clause.tokens.findLastIndex(
-    (token, index) =>
-      !isWord(token) || (isFood(token) && !hasRole(clause.tokens[index + 1], 'negatingSuffix')),
+/** Removes and returns the words that lead to an advisory's cue: "made in a nut-free" factory. */
+function takeLeadIn({ tokens }: Clause): Token[] {
+  const leadIn = takeRightWhile(
+    tokens.slice(-MAX_LEAD_IN_TOKEN_COUNT),
+    (token, index, lastTokens) =>
+      isWord(token) && (!isFood(token) || hasRole(lastTokens[index + 1], 'negatingSuffix')),
   );
-  return clause.tokens.splice(lastKeptIndex + 1);
+  return tokens.splice(tokens.length - leadIn.length);
 }
 
 /**

@@ -3,6 +3,15 @@ export { getLabelLayout, type LabelLayout } from './layout';
 export { detectLanguage, detectTokenLanguage, findUnreadableCause } from './readability';
 export { ADVISORY_ROLES, GRAIN_ROLES, IMPLIED_SOURCE_ROLES } from './roleGroups';
 export { parseSections, type Section } from './sections';
-export { hasAnyRole, hasRole, isFood, isProse, isUnknownWord, isWord, type Token } from './tokens';
+export {
+  getCoveringRange,
+  hasAnyRole,
+  hasRole,
+  isFood,
+  isProse,
+  isUnknownWord,
+  isWord,
+  type Token,
+} from './tokens';
 export type { Language, Role } from './vocabulary/types';
 export { isKnownWord } from './words';
