@@ -30,7 +30,9 @@ async function main(): Promise<void> {
   try {
     await migrateDatabase(database);
     console.error(`Importing ${options.filePath} into region "${options.region}"`);
-    console.log(formatImportCounts(await importVenues(database, { ...options, onProgress })));
+    const counts = await importVenues(database, { ...options, onProgress });
+    onProgress.flush();
+    console.log(formatImportCounts(counts));
   } finally {
     onProgress.cancel();
     await database.$client.end();

@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 import type { DietSettings, FoodReference } from '../../records';
-import type { Phrasebook, TranslatedFoodId } from './phrasebook';
+import { normalizeText } from '../../text';
+import type { Phrasebook } from './phrasebook';
 import { DUTCH_PHRASES } from './phrases/dutch';
 import { ENGLISH_PHRASES } from './phrases/english';
 import { FRENCH_PHRASES } from './phrases/french';
@@ -32,8 +33,11 @@ export function getLanguageName(language: DiningCardLanguage): string {
   return PHRASEBOOKS[language].languageName;
 }
 
-function hasTranslation(foodId: string | undefined): foodId is TranslatedFoodId {
-  return foodId !== undefined && Object.hasOwn(ENGLISH_PHRASES.ingredients, foodId);
+function translateIngredient(
+  { foodId, name }: FoodReference,
+  phrases: Phrasebook,
+): string | undefined {
+  return new Map(Object.entries(phrases.ingredients)).get(foodId ?? normalizeText(name));
 }
 
 function formatList(introduction: string, items: string[]): string {
@@ -63,8 +67,8 @@ function getIbsParagraphs({ hasIbs, fodmapGroups }: DietSettings, phrases: Phras
 
 function getExclusionParagraphs(ingredients: FoodReference[], phrases: Phrasebook): string[] {
   if (ingredients.length === 0) return [];
-  const names = ingredients.map(({ foodId, name }) =>
-    hasTranslation(foodId) ? phrases.ingredients[foodId] : name,
+  const names = ingredients.map(
+    (ingredient) => translateIngredient(ingredient, phrases) ?? ingredient.name,
   );
   return [formatList(phrases.exclusionIntroduction, names)];
 }
@@ -80,7 +84,7 @@ export function createDiningCard(settings: DietSettings, language: DiningCardLan
     title: phrases.title,
     paragraphs: needs.length > 0 ? [...needs, phrases.question] : [],
     untranslatedNames: settings.excludedIngredients
-      .filter(({ foodId }) => language !== 'en' && !hasTranslation(foodId))
+      .filter((ingredient) => language !== 'en' && !translateIngredient(ingredient, phrases))
       .map(({ name }) => name),
   };
 }

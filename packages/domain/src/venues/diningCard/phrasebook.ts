@@ -1,20 +1,22 @@
 import type { FodmapGroup } from '../../records';
 
-export type TranslatedFoodId =
+/** The `foodId` of an excluded ingredient, or its normalized name if it has no `foodId`. */
+type IngredientKey =
   | 'milk'
   | 'egg'
-  | 'peanuts'
+  | 'peanut'
   | 'nuts'
-  | 'soy'
-  | 'sesame'
+  | 'soya'
+  | 'sesame-seeds'
   | 'fish'
-  | 'shellfish'
+  | 'seafood'
   | 'meat'
   | 'onion'
   | 'garlic'
-  | 'legumes'
-  | 'corn'
-  | 'chili'
+  | 'pulses'
+  | 'sweetcorn'
+  | 'chilli'
+  | 'oats'
   | 'caffeine'
   | 'alcohol'
   | 'tomato'
@@ -41,5 +43,5 @@ export interface Phrasebook {
   exclusionIntroduction: string;
   question: string;
   fodmapFoods: Record<FodmapGroup, string>;
-  ingredients: Record<TranslatedFoodId, string>;
+  ingredients: Record<IngredientKey, string>;
 }

@@ -1,18 +1,22 @@
 import { createHash } from 'node:crypto';
 import type { Coordinates } from '@platesift/domain/venues';
-import { isPlainObject } from 'es-toolkit';
+import { compact, isPlainObject } from 'es-toolkit';
 import { z } from 'zod';
+import { jsonNumberSchema } from './jsonNumber';
 import { getCenter, type OsmElement } from './osmElement';
 
 type ElementId = Pick<OsmElement, 'type' | 'id'>;
+
+const positionSchema = z
+  .tuple([jsonNumberSchema, jsonNumberSchema], z.unknown())
+  .transform(([lon, lat]) => ({ lat, lon }));
 
 /** Returns every position of a GeoJSON geometry of any type. */
 function getPoints(geometry: unknown): Coordinates[] {
   if (isPlainObject(geometry)) return getPoints(geometry.coordinates ?? geometry.geometries);
   if (!Array.isArray(geometry)) return [];
-  const [lon, lat] = geometry;
-  const isPosition = typeof lon === 'number' && typeof lat === 'number';
-  return isPosition ? [{ lat, lon }] : geometry.flatMap(getPoints);
+  if (typeof geometry[0] === 'object') return geometry.flatMap(getPoints);
+  return compact([positionSchema.safeParse(geometry).data]);
 }
 
 /** Parses Overpass Turbo's "way/12" and osmium's "w12" or "a24". */
@@ -43,7 +47,6 @@ function createContentId(name: unknown, location: Coordinates | undefined): Elem
 
 export const geoJsonFeatureSchema = z
   .object({
-    type: z.literal('Feature'),
     id: z.unknown().optional(),
     properties: z.record(z.string(), z.unknown()),
     geometry: z.unknown().optional(),

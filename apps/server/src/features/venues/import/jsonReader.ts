@@ -7,7 +7,7 @@ import { geoJsonFeatureSchema } from './geoJsonFeature';
 import type { ElementBatches } from './osmElement';
 import { overpassElementSchema } from './overpassElement';
 
-const itemSchema = z.discriminatedUnion('type', [overpassElementSchema, geoJsonFeatureSchema]);
+const itemSchema = z.union([geoJsonFeatureSchema, overpassElementSchema]);
 
 async function* readValues(source: Readable, pathPattern: RegExp): AsyncIterable<unknown> {
   const parser = pick.withParserAsStream({ filter: pathPattern, streamValues: false });

@@ -1,14 +1,21 @@
 import { compact } from 'es-toolkit';
 import { z } from 'zod';
+import { jsonNumberSchema } from './jsonNumber';
 import { getCenter, getOwnLocation, type OsmElement } from './osmElement';
 
-const pointSchema = z.object({ lat: z.number(), lon: z.number() });
+const elementIdSchema = jsonNumberSchema.pipe(z.int());
+const pointSchema = z.object({ lat: jsonNumberSchema, lon: jsonNumberSchema });
 
 /** `out geom(bbox)` writes null for each vertex outside the box. */
 const geometrySchema = z.array(pointSchema.nullable()).default([]);
 
 const cornersSchema = z
-  .object({ minlat: z.number(), minlon: z.number(), maxlat: z.number(), maxlon: z.number() })
+  .object({
+    minlat: jsonNumberSchema,
+    minlon: jsonNumberSchema,
+    maxlat: jsonNumberSchema,
+    maxlon: jsonNumberSchema,
+  })
   .transform(({ minlat, minlon, maxlat, maxlon }) => [
     { lat: minlat, lon: minlon },
     { lat: maxlat, lon: maxlon },
@@ -18,14 +25,14 @@ const cornersSchema = z
 export const overpassElementSchema = z
   .object({
     type: z.enum(['node', 'way', 'relation']),
-    id: z.int(),
+    id: elementIdSchema,
     ...pointSchema.partial().shape,
     center: pointSchema.optional(),
     bounds: cornersSchema.optional(),
     geometry: geometrySchema,
-    nodes: z.array(z.int()).optional(),
+    nodes: z.array(elementIdSchema).optional(),
     members: z
-      .array(z.object({ type: z.string(), ref: z.int(), geometry: geometrySchema }))
+      .array(z.object({ type: z.string(), ref: elementIdSchema, geometry: geometrySchema }))
       .default([]),
     tags: z.record(z.string(), z.unknown()).optional(),
   })

@@ -54,6 +54,7 @@ function encodeGeoJson(feature: object) {
 describe('formats', () => {
   it.each([
     { center: CENTER },
+    { id: '1', center: { lat: '51.0', lon: '3' } },
     { geometry: [...CORNERS, null] },
     { bounds: { minlat: 50, minlon: 2, maxlat: 52, maxlon: 4 } },
     { type: 'relation', members: [{ type: 'way', ref: 9, geometry: CORNERS }] },
@@ -160,6 +161,7 @@ describe('existing venues', () => {
       JSON.stringify({ elements: manyNodes, remark: 'runtime error: Query timed out' }),
       'Query timed out',
     ],
+    ['a malformed element', JSON.stringify({ elements: [createNode(1), {}] }), '1 malformed'],
     ['other JSON', '{"name":"platesift"}', 'expected Overpass "elements"'],
     ['a file without venues', encodePbf([{ type: 'node', id: 1 }]), 'no usable venue'],
     ['XML', '<?xml version="1.0"?><osm/>', 'XML'],

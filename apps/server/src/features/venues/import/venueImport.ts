@@ -62,7 +62,12 @@ async function loadFile(
   if (counts.added + counts.updated === 0) {
     throw new Error(['The file contains no usable venue', ...formatSkipCounts(counts)].join('\n'));
   }
-  if (shouldPrune) counts.pruned = await deleteStaleVenues(transaction, region, importedAt);
+  if (!shouldPrune) return;
+  const malformedCount = counts.skipped['malformed element'];
+  if (malformedCount) {
+    throw new Error(`--prune could delete the venues of ${malformedCount} malformed element(s)`);
+  }
+  counts.pruned = await deleteStaleVenues(transaction, region, importedAt);
 }
 
 /** Imports a file in one transaction, so any failure leaves the existing venues unchanged. */
