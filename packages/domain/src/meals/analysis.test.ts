@@ -36,6 +36,7 @@ describe('gluten risk of a text', () => {
     'gf pasta garlic bread',
     'pasta, not gluten free',
     'non-GF toast',
+    'my gf made pasta',
     'wheat-free bread',
     'pizza, no gf option',
     'half gf half regular pasta',
@@ -85,6 +86,7 @@ describe('gluten risk of a text', () => {
     'coffee and a snack at work',
     'steak and a pint',
     'corn crunchies',
+    'ordered GF pizza, got regular',
     'onion flavoured rings',
     'maybe gluten free pasta',
   ])('is unknown for "%s"', (text) => {

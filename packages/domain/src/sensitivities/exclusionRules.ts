@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { intersection, once } from 'es-toolkit';
 import {
   FAMILY_NAMES,
   type Food,
@@ -78,5 +78,5 @@ export function isOutsideFamily(
   traits: IngredientTraits,
 ): boolean {
   const families = family ? [family] : (food?.families ?? []);
-  return families.some((requiredFamily) => !traits.families.includes(requiredFamily));
+  return families.length > 0 && intersection(families, traits.families).length === 0;
 }

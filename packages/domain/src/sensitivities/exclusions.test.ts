@@ -19,6 +19,7 @@ describe('findExcludedIngredients', () => {
     ['soya', 'tofu'],
     ['nuts', 'pesto'],
     ['pork', 'bacon'],
+    ['chocolate', 'chocolate cake'],
     ['onions', 'shallot'],
     ['tomatoes', 'ketchup'],
     ['wheat', 'pasta'],

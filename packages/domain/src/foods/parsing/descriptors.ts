@@ -5,7 +5,7 @@
 const COOKING_METHODS = `
   baked barbecued blanched blended boiled braised brewed broiled caramelised caramelized charred
   chargrilled chilled cooked cooled cured defrosted fermented frozen griddled grilled heated iced
-  melted microwave microwaved pickled poached prepared reheated roast roasted salted saute sauteed
+  melted microwave microwaved pickled poached prepared reheated roasted salted saute sauteed
   scrambled seared simmered slow smoked softened steamed stewed sweetened thawed toasted warmed
   whipped wilted frying cooking greasing dusting drizzling roasting boiling oven pan rare done`;
 
@@ -20,7 +20,7 @@ const CUTS = `
 const QUALITIES = `
   aged baby black blue bottled brown canned classic clear cold cool dark decaffeinated diet fat firm
   fizzy fresh full golden green hard high homemade home hot individual instant lean leftover light
-  lite low mature medium mild mixed natural nonfat organic pink plain pure purple red reduced regular
+  lite low mature medium mild mixed natural nonfat organic pink plain pure purple red reduced
   ripe runny seedless simple single skinny smooth soft sour sparkling spicy still strong sweet tinned
   unsalted unsmoked unsweetened virgin warm weak white whole wild yellow floury waxy assorted
   carbonated caffeine calcium calorie enriched fortified sodium vitamin vitamins size optional

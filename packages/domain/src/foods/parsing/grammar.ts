@@ -117,10 +117,10 @@ const OTHER_ENTRIES: GrammarEntry[] = [
   ['a, an, another', { kind: 'article' }],
   ['the, any, some, added, extra', { kind: 'determiner' }],
   ['for, at, during, as, after, before, to', { kind: 'preposition' }],
-  [
-    'breakfast, brunch, lunch, dinner, supper, snack, meal, treat, drink, roast',
-    { kind: 'occasion' },
-  ],
+  ['breakfast, brunch, lunch, dinner, supper, snack, meal, treat, drink', { kind: 'generic' }],
+  ['roast, regular', { kind: 'generic' }],
+  // Here "gf" means girlfriend.
+  ['gf made, gf cooked', { kind: 'descriptor' }],
   ['raw, uncooked, dry, dried', { kind: 'uncooked' }],
   ['flavour, flavor, flavoured, flavored', { kind: 'flavor' }],
   ['fried, crunchy, crisp', { kind: 'preparation', impliedFoodId: 'crispy-coating' }],

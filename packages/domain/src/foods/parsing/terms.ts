@@ -23,7 +23,7 @@ function parseNumber(text: string): number {
 
 /** True for words such as "snack" and "bar", which can stand for a food of any kind. */
 export function isGenericFoodWord(lexeme: Lexeme): boolean {
-  return lexeme.kind === 'occasion' || (lexeme.kind === 'unit' && lexeme.isShape === true);
+  return lexeme.kind === 'generic' || (lexeme.kind === 'unit' && lexeme.isShape === true);
 }
 
 /** True for "lemon slice" or "chicken bites", which are not simply lemon and chicken. */
