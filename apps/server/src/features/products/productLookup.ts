@@ -1,6 +1,7 @@
 import type { ProductResponse } from '@platesift/domain/contracts/labels';
 import { deriveProductRecord, RECENT_SUBMISSION_AGE_MS } from '@platesift/domain/products';
 import { eq, getTableColumns, lte, or, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 import type { Database } from '../../database/connection';
 import { productSubmissions } from '../../database/schema/products';
 import { ApiError } from '../../http/ApiError';
@@ -9,6 +10,8 @@ import { ApiError } from '../../http/ApiError';
 type LookUpProduct = (barcode: string, viewerId: string) => Promise<ProductResponse>;
 
 const SUBMISSIONS_PER_GROUP = 3;
+/** The total length of the cache's keys: about 10,000 products. */
+const MAX_CACHED_CHARACTER_COUNT = 16_000_000;
 
 /**
  * A lookup is one SELECT. It assesses the viewer's submission and the newest few of each group with
@@ -41,14 +44,26 @@ export function prepareProductLookup(database: Database): LookUpProduct {
       ),
     )
     .prepare();
+  const recordCache = new LRUCache<string, ProductResponse>({
+    maxSize: MAX_CACHED_CHARACTER_COUNT,
+    sizeCalculation: (_record, key) => key.length,
+  });
 
   return async (barcode, viewerId) => {
     const nowMs = Date.now();
     const recentSince = nowMs - RECENT_SUBMISSION_AGE_MS;
     const submissions = await query.execute({ barcode, viewerId, recentSince });
-    const record = deriveProductRecord({ barcode, submissions, viewerId, nowMs });
-    if (record === null)
+
+    // Assessing the texts costs more than the query. The key holds every input of the result, so an
+    // entry is never stale: `recentCount` in each row changes when a submission becomes outdated.
+    const isSubmitter = submissions.some((submission) => submission.submitterId === viewerId);
+    const cacheKey = JSON.stringify([submissions, isSubmitter && viewerId]);
+    const record =
+      recordCache.get(cacheKey) ?? deriveProductRecord({ barcode, submissions, viewerId, nowMs });
+    if (record === null) {
       throw new ApiError('not_found', `barcode ${barcode} has no product record`);
+    }
+    recordCache.set(cacheKey, record);
 
     const recentCount = submissions[0]?.recentCount ?? 0;
     return { ...record, sourceScanCount: Math.max(record.sourceScanCount, recentCount) };
