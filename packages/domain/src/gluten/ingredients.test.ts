@@ -86,6 +86,7 @@ describe('similar terms', () => {
     'Breadcrumbs (12%) (rice flour, salt), chicken',
     'Flavourings, spices, modified starch, caramel colour, yeast extract',
     'Farine de blé noir, eau',
+    'Porc rôti, choux, sucre de canne roux',
     'Eau, graines de moutarde, vinaigre',
     'Semoule de maïs, farine de graines de caroube',
     'Buchweizenmehl, Reisvollkornmehl, Johannisbrotkernmehl',

@@ -59,6 +59,7 @@ describe('advisories', () => {
     'Made in a factory that also handles',
     'Kann Spuren von',
     'Contains:',
+    'Contains milk and xqzv.',
   ])('warns about the unreadable allergens of %j', (statement) => {
     expect(getOutcomeAfterList(statement)).toBe('may_contain');
   });

@@ -1,7 +1,7 @@
 import { hasAnyRole, hasRole, isUnknownWord, isWord, type Section, type Token } from '../labels';
 
 function isEntryBoundary(token: Token | undefined): boolean {
-  return !isWord(token) || hasRole(token, 'conjunction');
+  return !isWord(token) || hasAnyRole(token, ['conjunction', 'declaration']);
 }
 
 /** True if an unknown word stands where an allergen should: "nuts, whcat and milk". */
@@ -29,10 +29,14 @@ function isUnreadableAdvisory(tokens: Token[]): boolean {
   );
 }
 
-/** True if an allergen statement names nothing, stops in mid-list or has an unreadable entry. */
-export function hasUnreadableAllergens({ kind, tokens, isLast }: Section): boolean {
-  if (kind === 'advisory') return isUnreadableAdvisory(tokens);
+function isUnreadableDeclaration({ tokens, isLast }: Section): boolean {
   // Before other text, a lone "Allergy advice:" introduces the next statement.
-  if (kind !== 'declaration' || !isLast) return false;
-  return tokens.filter(isWord).length === 1 || hasRole(tokens.at(-1), 'conjunction');
+  const isUnfinished = tokens.filter(isWord).length === 1 || hasRole(tokens.at(-1), 'conjunction');
+  return (isLast && isUnfinished) || hasUnknownEntry(tokens);
+}
+
+/** True if an allergen statement names nothing, stops in mid-list or has an unreadable entry. */
+export function hasUnreadableAllergens(section: Section): boolean {
+  if (section.kind === 'advisory') return isUnreadableAdvisory(section.tokens);
+  return section.kind === 'declaration' && isUnreadableDeclaration(section);
 }

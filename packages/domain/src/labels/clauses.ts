@@ -2,8 +2,7 @@ import { takeRightWhile } from 'es-toolkit';
 import { ADVISORY_ROLES } from './roleGroups';
 import { hasAnyRole, hasRole, isFood, isProse, isWord, type Token } from './tokens';
 
-export type CueKind =
-  'heading' | 'declaration' | 'advisory' | 'serving' | 'nutrition' | 'packaging';
+type CueKind = 'heading' | 'declaration' | 'advisory' | 'serving' | 'nutrition' | 'packaging';
 
 /** A sentence, or the part of one that starts at a cue such as "may contain". */
 export interface Clause {

@@ -39,7 +39,7 @@ it.each<[string, Role[], Role[]]>([
   [
     'a gluten source and gluten-free',
     [...GRAIN_ROLES, ...IMPLIED_SOURCE_ROLES],
-    ['glutenFreeCrop', 'similarFood', 'neutral', 'prose'],
+    ['glutenFreeCrop', 'similarFood', 'neutral', 'descriptor', 'prose'],
   ],
   ['a crop and a modifier', ['glutenFreeCrop'], ['modifier', 'connector']],
   ['unsupported and supported', ['foreign'], ['food', 'descriptor', 'prose']],

@@ -92,8 +92,9 @@ function readPunctuation(text: string, gap: TextRange): Token[] {
     const mark = text.charAt(offset);
     const kind = PUNCTUATION_KINDS.get(mark);
     if (kind) tokens.push(createToken(kind, mark, offset, offset + 1));
-    if (CONJUNCTION_MARKS.includes(mark))
+    if (CONJUNCTION_MARKS.includes(mark)) {
       tokens.push(createToken('word', 'and', offset, offset + 1));
+    }
   }
   return tokens;
 }

@@ -38,23 +38,23 @@ export const ENGLISH_LEXICON: Lexicon = {
     nitrite nitrogen nori nougat nutmeg octopus oil okra oleoresin olive onion orange oregano
     orthophosphate oxide oyster palm palmitate pancetta paneer pantothenate papain papaya paprika
     parmesan parsley parsnip passion paste peach pear pectin peel pepper peppercorn peppermint
-    pepperoni persimmon pesto pgpr phosphate pickle pimento pine pineapple pit plum polenta pollock
-    polydextrose polyglycerol polyphosphate polyricinoleate polysorbate pomegranate popcorn poppy
-    porcini pork poultry praline prawn preservative propionate propylene prosciutto provolone prune
-    pulp puree pyridoxine pyrophosphate quince radicchio radish raisin rapeseed raspberry regulator
-    relish rennet rhubarb riboflavin ricotta rind rocket romaine romano rooibos root rose rosehip
-    rosemary rum rutabaga saccharin safflower saffron sage salad salami salmon salsa sardine sauce
-    sauerkraut sausage scallion scallop seafood seasoning seaweed shallot shea shell shellac sherry
-    shiitake shoot shortening shrimp silicate silicon skin smoke soda solid sorbate sorbitan
-    sorbitol sorrel soup spearmint spice spinach spirit spirulina sprout squash squid stabiliser
-    stabilizer starter steak stearate stearoyl stevia steviol stock stone strawberry sucralose
-    sucrose suet sulfate sulphate sultana sumac swede sweetcorn sweetener syrup tahini tallow tamari
-    tamarind tangerine tarragon tartar tartrate taurine tbhq tea tempeh tetrasodium thermophilus
-    thiamin thiamine thickener thyme tilapia tocopherol toffee tofu tomato topping treacle
-    tricalcium triglyceride triphosphate tripolyphosphate trisodium trout truffle tuna turkey
-    turmeric turnip tzatziki vanilla vanillin veal vegetable venison verbena vermouth vinegar vodka
-    wakame wasabi water watercress watermelon wax whey whisky wine xanthan xylitol yeast yoghurt
-    yogurt yolk zest zinc zucchini`,
+    pepperoni persimmon pesto pgpr phenylalanine phosphate pickle pimento pine pineapple pit plum
+    polenta pollock polydextrose polyglycerol polyphosphate polyricinoleate polysorbate pomegranate
+    popcorn poppy porcini pork poultry praline prawn preservative propionate propylene prosciutto
+    provolone prune pulp puree pyridoxine pyrophosphate quince quinine radicchio radish raisin
+    rapeseed raspberry regulator relish rennet rhubarb riboflavin ricotta rind rocket romaine romano
+    rooibos root rose rosehip rosemary rum rutabaga saccharin safflower saffron sage salad salami
+    salmon salsa sardine sauce sauerkraut sausage scallion scallop seafood seasoning seaweed shallot
+    shea shell shellac sherry shiitake shoot shortening shrimp silicate silicon skin smoke soda
+    solid sorbate sorbitan sorbitol sorrel soup spearmint spice spinach spirit spirulina sprout
+    squash squid stabiliser stabilizer starter steak stearate stearoyl stevia steviol stock stone
+    strawberry sucralose sucrose suet sulfate sulphate sultana sumac swede sweetcorn sweetener syrup
+    tahini tallow tamari tamarind tangerine tarragon tartar tartrate taurine tbhq tea tempeh
+    tetrasodium thermophilus thiamin thiamine thickener thyme tilapia tocopherol toffee tofu tomato
+    topping treacle tricalcium triglyceride triphosphate tripolyphosphate trisodium trout truffle
+    tuna turkey turmeric turnip tzatziki vanilla vanillin veal vegetable venison verbena vermouth
+    vinegar vodka wakame wasabi water watercress watermelon wax whey whisky wine xanthan xylitol
+    yeast yoghurt yogurt yolk zest zinc zucchini`,
   descriptor: `a acetic active added agave aged alkalized all alpha also american amount an
     anhydrous animal anti anticaking any arabic arabica aromatic artificial as ascorbic at atlantic
     australian autolyzed baby baked baker baking balsamic belgian bell beta bit bitter black
@@ -71,17 +71,18 @@ export const ENGLISH_LEXICON: Lexicon = {
     iodized irish isolated italian jack kg kosher l lactic lake large lean less light liquid live
     long low lowfat maintain malic mashed mass mature max mcg mechanically medium methyl mexican mg
     microbial mild milled min minced minimum mixed mixture ml modified moisture mold mono monterey
-    more natural naturally navy non nonfat northern nutritional oleic on one origin other oz pacific
-    part partially pasteurised pasteurized patent pearl peeled percent phosphoric pickled piece pink
-    pinto pitted plain plant plus pod powdered precooked prepared preserve preserved pressed prevent
-    process processed processing promote proportion protect pure purified purple purpose raising raw
-    reconstituted red reduced refined regular rehydrated rendered retain retention ripe rising roast
-    rolled s salted scottish sea seasoned seedless self semi semisweet separated sheep shelled
-    shredded sifted skim skimmed skinless skipjack slice sliced small smoked soft soluble sorbic
-    sour spanish sparkling split spread spring star steamed steel strong style sulfur sulphur sun
-    sundried superfine sustainable sweet sweetened swiss table tart tartaric textured thai than the
-    thickening titanium to total trade tree two unbleached unbromated unenriched unrefined unsalted
-    unsweetened variable varying vegan vegetarian virgin vital whipping wild with young`,
+    more natural naturally navy nil non none nonfat northern nutritional oleic on one origin other
+    oz pacific part partially pasteurised pasteurized patent pearl peeled percent phosphoric pickled
+    piece pink pinto pitted plain plant plus pod powdered precooked prepared preserve preserved
+    pressed prevent process processed processing promote proportion protect pure purified purple
+    purpose raising raw reconstituted red reduced refined regular rehydrated rendered retain
+    retention ripe rising roast rolled s salted scottish sea seasoned seedless self semi semisweet
+    separated sheep shelled shredded sifted skim skimmed skinless skipjack slice sliced small smoked
+    soft soluble sorbic sour spanish sparkling split spread spring star steamed steel strong style
+    sulfur sulphur sun sundried superfine sustainable sweet sweetened swiss table tart tartaric
+    textured thai than the thickening titanium to total trade tree two unbleached unbromated
+    unenriched unrefined unsalted unsweetened variable varying vegan vegetarian virgin vital
+    whipping wild with young`,
   prose: `about add address advice after again allergic allergy always am anything are atmosphere
     available avoid away bag bake bar barely barn batch be beat because been before below best
     better boil bottle bowl box brand bring but buy cal call can carbohydrate care carton cheat

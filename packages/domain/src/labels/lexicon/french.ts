@@ -28,8 +28,8 @@ export const FRENCH_LEXICON: Lexicon = {
     hydrogéné igp inverti iodé issu italie jaune jeune la lactique le les lever liquide long maigre
     marin mariné matière mélange mer microbien microbienne mini modifié morceau moulu naturel
     naturelle noir nord océan origine ouest pacifique par paris partiellement pasteurisé pêché petit
-    poudre pour précuit préfrit préparation pressé proportion pur râpé réhydraté rôti rouge roux
-    salé sauvage sec sèche séché sud suisse sulfureux sur tendre teneur transformé un une variable
+    poudre pour précuit préfrit préparation pressé proportion pur râpé réhydraté rôti rouge salé
+    sauvage sec sèche séché sud suisse sulfureux sur tendre teneur transformé un une variable
     variété végétal végétaux vert vierge`,
   prose: `abri agiter après atmosphère avant boîte bonjour ce cette chaleur conditionné conseil
     consommateur cuisson date délicieux emballage emploi endroit est fabriqué four glucides humidité
