@@ -1,0 +1,77 @@
+import { uniqBy } from 'es-toolkit';
+import { getPhraseKey, isKindOfFood, scanTerms, toGlutenFreeReference } from '../../foods';
+import { assessIngredientName } from '../../gluten';
+import type { FoodReference } from '../../records';
+import { getFoodIngredients, type RecipeContent } from '../content';
+import { findGlutenFoodMentions, type FoodMention } from './foodMentions';
+
+export interface StepFood {
+  reference: FoodReference;
+  stepIndex: number;
+}
+
+/** In a method, these are usually a verb or the dish being made, and not another food. */
+const AMBIGUOUS_WORD_PATTERN =
+  /^(?:toast|roll|wrap|loaf|dough|batter|base|crust|crumb|coated|coating|stuffing|crumble|sandwich|cake|sponge|pancake|fritter|burger|pie|tart|pudding)s?$/i;
+/** Matches the text before an accompaniment: "serve on hot ", "serve with butter and ". */
+const ACCOMPANIMENT_PATTERN =
+  /(?:\b(?:with|on|onto|over|alongside)|\bserve\b[^.]* with [^.]*(?: and| or|,))(?: (?!(?:the|each|and|then|to|until)\b)[a-z]+){0,2} $/i;
+const CONTAINER_PATTERN = /^ (?:tin|pan|tray|sheet|case|brush|cutter|rack)s?\b/i;
+
+function isAccompaniment({ start }: FoodMention, step: string): boolean {
+  return ACCOMPANIMENT_PATTERN.test(step.slice(0, start));
+}
+
+function namesFood(mention: FoodMention, step: string, title: string): boolean {
+  if (CONTAINER_PATTERN.test(step.slice(mention.end))) return false;
+  if (/plastic $/i.test(step.slice(0, mention.start))) return false;
+  const isTitleDish =
+    !mention.food.isIngredient && getPhraseKey(title).endsWith(getPhraseKey(mention.text));
+  const isAmbiguous =
+    (isTitleDish && mention.food.category !== 'alcoholicDrinks') ||
+    AMBIGUOUS_WORD_PATTERN.test(mention.text);
+  return !isAmbiguous || isAccompaniment(mention, step);
+}
+
+/** "Sift the flour" can mean the listed rice flour. "Dust with flour" need not. */
+function refersToIngredient(
+  mention: FoodMention,
+  step: string,
+  ingredient: FoodReference,
+): boolean {
+  const { foodId = '', name } = ingredient;
+  if (isKindOfFood(foodId, mention.food.id)) return true;
+  if (foodId === toGlutenFreeReference(mention.food).foodId) return true;
+  return (
+    getPhraseKey(name).endsWith(` ${getPhraseKey(mention.text)}`) && !isAccompaniment(mention, step)
+  );
+}
+
+/** Finds gluten terms that only the label engine knows, such as "triticale" or "farine". */
+function findLabelTerms(step: string): FoodReference[] {
+  const words = scanTerms(step)
+    .filter((term) => term.kind === 'unknown')
+    .map(({ start, end }) => step.slice(start, end));
+  if (!assessIngredientName(words.join(', '))) return [];
+  return words.filter((name) => assessIngredientName(name)).map((name) => ({ name }));
+}
+
+function findUnlistedFoods(step: string, recipe: RecipeContent): FoodReference[] {
+  const ingredients = getFoodIngredients(recipe);
+  const catalogFoods = findGlutenFoodMentions(step)
+    .filter((mention) => namesFood(mention, step, recipe.title))
+    .filter((mention) => !ingredients.some((item) => refersToIngredient(mention, step, item)))
+    .map(({ food, text }) => ({ foodId: food.id, name: text.toLowerCase() }));
+  const labelTerms = findLabelTerms(step).filter(
+    (term) => !ingredients.some(({ name }) => name.includes(term.name)),
+  );
+  return [...catalogFoods, ...labelTerms];
+}
+
+/** Returns the foods that can contain gluten and that a step names but the ingredients do not. */
+export function findStepFoods(recipe: RecipeContent): StepFood[] {
+  const stepFoods = recipe.steps.flatMap((step, stepIndex) =>
+    findUnlistedFoods(step, recipe).map((reference) => ({ reference, stepIndex })),
+  );
+  return uniqBy(stepFoods, ({ reference }) => reference.foodId ?? reference.name);
+}

@@ -1,0 +1,171 @@
+import { COOKING_FATS, NUTS_AND_SEEDS, SMOOTHIE_LIQUIDS, SWEETENERS } from '../slots/cupboard';
+import { DESSERT_FRUITS, SMOOTHIE_FRUITS } from '../slots/fruits';
+import { SOFT_HERBS } from '../slots/vegetables';
+import type { RecipeTemplate } from '../template';
+
+export const BREAKFASTS: RecipeTemplate[] = [
+  {
+    id: 'banana-pancakes',
+    title: 'Banana and egg pancakes',
+    servings: 2,
+    baseMinutes: 15,
+    required: { banana: '2', egg: '4', 'vegetable-oil': '2 tsp', cinnamon: '½ tsp' },
+    optional: { berries: '100 g', yoghurt: '4 tbsp', honey: '2 tsp' },
+    steps: [
+      'Mash the {banana} until smooth, then beat in the {egg,cinnamon}.',
+      'Heat a little of the {vegetable-oil} in a non-stick pan over a medium-low heat. Drop in small spoonfuls of the mixture and cook for 2 minutes.',
+      'Turn carefully and cook for 1 minute, until set through. Repeat with the rest. [Serve with the {berries,yoghurt,honey}.]',
+    ],
+  },
+  {
+    id: 'thin-pancakes',
+    title: 'Thin pancakes[ with {fruit.names}]',
+    servings: 2,
+    baseMinutes: 30,
+    required: {
+      'gluten-free-flour': '125 g',
+      egg: '1',
+      milk: '250 ml',
+      'vegetable-oil': '2 tsp',
+      sweetener: SWEETENERS,
+    },
+    optional: { fruit: { ...DESSERT_FRUITS, factor: 0.5 }, lemon: '½' },
+    steps: [
+      'Whisk the {gluten-free-flour,egg,milk} until smooth. Rest for 10 minutes. [{fruit.preparation}]',
+      'Wipe a hot non-stick pan with the {vegetable-oil}. Swirl in just enough of the mixture to cover it and cook for 1 minute.',
+      'Turn and cook for 30 seconds, until set and golden. Repeat with the rest.',
+      'Serve with the {fruit,sweetener}[, and squeeze over the {lemon}].',
+    ],
+  },
+  {
+    id: 'porridge',
+    title: '{fruit} porridge',
+    servings: 2,
+    baseMinutes: 10,
+    required: {
+      'gluten-free-oats': '100 g',
+      milk: '500 ml',
+      fruit: { ...DESSERT_FRUITS, factor: 0.5 },
+      cinnamon: '½ tsp',
+    },
+    optional: { honey: '2 tsp', nuts: NUTS_AND_SEEDS },
+    steps: [
+      'Bring the {gluten-free-oats,milk,cinnamon} to a simmer and stir for 5 minutes, until creamy.',
+      '{fruit.preparation}',
+      'Spoon into bowls and top with the {fruit,nuts,honey}.',
+    ],
+  },
+  {
+    id: 'bircher',
+    title: 'Quick {apple} bircher',
+    servings: 2,
+    baseMinutes: 25,
+    required: { 'gluten-free-oats': '80 g', apple: '1', yoghurt: '200 g', water: '100 ml' },
+    optional: { raisin: '30 g', nuts: NUTS_AND_SEEDS, honey: '2 tsp' },
+    steps: [
+      'Coarsely grate the {apple}, leaving the core.',
+      'Stir in the {gluten-free-oats,yoghurt,water,raisin}. Chill for 20 minutes, or overnight.',
+      'Stir again and spoon into bowls. [Top with the {nuts,honey}.]',
+    ],
+  },
+  {
+    id: 'yoghurt-bowl',
+    title: '{fruit.pair} yoghurt bowl',
+    servings: 2,
+    baseMinutes: 8,
+    required: { yoghurt: '300 g', fruit: { ...DESSERT_FRUITS, factor: 0.75 } },
+    optional: { nuts: NUTS_AND_SEEDS, honey: '2 tsp', jam: '1 tbsp' },
+    steps: [
+      '{fruit.preparation}',
+      '[Stir the {nuts} in a dry pan over a medium heat for 2 minutes, until fragrant.]',
+      'Spoon the {yoghurt} into bowls[ and swirl in the {jam}]. Top with the {fruit,nuts,honey}.',
+    ],
+  },
+  {
+    id: 'smoothie',
+    title: '{fruit.pair} smoothie',
+    servings: 2,
+    baseMinutes: 5,
+    required: { fruit: SMOOTHIE_FRUITS, liquid: SMOOTHIE_LIQUIDS },
+    optional: { yoghurt: '150 g', honey: '2 tsp' },
+    steps: [
+      '{fruit.preparation}',
+      'Blend the {fruit,liquid,yoghurt,honey} for 1 minute, until smooth. Thin with cold water if you like, and drink straight away.',
+    ],
+  },
+  {
+    id: 'chia-pudding',
+    title: '{fruit} chia pots',
+    servings: 2,
+    baseMinutes: 130,
+    required: {
+      'chia-seeds': '50 g',
+      milk: '300 ml',
+      fruit: { ...DESSERT_FRUITS, factor: 0.5 },
+      sweetener: SWEETENERS,
+    },
+    steps: [
+      'Whisk the {chia-seeds,milk,sweetener} together. Leave for 5 minutes and whisk again to break up any lumps.',
+      'Divide between glasses, cover and chill for 2 hours, or overnight.',
+      '{fruit.preparation} Pile on top just before serving.',
+    ],
+  },
+  {
+    id: 'scrambled-eggs',
+    title: 'Scrambled eggs on toast[ with {smoked-salmon}]',
+    servings: 2,
+    baseMinutes: 10,
+    required: { egg: '4', butter: '20 g', 'gluten-free-bread': '2 slices' },
+    optional: { milk: '2 tbsp', 'smoked-salmon': '80 g', herbs: SOFT_HERBS },
+    steps: [
+      'Beat the {egg,milk} with {seasoning}. Toast the {gluten-free-bread} on clean foil under the grill.',
+      'Melt the {butter} in a small pan over a low heat. Add the {egg} and stir slowly for 3 minutes, until softly set with no liquid egg left.',
+      'Pile onto the toast. [Top with the {smoked-salmon,herbs}.]',
+    ],
+  },
+  {
+    id: 'eggy-bread',
+    title: 'Cinnamon eggy bread[ with {fruit.names}]',
+    servings: 2,
+    baseMinutes: 15,
+    required: {
+      'gluten-free-bread': '4 slices',
+      egg: '2',
+      milk: '100 ml',
+      butter: '15 g',
+      cinnamon: '½ tsp',
+      sweetener: SWEETENERS,
+    },
+    optional: { fruit: { ...DESSERT_FRUITS, factor: 0.5 } },
+    steps: [
+      'Whisk the {egg,milk,cinnamon} in a shallow dish. Soak the {gluten-free-bread} for 2 minutes, turning once.',
+      'Melt the {butter} in a frying pan and fry the slices for 3 minutes on each side, until golden and set in the middle.',
+      '[{fruit.preparation}] Serve hot with the {fruit,sweetener}.',
+    ],
+  },
+  {
+    id: 'avocado-toast',
+    title: 'Avocado on toast',
+    servings: 2,
+    baseMinutes: 10,
+    required: { avocado: '1', 'gluten-free-bread': '2 slices', lemon: '½' },
+    optional: { tomato: '100 g', feta: '40 g', 'chilli-flakes': '1 pinch' },
+    steps: [
+      'Toast the {gluten-free-bread} on clean foil under the grill.',
+      'Scoop out the {avocado} and crush with the juice of the {lemon}. Season with {seasoning}. [Chop the {tomato,feta}.]',
+      'Pile onto the toast. [Top with the {tomato,feta,chilli-flakes}.]',
+    ],
+  },
+  {
+    id: 'toastie',
+    title: 'Pan-toasted [{ham} and ]{cheddar} sandwich',
+    servings: 1,
+    baseMinutes: 10,
+    required: { cheddar: '50 g', 'gluten-free-bread': '2 slices', fat: COOKING_FATS },
+    optional: { ham: '1 slice', tomato: '50 g', gherkin: '20 g', 'dijon-mustard': '1 tsp' },
+    steps: [
+      'Thinly slice the {cheddar,tomato,gherkin}. Layer between the slices of {gluten-free-bread}[ with the {ham,dijon-mustard}].',
+      'Heat the {fat} in a clean frying pan. Cook over a medium-low heat for 3 minutes on each side, pressing down, until golden and melting.',
+    ],
+  },
+];

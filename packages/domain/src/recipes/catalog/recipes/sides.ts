@@ -1,0 +1,193 @@
+import { CREAMY_DRESSINGS, DRESSING_ACIDS, NUTS_AND_SEEDS, SWEETENERS } from '../slots/cupboard';
+import { SALAD_FRUITS } from '../slots/fruits';
+import { SALAD_CHEESES } from '../slots/proteins';
+import {
+  ROOT_VEGETABLES,
+  SALAD_LEAVES,
+  SALAD_VEGETABLES,
+  SLAW_VEGETABLES,
+  SOFT_HERBS,
+  STIR_FRY_VEGETABLES,
+} from '../slots/vegetables';
+import type { RecipeTemplate } from '../template';
+
+export const SIDES: RecipeTemplate[] = [
+  {
+    id: 'slaw',
+    title: 'Crunchy cabbage and {vegetables} slaw',
+    servings: 2,
+    baseMinutes: 20,
+    required: {
+      cabbage: '250 g',
+      vegetables: SLAW_VEGETABLES,
+      acid: DRESSING_ACIDS,
+      dressing: CREAMY_DRESSINGS,
+    },
+    optional: { 'spring-onion': '2', 'dijon-mustard': '1 tsp', nuts: NUTS_AND_SEEDS },
+    steps: [
+      'Shred the {cabbage,spring-onion} finely, scrunch with {seasoning} and leave for 10 minutes to soften.',
+      'Cut the {vegetables} into matchsticks.',
+      '{acid.preparation} Whisk in the {dressing,dijon-mustard}, then toss everything together. [Scatter with the {nuts}.]',
+    ],
+  },
+  {
+    id: 'broccoli-salad',
+    title: '{broccoli} and {fruit} salad',
+    servings: 2,
+    baseMinutes: 15,
+    required: {
+      broccoli: '300 g',
+      fruit: { ...SALAD_FRUITS, factor: 0.75, maxCount: 1 },
+      acid: DRESSING_ACIDS,
+      dressing: CREAMY_DRESSINGS,
+    },
+    optional: { carrot: '1', honey: '1 tsp', nuts: NUTS_AND_SEEDS, cheddar: '50 g' },
+    steps: [
+      'Cut the {broccoli} into small florets and boil for 2 minutes. Cool under the tap and drain well.',
+      '{fruit.preparation} [Coarsely grate the {carrot,cheddar}.]',
+      '{acid.preparation} Whisk in the {dressing,honey} and season with {seasoning}.',
+      'Toss everything together. [Scatter with the {nuts}.]',
+    ],
+  },
+  {
+    id: 'garden-salad',
+    title: '{vegetables.pair} salad',
+    servings: 2,
+    baseMinutes: 10,
+    required: {
+      vegetables: { ...SALAD_VEGETABLES, factor: 1.5, maxCount: 4 },
+      acid: DRESSING_ACIDS,
+      'olive-oil': '2 tbsp',
+    },
+    optional: {
+      leaves: SALAD_LEAVES,
+      'red-onion': '½',
+      'dijon-mustard': '1 tsp',
+      herbs: SOFT_HERBS,
+      cheese: SALAD_CHEESES,
+      olive: '40 g',
+    },
+    steps: [
+      '{acid.preparation} Whisk in the {olive-oil,dijon-mustard} and season with {seasoning}.',
+      '{vegetables.preparation} [{leaves.preparation}] [Finely slice the {red-onion,herbs}.]',
+      'Toss in the bowl just before serving. [Break the {cheese} over the top.] [Scatter with the {olive}.]',
+    ],
+  },
+  {
+    id: 'melon-salad',
+    title: '{watermelon} and cucumber salad',
+    servings: 2,
+    baseMinutes: 10,
+    required: { watermelon: '400 g', cucumber: '½', acid: DRESSING_ACIDS, 'olive-oil': '1 tbsp' },
+    optional: { feta: '100 g', mint: '1 handful', 'chilli-flakes': '1 pinch' },
+    steps: [
+      'Cut the rind from the {watermelon}, remove the seeds and cut into cubes. Slice the {cucumber}.',
+      '{acid.preparation} Whisk in the {olive-oil,chilli-flakes}, season with {seasoning} and toss everything together.',
+      '[Tear over the {feta,mint}.] Serve cold.',
+    ],
+  },
+  {
+    id: 'potato-salad',
+    title: 'Potato salad',
+    servings: 4,
+    baseMinutes: 30,
+    required: { potato: '750 g', dressing: CREAMY_DRESSINGS, vinegar: '1 tbsp' },
+    optional: {
+      'spring-onion': '3',
+      gherkin: '50 g',
+      celery: '1 stick',
+      'dijon-mustard': '2 tsp',
+      herbs: SOFT_HERBS,
+    },
+    steps: [
+      'Cut the {potato} into bite-sized pieces and boil for 12 minutes, until tender.',
+      'Drain, sprinkle with the {vinegar} and leave for 10 minutes to cool. [Finely chop the {spring-onion,gherkin,celery,herbs}.]',
+      'Fold in the {dressing,dijon-mustard,spring-onion,gherkin,celery,herbs}, and season with {seasoning}.',
+    ],
+  },
+  {
+    id: 'glazed-roots',
+    title: 'Sticky roast {vegetables.names}',
+    servings: 2,
+    baseMinutes: 50,
+    required: {
+      vegetables: ROOT_VEGETABLES,
+      sweetener: SWEETENERS,
+      'olive-oil': '2 tbsp',
+      'dried-thyme': '1 tsp',
+      vinegar: '2 tsp',
+    },
+    optional: {
+      apple: '1',
+      onion: '1',
+      'dijon-mustard': '2 tsp',
+      nuts: NUTS_AND_SEEDS,
+      feta: '80 g',
+    },
+    steps: [
+      'Heat the oven to 200°C. {vegetables.preparation} [Cut the {apple,onion} into wedges.]',
+      'Toss the {vegetables,onion} with the {olive-oil,dried-thyme}, season with {seasoning} and roast for 30 minutes.',
+      'Stir the {sweetener,vinegar,dijon-mustard} together and toss through[ with the {apple}]. Roast for 10 minutes, until sticky and tender.',
+      '[Scatter with the {nuts,feta}.]',
+    ],
+  },
+  {
+    id: 'tzatziki',
+    title: 'Cucumber and yoghurt dip[ with {carrot} sticks]',
+    servings: 2,
+    baseMinutes: 15,
+    required: { yoghurt: '250 g', cucumber: '½', 'olive-oil': '1 tbsp' },
+    optional: {
+      garlic: '1 clove',
+      mint: '1 handful',
+      lemon: '½',
+      carrot: '2',
+      'bell-pepper': '1',
+      celery: '2 sticks',
+    },
+    steps: [
+      'Coarsely grate the {cucumber} and squeeze it dry in a clean tea towel. [Finely chop the {garlic,mint}.]',
+      'Stir into the {yoghurt}[ with the juice of the {lemon}]. Season with {seasoning} and pour over the {olive-oil}.',
+      '[Cut the {carrot,bell-pepper,celery} into sticks for dipping.]',
+    ],
+  },
+  {
+    id: 'garlic-greens',
+    title: 'Pan-fried {vegetables.names}',
+    servings: 2,
+    baseMinutes: 8,
+    required: { vegetables: STIR_FRY_VEGETABLES, 'olive-oil': '1 tbsp' },
+    optional: {
+      garlic: '2 cloves',
+      butter: '15 g',
+      lemon: '½',
+      nuts: NUTS_AND_SEEDS,
+      parmesan: '20 g',
+    },
+    steps: [
+      '{vegetables.preparation} [Slice the {garlic}.]',
+      'Heat the {olive-oil} in a wide pan. Fry {vegetables.sequence}, with a splash of water if the pan looks dry.',
+      '[Add the {garlic,butter} and toss for 1 minute.] Season with {seasoning}. [Squeeze over the {lemon}.] [Grate over the {parmesan}.] [Scatter with the {nuts}.]',
+    ],
+  },
+  {
+    id: 'smashed-cucumber',
+    title: 'Smashed cucumber salad',
+    servings: 2,
+    baseMinutes: 20,
+    required: { cucumber: '1', acid: DRESSING_ACIDS, sugar: '1 tsp' },
+    optional: {
+      garlic: '1 clove',
+      ginger: '10 g',
+      chilli: '1',
+      tamari: '1 tbsp',
+      'sesame-oil': '2 tsp',
+      coriander: '1 handful',
+    },
+    steps: [
+      'Hit the {cucumber} with the bottom of a heavy pan until it splits, then chop it. Season with {seasoning}, leave for 10 minutes and drain.',
+      '{acid.preparation} Stir in the {sugar,tamari,sesame-oil}. [Finely chop the {garlic,ginger,chilli,coriander} and add.]',
+      'Toss with the {cucumber} and serve cold.',
+    ],
+  },
+];

@@ -1,0 +1,7 @@
+export {
+  addMissingIngredients,
+  addShoppingLine,
+  shoppingLineSchema,
+  type ShoppingListChanges,
+} from './additions';
+export { formatShoppingListText, sortShoppingItems } from './listing';
