@@ -87,6 +87,8 @@ export function isProductClaim(text: string, item: Item, section: Section): bool
   const claimIndex = item.tokens.findIndex((token) => isClaimToken(token, section));
   if (claimIndex < 0 || hasRole(item.tokens[claimIndex - 1], 'preposition')) return false;
   if (section.kind === 'serving' || hasDeniedClaim(item, section)) return false;
+  // A nutrition table's "Gluten Nil" row has no punctuation to separate it from the next row.
+  if (hasRole(item.tokens[claimIndex], 'nutrition')) return true;
   if (item.tokens.some((token) => hasAnyRole(token, OTHER_SUBJECT_ROLES))) return false;
   if (section.isTitle && !item.parent) return true;
 

@@ -94,7 +94,7 @@ describe('similar terms', () => {
     'Harina de trigo sarraceno, agua',
     'Pasta de cacao, maíz en grano, azúcar',
     'Farina di grano saraceno, farina di semi di lino, lievito di birra',
-    'Zonnebloemolie, bloemkool, aardappelzetmeel, rijstebloem',
+    'Zonnebloemolie, bloemkool, aardappelzetmeel, rijstebloem, KO-\nKOSNOOTBLOEM',
   ])('does not flag %j', expectOutcome('no_gluten_ingredients'));
 
   it('explains each common similar term once', () => {

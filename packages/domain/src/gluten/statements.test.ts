@@ -107,6 +107,7 @@ describe('claims', () => {
     'Suitable for a gluten-free diet.',
     'Gluten free (less than 20 ppm gluten).',
     'Gluten free. May contain traces of nuts.',
+    'Sodium 96mg 64mg\nGluten Nil Nil\nCalcium 240mg',
     'Sans gluten ni lactose.',
     'Gluten- und laktosefrei.',
     'Sin gluten.',
@@ -173,6 +174,8 @@ describe('packet text', () => {
     'Allergy advice: for allergens including cereals containing gluten see ingredients in bold',
     'Serve with couscous, pasta or rye bread.',
     'Our sauce is lovely with pasta.',
+    'Protein 1g 0.3g\nFat Trace Trace',
+    'Fibres alimentaires Traces 0,04g',
     'Store in a cool, dry place. Best before May 2030. Made in Malta.',
   ])('ignores %j', (statement) => {
     expect(getOutcomeAfterList(statement)).toBe('no_gluten_ingredients');

@@ -38,8 +38,21 @@ function isHeading(tokens: Token[], index: number, clause: Clause): boolean {
   return clause.tokens.length === 0 || (following[0]?.kind !== 'stop' && following.some(isFood));
 }
 
+/** True for the "trace" of the nutrition rows "Fat trace trace" and "Fibre trace 0.1 g". */
+function isTableValue(tokens: Token[], index: number): boolean {
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  if (!token || token.text.includes(' ')) return false;
+  return (
+    previous?.text === token.text ||
+    next?.text === token.text ||
+    next?.kind === 'quantity' ||
+    (hasRole(previous, 'nutrient') && hasAnyRole(next, ['nutrient', 'prose']))
+  );
+}
+
 /** A second "may contain" starts its own advisory, unlike the "traces" of "may contain nut traces". */
 function isAdvisoryStart(tokens: Token[], index: number, clause: Clause): boolean {
+  if (isTableValue(tokens, index)) return false;
   if (clause.cue !== 'advisory') return true;
   return clause.hasFood && hasRole(tokens[index], 'advisory') && !isFood(tokens[index - 1]);
 }

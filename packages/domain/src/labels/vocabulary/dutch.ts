@@ -21,7 +21,7 @@ export const DUTCH_VOCABULARY: Vocabulary = {
     glutenFreeCrop: `rijst, rijste, maïs, aardappel, cassave, gierst, erwten, linzen, bonen, soja,
       lupine, kikkererwten`,
     seedCrop: `amandel, kokos, kastanje, noten, hazelnoot, pinda, pit, pitten, zaad, hennep,
-      mosterd, johannesbrood`,
+      mosterd, johannesbrood, noot, walnoot`,
     allergen: `melk, lactose, ei, eieren, soja, pinda, pinda's, noten, amandelen, hazelnoten, sesam,
       mosterd, selderij, lupine, vis, schaaldieren, weekdieren, sulfiet, kleurstoffen`,
     nutrient: 'vet, vetten, suikers, zout, eiwitten, vezels, vetzuren',
