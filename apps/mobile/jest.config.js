@@ -31,6 +31,7 @@ function createPlatformProject(platform, testMatch) {
     setupFilesAfterEnv: [
       '<rootDir>/test/setup/libraryMocks.ts',
       '<rootDir>/test/setup/testingLibrary.ts',
+      '<rootDir>/test/setup/cleanup.ts',
     ],
   };
 }

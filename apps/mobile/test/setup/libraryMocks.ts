@@ -21,3 +21,19 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 2000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 80 }),
 }));
+
+// The preset's AppState never emits. `setAppState` in userSteps.ts emits through this one.
+jest.mock('react-native/Libraries/AppState/AppState', () => ({
+  __esModule: true,
+  default: {
+    currentState: 'active',
+    addEventListener: (type: string, listener: () => void) =>
+      require('react-native').DeviceEventEmitter.addListener(`appState:${type}`, listener),
+  },
+}));
+
+// Jest resolves a build whose callbacks are not worklets. Tests use the accessibility actions.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => ({
+  __esModule: true,
+  default: ({ children }: { children: unknown }) => children,
+}));

@@ -27,11 +27,12 @@ export function PinIcon({
   const { colors, tints } = useTheme();
   const unselectedSize = isProminent ? PROMINENT_SIZE : REGULAR_SIZE;
   const size = isSelected ? FRAME_SIZE : unselectedSize;
+  const unselectedBorderColor = isProminent ? colors.background : colors[tone];
   const pinStyle = {
     width: size,
     height: size,
     backgroundColor: isProminent ? colors[tone] : tints[tone],
-    borderColor: isSelected ? colors.text : colors.background,
+    borderColor: isSelected ? colors.text : unselectedBorderColor,
   };
 
   return (

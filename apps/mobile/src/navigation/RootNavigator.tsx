@@ -1,0 +1,64 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PROFILE_ID } from '@platesift/domain/records';
+import { NavigationContainer } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { PaywallSheet } from '@/features/paywall/PaywallSheet';
+import { useRecord } from '@/features/session/useRecords';
+import { useNavigationTheme } from '@/theme/navigationTheme';
+import { diaryGroup } from './groups/diary';
+import { pantryGroup } from './groups/pantry';
+import { patternsGroup } from './groups/patterns';
+import { onboardingGroup, profileGroup } from './groups/profile';
+import { recipesGroup } from './groups/recipes';
+import { scanGroup } from './groups/scan';
+import { signInGroup } from './groups/signIn';
+import { venuesGroup } from './groups/venues';
+import { Stack } from './Stack';
+import { TabNavigator } from './TabNavigator';
+
+const mainScreens = (
+  <>
+    <Stack.Screen name="Tabs" component={TabNavigator} />
+    {diaryGroup}
+    {scanGroup}
+    {recipesGroup}
+    {pantryGroup}
+    {venuesGroup}
+    {patternsGroup}
+    {profileGroup}
+  </>
+);
+
+export function SignedOutNavigator(): ReactNode {
+  return <RootNavigator screens={signInGroup} />;
+}
+
+export function SignedInNavigator(): ReactNode {
+  const hasProfile = useRecord('profiles', PROFILE_ID) !== undefined;
+
+  return (
+    <RootNavigator screens={hasProfile ? mainScreens : onboardingGroup}>
+      <PaywallSheet />
+    </RootNavigator>
+  );
+}
+
+interface RootNavigatorProps {
+  screens: ReactNode;
+  /** Components that stay mounted on every screen, and may navigate or open sheets. */
+  children?: ReactNode;
+}
+
+function RootNavigator({ screens, children }: RootNavigatorProps): ReactNode {
+  const theme = useNavigationTheme();
+
+  return (
+    <NavigationContainer theme={theme}>
+      {/* Sheets render in this provider, so all contexts that they use must be outside it. */}
+      <BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>{screens}</Stack.Navigator>
+        {children}
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,14 @@
+export const DEFAULT_CANCEL_LABEL = 'Cancel';
+
+export interface Confirmation {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+export interface DialogService {
+  /** Resolves to false when the user cancels or dismisses the dialog. */
+  requestConfirmation(confirmation: Confirmation): Promise<boolean>;
+}
