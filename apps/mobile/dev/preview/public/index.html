@@ -1,0 +1,14 @@
+<!doctype html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Platesift preview</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/preview.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <iframe id="controls" title="Preview controls" src="/controls.html" loading="lazy"></iframe>
+  </body>
+</html>
