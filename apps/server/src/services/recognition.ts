@@ -1,6 +1,9 @@
-import type { Config } from '../config';
-import { ApiError } from '../http/ApiError';
+import { createBundledRecognizer } from './foodPhoto/bundledRecognizer';
 import type { FoodPhotoRecognizer } from './foodPhoto/FoodPhotoRecognizer';
+import {
+  createVisionModelRecognizer,
+  type VisionModelOptions,
+} from './foodPhoto/visionModelRecognizer';
 import { createOcrPool, type OcrPool } from './ocr/ocrPool';
 
 interface Recognition {
@@ -9,14 +12,20 @@ interface Recognition {
 }
 
 /** Starts the real recognition services, which production and development share. */
-export async function startRecognition(visionModel: Config['visionModel']): Promise<Recognition> {
+export async function startRecognition(
+  visionModel: VisionModelOptions | null,
+): Promise<Recognition> {
   const ocrPool = createOcrPool();
-  const foodPhotoRecognizer: FoodPhotoRecognizer = {
-    async recognizeFoods() {
-      const modelName = visionModel?.modelName ?? 'bundled';
-      throw new ApiError('recognition_unavailable', `Model "${modelName}" has no adapter`);
+  const bundledRecognizer = createBundledRecognizer(ocrPool);
+  const foodPhotoRecognizer = visionModel
+    ? createVisionModelRecognizer(visionModel)
+    : bundledRecognizer;
+  await ocrPool.warmUp();
+
+  return {
+    services: { ocrPool, foodPhotoRecognizer },
+    async close() {
+      await Promise.all([bundledRecognizer.close(), ocrPool.close()]);
     },
   };
-  await ocrPool.warmUp();
-  return { services: { ocrPool, foodPhotoRecognizer }, close: () => ocrPool.close() };
 }
