@@ -1,6 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { createConnection } from 'mysql2/promise';
-import { connectDatabase, type Database } from '../src/database/connection';
+import {
+  connectDatabase,
+  createConnectionOptions,
+  type Database,
+} from '../src/database/connection';
 import { migrateDatabase } from '../src/database/migrations';
 
 export const DATABASE_SERVER_URL = process.env.DATABASE_URL || 'mysql://root@127.0.0.1:3306';
@@ -19,7 +23,7 @@ function getDatabaseUrl(name: string): string {
 }
 
 async function executeOnServer(statement: string, databaseName: string): Promise<void> {
-  const connection = await createConnection(getDatabaseUrl('')).catch(
+  const connection = await createConnection(createConnectionOptions(getDatabaseUrl(''))).catch(
     (cause: NodeJS.ErrnoException) => {
       throw new Error(
         `Cannot connect to MySQL at ${new URL(DATABASE_SERVER_URL).host} (${cause.code}). ` +

@@ -7,7 +7,7 @@ import { createChange } from '../../test/records';
 import { readAllTables } from '../../test/testDatabase';
 import { createSecondInstance, useTestServer } from '../../test/testServer';
 import { createClient, signInUser } from '../../test/testUser';
-import { connectDatabase } from './connection';
+import { connectDatabase, createConnectionOptions } from './connection';
 import { migrateDatabase } from './migrations';
 
 const server = useTestServer();
@@ -16,7 +16,10 @@ const server = useTestServer();
 async function startAppOnScript(script) {
   const { database, url, drop } = await createLocalDatabase(createRandomDatabaseName());
   onTestFinished(drop);
-  const connection = await createConnection({ uri: url, multipleStatements: true });
+  const connection = await createConnection({
+    ...createConnectionOptions(url),
+    multipleStatements: true,
+  });
   await connection.query(script).finally(() => connection.end());
   await migrateDatabase(database);
   return createSecondInstance(server, { database: connectDatabase(url) });
