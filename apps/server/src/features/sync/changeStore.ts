@@ -18,6 +18,10 @@ export interface StoredChange extends ValidChange {
   revision: number;
 }
 
+export function countFieldBytes({ fields = {} }: ValidChange): number {
+  return Buffer.byteLength(JSON.stringify(fields));
+}
+
 /** Reads the matching records and tombstones of one collection. */
 export async function readChanges(
   executor: Executor,
@@ -71,7 +75,7 @@ export async function writeChanges(
   const rows = changes.map((change, index) => ({
     userId: user.id,
     revision: baseRevision + index + 1,
-    byteCount: Buffer.byteLength(JSON.stringify(change.fields ?? {})),
+    byteCount: countFieldBytes(change),
     ...change,
     ...change.fields,
   }));

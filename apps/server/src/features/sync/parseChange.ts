@@ -1,7 +1,10 @@
 import { syncChangeSchema, type SyncResult } from '@platesift/domain/contracts/sync';
 import { fieldsSchemaByCollection, PROFILE_ID } from '@platesift/domain/records';
 import type { ZodError } from 'zod';
-import type { ValidChange } from './changeStore';
+import { countFieldBytes, type ValidChange } from './changeStore';
+
+/** Bounds the memory of a push, which reads and may return the stored version of each item. */
+const MAX_RECORD_BYTES = 256 * 1024;
 
 export type Rejection = Extract<SyncResult, { status: 'rejected' }>;
 
@@ -32,7 +35,10 @@ export function parseChange(item: unknown): ValidChange | Rejection {
   if (change.deleted) return { ...change, fields: undefined };
 
   const fields = fieldsSchemaByCollection[change.collection].safeParse(change.fields);
-  return fields.success
-    ? { ...change, fields: fields.data }
-    : createRejection(describeFirstIssue('fields', fields.error));
+  if (fields.error) return createRejection(describeFirstIssue('fields', fields.error));
+
+  const validChange = { ...change, fields: fields.data };
+  return countFieldBytes(validChange) <= MAX_RECORD_BYTES
+    ? validChange
+    : createRejection(`fields exceeds ${MAX_RECORD_BYTES} bytes as JSON`);
 }

@@ -50,10 +50,10 @@ it('ends a page at 500 changes', async () => {
 
 it('ends a page with the record that reaches 1 MiB', async () => {
   const user = await server.signIn();
-  const ingredients = range(60).map(() => 'a'.repeat(10_000));
-  await user.syncChanges(range(3).map(() => createChange('scans', { ingredients })));
+  const ingredients = range(24).map(() => 'a'.repeat(10_000));
+  await user.syncChanges(range(6).map(() => createChange('scans', { ingredients })));
 
-  expect((await pullPages(user)).map((page) => page.length)).toEqual([2, 1]);
+  expect((await pullPages(user)).map((page) => page.length)).toEqual([5, 1]);
 });
 
 it('skips no change while four devices write concurrently', async () => {

@@ -124,6 +124,11 @@ describe('validation', () => {
     ['a malformed id', { ...createChange('entries'), id: '1' }, 'change.id'],
     ['missing fields', { ...createChange('entries'), fields: undefined }, 'fields:'],
     ['too much text', createChange('entries', { text: 'a'.repeat(2001) }), 'fields.text'],
+    [
+      'an oversized record',
+      createChange('scans', { ingredients: Array(27).fill('a'.repeat(10_000)) }),
+      '262144 bytes',
+    ],
     ['an analysis', { ...createChange('entries'), collection: 'analyses' }, 'Only the server'],
     ['a second profile', { ...createChange('profiles'), id: randomUUID() }, 'must have id'],
     ['a deleted profile', createTombstone(createChange('profiles')), 'cannot be deleted'],
