@@ -24,6 +24,8 @@ describe('scaleRecipe', () => {
     ['3 eggs', 2, '2 eggs'],
     ['2 eggs', 1, '1 egg'],
     ['1 chilli', 8, '2 chillies'],
+    ['1 onion, sliced', 8, '2 onions, sliced'],
+    ['small bunch of parsley', 8, '2 small bunches parsley'],
     ['1 onion', 2, '½ onion'],
     ['3 cloves garlic', 1, '1 clove garlic'],
     ['2 x 400g tins tomatoes', 2, '1 x 400 g tin tomatoes'],
@@ -44,6 +46,8 @@ describe('scaleRecipe', () => {
     ['1 1/2 cups milk', 'metric', '360 ml milk'],
     ['1 lb 2 oz beef', 'metric', '510 g beef'],
     ['1 (14 oz) can tomatoes', 'metric', '1 x 400 g tin tomatoes'],
+    ['1 cup (2 sticks) butter', 'metric', '225 g butter'],
+    ['2 cups brown sugar', 'metric', '440 g brown sugar'],
     ['1 pint milk', 'metric', '1 pint milk'],
   ] as const)('converts "%s" to %s as "%s"', (line, unitSystem, expected) => {
     expect(scaleLine(line, 4, unitSystem)).toBe(expected);
@@ -59,6 +63,7 @@ describe('scaleRecipe', () => {
     ['Roast at 180-200°C.', 'metric', 'Roast at 180–200°C/350–400°F.'],
     ['Cook to 75°C.', 'us', 'Cook to 167°F/75°C.'],
     ['Heat to 200°C (400°F).', 'us', 'Heat to 200°C (400°F).'],
+    ['Heat to 200C/180C fan.', 'metric', 'Heat to 200°C (400°F)/180°C (350°F) fan.'],
     ['Use a 20 cm tin.', 'us', 'Use a 20 cm tin.'],
   ] as const)('gives both temperature scales for "%s" in %s', (step, unitSystem, expected) => {
     const recipe = createRecipe([], { steps: [step] });

@@ -76,11 +76,18 @@ describe('assessRecipe', () => {
     'Roll out the dough and cover with plastic wrap.',
     'Pour the batter into a loaf tin and let the cake cool.',
     'Blend to a paste.',
+    'Melt the butter before it turns bitter.',
     'Serve with gluten-free bread.',
   ])('finds no gluten in the step "%s"', (step) => {
     const recipe = createRecipe(['100 g rice flour', '200 g gluten-free pasta'], { steps: [step] });
 
     expect(assessRecipe(recipe, settings).findings).toEqual([]);
+  });
+
+  it('does not take an accompaniment for a listed gluten-free food of another name', () => {
+    const recipe = createRecipe(['2 gluten-free wraps'], { steps: ['Serve with naan.'] });
+
+    expect(assessRecipe(recipe, settings).outcome).toBe('contains');
   });
 
   it('keeps the note within the stored length', () => {

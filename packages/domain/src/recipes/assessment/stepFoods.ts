@@ -10,21 +10,26 @@ export interface StepFood {
   stepIndex: number;
 }
 
+/** The food catalog has these as gluten foods, but a method uses them in another sense. */
+const HOMONYM_PATTERN = /^(?:melt|bitter|cob|cutlet|escalope|sub)s?$/i;
 /** In a method, these are usually a verb or the dish being made, and not another food. */
 const AMBIGUOUS_WORD_PATTERN =
-  /^(?:toast|roll|wrap|loaf|dough|batter|base|crust|crumb|coated|coating|stuffing|crumble|sandwich|cake|sponge|pancake|fritter|burger|pie|tart|pudding)s?$/i;
+  /^(?:toast|roll|wrap|loaf|dough|batter|base|crust|crumb|coated|coating|stuffing|crumble|sandwich|cake|sponge|pancake|fritter|burger|pie|tart|pudding|kebab|cone)s?$/i;
 /** Matches the text before an accompaniment: "serve on hot ", "serve with butter and ". */
 const ACCOMPANIMENT_PATTERN =
   /(?:\b(?:with|on|onto|over|alongside)|\bserve\b[^.]* with [^.]*(?: and| or|,))(?: (?!(?:the|each|and|then|to|until)\b)[a-z]+){0,2} $/i;
+/** Bounds the backtracking of `ACCOMPANIMENT_PATTERN`. */
+const CONTEXT_LENGTH = 80;
 const CONTAINER_PATTERN = /^ (?:tin|pan|tray|sheet|case|brush|cutter|rack)s?\b/i;
 
 function isAccompaniment({ start }: FoodMention, step: string): boolean {
-  return ACCOMPANIMENT_PATTERN.test(step.slice(0, start));
+  return ACCOMPANIMENT_PATTERN.test(step.slice(Math.max(0, start - CONTEXT_LENGTH), start));
 }
 
 function namesFood(mention: FoodMention, step: string, title: string): boolean {
+  if (HOMONYM_PATTERN.test(mention.text)) return false;
   if (CONTAINER_PATTERN.test(step.slice(mention.end))) return false;
-  if (/plastic $/i.test(step.slice(0, mention.start))) return false;
+  if (step.endsWith('plastic ', mention.start)) return false;
   const isTitleDish =
     !mention.food.isIngredient && getPhraseKey(title).endsWith(getPhraseKey(mention.text));
   const isAmbiguous =
@@ -41,10 +46,10 @@ function refersToIngredient(
 ): boolean {
   const { foodId = '', name } = ingredient;
   if (isKindOfFood(foodId, mention.food.id)) return true;
-  if (foodId === toGlutenFreeReference(mention.food).foodId) return true;
-  return (
-    getPhraseKey(name).endsWith(` ${getPhraseKey(mention.text)}`) && !isAccompaniment(mention, step)
-  );
+
+  const isVariant = foodId === toGlutenFreeReference(mention.food).foodId;
+  const hasSameNoun = `${getPhraseKey(name)} `.includes(` ${getPhraseKey(mention.text)} `);
+  return isAccompaniment(mention, step) ? isVariant && hasSameNoun : isVariant || hasSameNoun;
 }
 
 /** Finds gluten terms that only the label engine knows, such as "triticale" or "farine". */

@@ -118,6 +118,10 @@ describe('recipe catalog', () => {
 describe.each(templates)('catalog recipe $template.id', (compiledTemplate) => {
   const recipes = renderVariants(compiledTemplate);
 
+  it('satisfies the template schema', () => {
+    expect(templateSchema.safeParse(compiledTemplate.template).error).toBeUndefined();
+  });
+
   it('passes the gluten check as shared text, with each slot option', () => {
     for (const recipe of recipes) {
       const result = parseRecipeText(formatRecipeText(recipe));

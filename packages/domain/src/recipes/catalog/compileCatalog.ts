@@ -104,3 +104,12 @@ export const getCompiledTemplates = once((): CompiledTemplate[] =>
     section.templates.map((template) => ({ template, section, slots: compileSlots(template) })),
   ),
 );
+
+/** Returns each food that can appear in a catalog recipe. */
+export const getOptionFoods = once((): Food[] =>
+  uniq(
+    getCompiledTemplates().flatMap(({ slots }) =>
+      slots.flatMap(({ options }) => options.map(({ food }) => food)),
+    ),
+  ),
+);

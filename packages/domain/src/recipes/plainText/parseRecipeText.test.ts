@@ -90,6 +90,7 @@ describe('parseRecipeText', () => {
   it.each([
     ['no_recipe', ' \n '],
     ['text_too_long', 'a'.repeat(250_001)],
+    ['text_too_long', 'a\n'.repeat(2501)],
     ['title_too_long', `${'a'.repeat(121)}\n2 eggs`],
     ['invalid_servings', 'Soup\nServes 101\n2 eggs'],
     ['invalid_time', 'Soup\nTotal time: 500 hours\n2 eggs'],

@@ -15,8 +15,9 @@ import { type IngredientText, splitIngredientLine } from './ingredientLine';
 import type { LineMetadata } from './metadata';
 import { splitSections } from './sections';
 
-/** Above the length of the largest recipe that `formatRecipeText` can produce. */
+// Both are above the largest text that `formatRecipeText` can produce.
 const MAX_PASTED_TEXT_LENGTH = 250_000;
+const MAX_PASTED_LINE_COUNT = 2500;
 
 const ERROR_MESSAGES = {
   ...LIMIT_MESSAGES,
@@ -37,8 +38,8 @@ function getTotalMinutes(metadata: LineMetadata[]): number | null {
   return times.find((time) => time.isTotal)?.minutes ?? sumBy(times, (time) => time.minutes);
 }
 
-function parseDraft(text: string): RecipeDraft {
-  const { title, metadata, ingredients, steps, notes } = splitSections(text);
+function parseDraft(lines: string[]): RecipeDraft {
+  const { title, metadata, ingredients, steps, notes } = splitSections(lines);
   return {
     title,
     servings: metadata.find((line) => line.servings !== undefined)?.servings ?? DEFAULT_SERVINGS,
@@ -74,8 +75,10 @@ function createFailure(errorCode: ErrorCode): RecipeParseResult {
 /** Parses a pasted recipe. Text past a limit is refused, never truncated. `title` may be empty. */
 export function parseRecipeText(text: string): RecipeParseResult {
   if (text.length > MAX_PASTED_TEXT_LENGTH) return createFailure('text_too_long');
+  const lines = text.trim().split(/\r\n|[\n\r\u2028\u2029]/);
+  if (lines.length > MAX_PASTED_LINE_COUNT) return createFailure('text_too_long');
 
-  const draft = parseDraft(text);
+  const draft = parseDraft(lines);
   const errorCode = findErrorCode(draft);
   if (errorCode) return createFailure(errorCode);
   return {

@@ -107,12 +107,9 @@ function addLine(line: Line, state: ParserState): void {
   }
 }
 
-/** Assigns each line of `text` to a section, by the headings or else by the line's wording. */
-export function splitSections(text: string): RecipeSections {
-  const lines = text
-    .trim()
-    .split(/\r\n|[\n\r\u2028\u2029]/)
-    .map(parseLine);
+/** Assigns each line to a section, by the headings or else by the line's wording. */
+export function splitSections(sourceLines: string[]): RecipeSections {
+  const lines = sourceLines.map(parseLine);
   const state: ParserState = {
     sections: { title: '', metadata: [], ingredients: [], steps: [], notes: [] },
     headings: new Set(lines.slice(1).map((line) => line.heading)),
@@ -122,7 +119,7 @@ export function splitSections(text: string): RecipeSections {
 
   lines.forEach((line, index) => {
     if (index === 0 && isTitle(line, lines[1], state)) {
-      state.sections.title = line.hasMarker ? line.sourceText : line.text;
+      state.sections.title = line.hasMarker || line.heading ? line.sourceText : line.text;
     } else {
       addLine(line, state);
     }

@@ -28,6 +28,11 @@ const MEASURE_PATTERN = new RegExp(
   'iu',
 );
 const UNIT_PATTERN = new RegExp(`^ (${UNIT_SOURCE})`, 'iu');
+const IGNORED_PREFIX_PATTERN = /^(?:about |approx\.? |~ ?|[x×] ?(?=\d))/i;
+const IMPLIED_AMOUNT_PATTERN = new RegExp(
+  String.raw`^(?:(?:${MODIFIER_SOURCE}) )?(?:pinch|handful|bunch|knob|splash|dash)\b`,
+  'i',
+);
 const THOUSANDS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** "1,500 g" has a thousands separator, whereas "1,500 kg" has a decimal comma. */
@@ -51,6 +56,11 @@ function matchMeasure(text: string): QuantityMatch | null {
   };
 }
 
+/** US recipes measure butter in sticks: "1 cup (2 sticks)". */
+function isMeasureUnit(unit: Unit): boolean {
+  return isConvertibleUnit(unit) || unit.name === 'stick';
+}
+
 /** Matches a mass or volume between `prefixPattern` and `suffixPattern`, both anchored by `^`. */
 function matchEnclosedMeasure(
   text: string,
@@ -58,7 +68,7 @@ function matchEnclosedMeasure(
   suffixPattern = /^/,
 ): QuantityMatch | null {
   const match = prefixPattern.test(text) ? matchMeasure(text.replace(prefixPattern, '')) : null;
-  if (!match || !isConvertibleUnit(match.quantity.unit)) return null;
+  if (!match || !isMeasureUnit(match.quantity.unit)) return null;
 
   const { quantity, remainder } = matchSmallerUnit(match);
   if (!suffixPattern.test(remainder)) return null;
@@ -118,7 +128,9 @@ function extendMeasure({ quantity, remainder }: QuantityMatch): QuantityMatch {
 
 /** Matches a quantity at the start of `text`, whose whitespace must be collapsed. */
 export function matchQuantity(text: string): QuantityMatch | null {
-  const match = matchMeasure(text.replace(/^(?:about |approx\.? |~ ?|[x×] ?(?=\d))/i, ''));
+  const match = matchMeasure(
+    text.replace(IGNORED_PREFIX_PATTERN, '').replace(IMPLIED_AMOUNT_PATTERN, '1 $&'),
+  );
   if (!match) return null;
   return isConvertibleUnit(match.quantity.unit)
     ? extendMeasure(matchSmallerUnit(match))

@@ -43,7 +43,11 @@ export function addTemperatureConversions(step: string, unitSystem: UnitSystem):
       const values = compact([lower, upper]).map(Number);
       const celsius = `${(isSourceCelsius ? values : values.map(toCelsius)).join('–')}°C`;
       const fahrenheit = `${(isSourceCelsius ? values.map(toFahrenheit) : values).join('–')}°F`;
-      return unitSystem === 'metric' ? `${celsius}/${fahrenheit}` : `${fahrenheit}/${celsius}`;
+      const [first, second] =
+        unitSystem === 'metric' ? [celsius, fahrenheit] : [fahrenheit, celsius];
+      // In "200C/180C fan", the slash already separates two settings.
+      const isBesideSlash = step[offset - 1] === '/' || step[offset + text.length] === '/';
+      return isBesideSlash ? `${first} (${second})` : `${first}/${second}`;
     },
   );
 }

@@ -3,6 +3,7 @@ import { type Food, getFood, toFoodReference, toGlutenFreeReference } from '../.
 import type { DietSettings, FoodReference } from '../../records';
 import { findExcludedIngredients } from '../../sensitivities';
 import { assessIngredient, isGlutenWarning } from '../assessment/foodFindings';
+import { getOptionFoods } from '../catalog/compileCatalog';
 import type { SelectedOption } from '../catalog/renderRecipe';
 import { matchesFoodFilters, type RecipeFilter } from '../filters';
 import { DEFAULT_STAPLE_IDS } from './pantryItems';
@@ -85,13 +86,15 @@ export function createInventory({
     ...usableItems.flatMap((item) => getAvailabilityEntries(item, 'pantry')),
   ]);
 
+  const exclusions = findExcludedIngredients(getOptionFoods().map(toFoodReference), settings);
+  const excludedNames = new Set(exclusions.flatMap(({ names }) => names));
   const isAllowed = memoize((food: Food): boolean => {
     const isGlutenFree = availabilityByFoodId.get(food.id)?.isGlutenFree;
     const reference = { ...toFoodReference(food), isGlutenFree };
     return (
       matchesFoodFilters(reference, filters, settings) &&
       !isRuledOutByGluten(reference, settings) &&
-      findExcludedIngredients([reference], settings).length === 0
+      !excludedNames.has(food.name)
     );
   });
   return {

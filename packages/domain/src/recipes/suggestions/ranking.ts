@@ -21,7 +21,7 @@ const MAX_IMPORTANCE = 3;
 const MISSING_FACTOR = 2;
 /** A cook who has meat or fish plans the meal around it. */
 const PERISHABLE_FACTOR = 2.25;
-const PERISHABLE_CATEGORIES: FoodCategory[] = ['meat', 'fish', 'shellfish'];
+const PERISHABLE_CATEGORIES: FoodCategory[] = ['meat', 'curedMeat', 'fish', 'shellfish'];
 const WEAK_BASE_PENALTY = 3;
 /** Any missing ingredient means a trip to a shop. */
 const SHOPPING_PENALTY = 1;

@@ -1,6 +1,6 @@
 import { COOKING_FATS, NUTS_AND_SEEDS, SMOOTHIE_LIQUIDS, SWEETENERS } from '../slots/cupboard';
 import { DESSERT_FRUITS, SMOOTHIE_FRUITS } from '../slots/fruits';
-import { SOFT_HERBS } from '../slots/vegetables';
+import { SOFT_HERBS } from '../slots/salad';
 import type { RecipeTemplate } from '../template';
 
 export const BREAKFASTS: RecipeTemplate[] = [

@@ -6,7 +6,7 @@ import type { RecipeTemplate } from '../template';
 export const DESSERTS: RecipeTemplate[] = [
   {
     id: 'fruit-salad',
-    title: '{fruit.pair} fruit salad',
+    title: 'Fresh fruit salad[ with {mint}]',
     servings: 2,
     baseMinutes: 15,
     required: { fruit: { ...DESSERT_FRUITS, maxCount: 4 }, sweetener: SWEETENERS },

@@ -1,13 +1,8 @@
 import { BOIL_RICE_STEP } from '../sharedSteps';
 import { COOKING_FATS, SIDE_RICE } from '../slots/cupboard';
 import { CURED_MEATS } from '../slots/proteins';
-import {
-  COOKING_TOMATOES,
-  LEAFY_GREENS,
-  PAN_VEGETABLES,
-  SALAD_LEAVES,
-  SOFT_HERBS,
-} from '../slots/vegetables';
+import { SALAD_LEAVES, SOFT_HERBS } from '../slots/salad';
+import { COOKING_TOMATOES, LEAFY_GREENS, PAN_VEGETABLES } from '../slots/vegetables';
 import type { RecipeTemplate } from '../template';
 
 export const EGG_DISHES: RecipeTemplate[] = [

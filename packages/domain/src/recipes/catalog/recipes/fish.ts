@@ -1,13 +1,12 @@
 import { BOIL_POTATOES_STEP, BOIL_RICE_STEP, BOIL_SIDE_STEP } from '../sharedSteps';
 import { SIDE_RICE, SWEETENERS } from '../slots/cupboard';
 import { FISH_FILLETS, READY_TO_EAT_FISH, TINNED_BEANS } from '../slots/proteins';
+import { SALAD_LEAVES, SOFT_HERBS } from '../slots/salad';
 import {
   COOKING_TOMATOES,
   PAN_VEGETABLES,
   ROASTING_VEGETABLES,
-  SALAD_LEAVES,
   SIDE_VEGETABLES,
-  SOFT_HERBS,
   SPRING_VEGETABLES,
 } from '../slots/vegetables';
 import type { RecipeTemplate } from '../template';

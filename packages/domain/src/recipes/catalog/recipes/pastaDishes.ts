@@ -1,12 +1,8 @@
 import { BOIL_PASTA_STEP } from '../sharedSteps';
 import { NUTS_AND_SEEDS } from '../slots/cupboard';
 import { MINCED_MEATS } from '../slots/proteins';
-import {
-  COOKING_TOMATOES,
-  PAN_VEGETABLES,
-  SOFT_HERBS,
-  SPRING_VEGETABLES,
-} from '../slots/vegetables';
+import { SOFT_HERBS } from '../slots/salad';
+import { COOKING_TOMATOES, PAN_VEGETABLES, SPRING_VEGETABLES } from '../slots/vegetables';
 import type { RecipeTemplate } from '../template';
 
 export const PASTA_DISHES: RecipeTemplate[] = [

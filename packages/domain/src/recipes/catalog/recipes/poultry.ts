@@ -1,12 +1,11 @@
 import { BOIL_POTATOES_STEP, BOIL_RICE_STEP, BOIL_SIDE_STEP } from '../sharedSteps';
 import { SIDE_RICE, SWEETENERS } from '../slots/cupboard';
 import { STIR_FRY_PROTEINS } from '../slots/proteins';
+import { SALAD_LEAVES, SALAD_VEGETABLES } from '../slots/salad';
 import {
   COOKING_TOMATOES,
   PAN_VEGETABLES,
   ROOT_VEGETABLES,
-  SALAD_LEAVES,
-  SALAD_VEGETABLES,
   SIDE_VEGETABLES,
 } from '../slots/vegetables';
 import type { RecipeTemplate } from '../template';

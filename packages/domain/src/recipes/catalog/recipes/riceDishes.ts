@@ -1,11 +1,10 @@
 import { BOIL_RICE_STEP, BOIL_SIDE_STEP, COOL_RICE_STEP, RICE_SAFETY_STEP } from '../sharedSteps';
 import { NUTS_AND_SEEDS, RICE, STOCK_OR_WATER } from '../slots/cupboard';
 import { CHILI_BEANS, READY_TO_EAT_FISH, STIR_FRY_PROTEINS } from '../slots/proteins';
+import { SALAD_VEGETABLES, SOFT_HERBS } from '../slots/salad';
 import {
   COOKING_TOMATOES,
-  SALAD_VEGETABLES,
   SIDE_VEGETABLES,
-  SOFT_HERBS,
   SPRING_VEGETABLES,
   STIR_FRY_VEGETABLES,
 } from '../slots/vegetables';

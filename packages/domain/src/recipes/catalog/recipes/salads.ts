@@ -1,7 +1,7 @@
 import { CREAMY_DRESSINGS, DRESSING_ACIDS, NUTS_AND_SEEDS } from '../slots/cupboard';
 import { SALAD_FRUITS } from '../slots/fruits';
 import { READY_TO_EAT_FISH, SALAD_CHEESES, TINNED_BEANS } from '../slots/proteins';
-import { SALAD_LEAVES, SALAD_VEGETABLES, SOFT_HERBS } from '../slots/vegetables';
+import { SALAD_LEAVES, SALAD_VEGETABLES, SOFT_HERBS } from '../slots/salad';
 import type { RecipeTemplate } from '../template';
 
 export const SALADS: RecipeTemplate[] = [

@@ -1,14 +1,15 @@
-import { CREAMY_DRESSINGS, DRESSING_ACIDS, NUTS_AND_SEEDS, SWEETENERS } from '../slots/cupboard';
+import { BOIL_RICE_STEP } from '../sharedSteps';
+import {
+  CREAMY_DRESSINGS,
+  DRESSING_ACIDS,
+  NUTS_AND_SEEDS,
+  SIDE_RICE,
+  SWEETENERS,
+} from '../slots/cupboard';
 import { SALAD_FRUITS } from '../slots/fruits';
 import { SALAD_CHEESES } from '../slots/proteins';
-import {
-  ROOT_VEGETABLES,
-  SALAD_LEAVES,
-  SALAD_VEGETABLES,
-  SLAW_VEGETABLES,
-  SOFT_HERBS,
-  STIR_FRY_VEGETABLES,
-} from '../slots/vegetables';
+import { SALAD_LEAVES, SALAD_VEGETABLES, SLAW_VEGETABLES, SOFT_HERBS } from '../slots/salad';
+import { ROOT_VEGETABLES, SIMMERING_VEGETABLES, STIR_FRY_VEGETABLES } from '../slots/vegetables';
 import type { RecipeTemplate } from '../template';
 
 export const SIDES: RecipeTemplate[] = [
@@ -188,6 +189,62 @@ export const SIDES: RecipeTemplate[] = [
       'Hit the {cucumber} with the bottom of a heavy pan until it splits, then chop it. Season with {seasoning}, leave for 10 minutes and drain.',
       '{acid.preparation} Stir in the {sugar,tamari,sesame-oil}. [Finely chop the {garlic,ginger,chilli,coriander} and add.]',
       'Toss with the {cucumber} and serve cold.',
+    ],
+  },
+  {
+    id: 'sabzi',
+    title: 'Dry-spiced {vegetables.names}',
+    servings: 2,
+    baseMinutes: 15,
+    required: {
+      vegetables: { ...SIMMERING_VEGETABLES, factor: 1.25 },
+      'vegetable-oil': '3 tbsp',
+      cumin: '1 tsp',
+      'ground-coriander': '2 tsp',
+      turmeric: '½ tsp',
+    },
+    optional: {
+      onion: '1',
+      garlic: '2 cloves',
+      ginger: '15 g',
+      chilli: '1',
+      lemon: '½',
+      coriander: '1 handful',
+    },
+    steps: [
+      '{vegetables.preparation} [Finely chop the {onion,garlic,ginger,chilli}.]',
+      'Heat the {vegetable-oil} in a wide pan[ and fry the {onion,garlic,ginger,chilli} for {onion,garlic,ginger,chilli.softeningTime}]. Stir in the {cumin,ground-coriander,turmeric} and a splash of water.',
+      'With the lid on and stirring often, cook {vegetables.sequence}, until tender. Sprinkle in more water if it sticks.',
+      'Uncover and fry for 3 minutes, until dry and browning. Season with {seasoning}. [Squeeze over the {lemon}.] [Tear over the {coriander}.]',
+    ],
+  },
+  {
+    id: 'spiced-cabbage',
+    title: 'South Indian spiced cabbage[ and {carrot}]',
+    servings: 2,
+    baseMinutes: 20,
+    required: {
+      cabbage: '400 g',
+      'vegetable-oil': '2 tbsp',
+      'mustard-seeds': '1 tsp',
+      turmeric: '½ tsp',
+    },
+    optional: {
+      carrot: '1',
+      onion: '1',
+      ginger: '15 g',
+      chilli: '1',
+      peas: '80 g',
+      'desiccated-coconut': '2 tbsp',
+      lemon: '½',
+      rice: SIDE_RICE,
+    },
+    steps: [
+      BOIL_RICE_STEP,
+      'Finely slice the {cabbage,onion,chilli}. [Grate the {carrot,ginger}.]',
+      'Heat the {vegetable-oil} in a wide pan and add the {mustard-seeds}. When they pop, add the {onion,ginger,chilli,turmeric} and stir for 1 minute.',
+      'Add the {cabbage,carrot,peas} with a splash of water. Cover and cook for 5 minutes, then uncover and fry for 3 minutes, until dry and just tender.',
+      'Season with {seasoning}. [Stir in the {desiccated-coconut}.] [Squeeze over the {lemon}.] [Serve with the {rice}. {rice.safety}]',
     ],
   },
 ];

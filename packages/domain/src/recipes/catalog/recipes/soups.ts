@@ -1,11 +1,11 @@
 import { RICE_SAFETY_STEP } from '../sharedSteps';
 import { COOKING_FATS, STOCK_OR_WATER } from '../slots/cupboard';
 import { FISH_FILLETS, TINNED_BEANS } from '../slots/proteins';
+import { SOFT_HERBS } from '../slots/salad';
 import {
   COOKING_TOMATOES,
   LEAFY_GREENS,
   SIMMERING_VEGETABLES,
-  SOFT_HERBS,
   SOUP_ROOTS,
 } from '../slots/vegetables';
 import type { RecipeTemplate } from '../template';

@@ -1,13 +1,12 @@
 import { BOIL_RICE_MEANWHILE_STEP, RICE_SAFETY_STEP } from '../sharedSteps';
 import { NUTS_AND_SEEDS, SIDE_RICE, STOCK_OR_WATER } from '../slots/cupboard';
 import { CHILI_BEANS, TINNED_BEANS } from '../slots/proteins';
+import { SALAD_LEAVES, SOFT_HERBS } from '../slots/salad';
 import {
   COOKING_TOMATOES,
   PAN_VEGETABLES,
   ROASTING_VEGETABLES,
-  SALAD_LEAVES,
   SIMMERING_VEGETABLES,
-  SOFT_HERBS,
 } from '../slots/vegetables';
 import type { RecipeTemplate } from '../template';
 
