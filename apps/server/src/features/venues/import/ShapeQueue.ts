@@ -4,7 +4,7 @@ import type { OsmFile } from './osmFile';
 import { TAG_KEYS } from './tags';
 
 /** Bounds memory. Each full queue costs up to two more passes over the file. */
-const MAX_SHAPE_COUNT = 50_000;
+const MAX_SHAPE_COUNT = 35_000;
 const MAX_NODE_COUNT_PER_WAY = 4;
 
 /** Reads the file once, unless `ids` is empty, and keeps one value of each requested element. */
@@ -41,17 +41,16 @@ function sampleNodeIds({ refs = [] }: OsmElement): number[] {
 
 /** Collects ways and relations that only reference their nodes, and locates them in groups. */
 export class ShapeQueue {
-  /** As JSON, a shape is several times smaller, and its tags do not retain the parser's buffers. */
-  private serializedShapes: string[] = [];
+  /** Held outside the JavaScript heap, which V8 lets grow to several times its live size. */
+  private serializedShapes: Buffer[] = [];
 
   get isFull(): boolean {
     return this.serializedShapes.length >= MAX_SHAPE_COUNT;
   }
 
   addShape(shape: OsmElement): void {
-    this.serializedShapes.push(
-      JSON.stringify({ ...shape, tags: pick(shape.tags ?? {}, TAG_KEYS) }),
-    );
+    const tags = pick(shape.tags ?? {}, TAG_KEYS);
+    this.serializedShapes.push(Buffer.from(JSON.stringify({ ...shape, tags })));
   }
 
   /**
@@ -71,13 +70,13 @@ export class ShapeQueue {
     const locationByNodeId = await lookUpElements(file, 'node', nodeIds, getOwnLocation);
 
     for (const json of this.serializedShapes.splice(0)) {
-      const shape: OsmElement = JSON.parse(json);
+      const shape: OsmElement = JSON.parse(json.toString());
       const vertices = getNodeIds(shape).flatMap((nodeId) => locationByNodeId.get(nodeId) ?? []);
       yield { ...shape, ...getCenter(vertices) };
     }
   }
 
   private collectIds(getIds: (shape: OsmElement) => number[]): number[] {
-    return this.serializedShapes.flatMap((json) => getIds(JSON.parse(json)));
+    return this.serializedShapes.flatMap((json) => getIds(JSON.parse(json.toString())));
   }
 }
