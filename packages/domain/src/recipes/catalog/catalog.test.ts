@@ -29,7 +29,7 @@ const templateSchema = z.object({
   id: z.string().regex(/^[a-z-]{1,80}$/),
   servings: recipeFieldsSchema.shape.servings,
   required: ingredientsSchema,
-  optional: ingredientsSchema,
+  optional: ingredientsSchema.optional(),
   steps: z.array(z.string()).min(2),
 });
 
