@@ -1,0 +1,62 @@
+import type { LabelAssessment } from '@platesift/domain/gluten';
+import type { DietSettings, UncertainRange } from '@platesift/domain/records';
+import { type ReactNode, useState } from 'react';
+import { Card } from '@/components/layout/Card';
+import { Sheet } from '@/components/overlays/Sheet';
+import { HighlightedText } from '@/components/text/HighlightedText';
+import { IconText } from '@/components/text/IconText';
+import {
+  type Finding,
+  getExclusionFindings,
+  getGlutenFindings,
+  getUncertaintyFindings,
+} from './findings';
+
+/** A line break inside a sentence. One character replaces it, so all offsets stay valid. */
+const SOFT_LINE_BREAK_PATTERN = /([^.\n-])\n(?!\n)/g;
+
+interface LabelTextCardProps {
+  text: string;
+  /** The assessment of `text`. */
+  assessment: LabelAssessment;
+  settings: DietSettings;
+  uncertainRanges?: UncertainRange[];
+  /** Shown inside the card, below the text. */
+  children?: ReactNode;
+}
+
+/** A label's text with highlights, each of which opens its explanation. */
+export function LabelTextCard({
+  text,
+  assessment,
+  settings,
+  uncertainRanges,
+  children,
+}: LabelTextCardProps): ReactNode {
+  const [selected, setSelected] = useState<Finding | null>(null);
+  const highlights = [
+    ...getGlutenFindings(assessment),
+    ...getExclusionFindings(text, settings),
+    ...getUncertaintyFindings(text, uncertainRanges ?? []),
+  ].map((finding) => ({ ...finding, onPress: () => setSelected(finding) }));
+
+  return (
+    <Card>
+      <HighlightedText
+        text={text.replace(SOFT_LINE_BREAK_PATTERN, '$1 ')}
+        highlights={highlights}
+      />
+      {children}
+      <Sheet title={selected?.heading} isOpen={selected !== null} onClose={() => setSelected(null)}>
+        {selected && (
+          <IconText
+            icon={selected.icon}
+            color={selected.tone}
+            title={selected.title}
+            description={selected.description}
+          />
+        )}
+      </Sheet>
+    </Card>
+  );
+}

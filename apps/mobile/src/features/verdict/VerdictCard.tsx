@@ -1,0 +1,54 @@
+import { getVerdictAdvice, type LabelAssessment } from '@platesift/domain/gluten';
+import type { DietSettings } from '@platesift/domain/records';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/layout/Card';
+import { Column } from '@/components/layout/Column';
+import { Row } from '@/components/layout/Row';
+import { Icon } from '@/components/media/Icon';
+import { Text } from '@/components/text/Text';
+import { useTheme } from '@/theme/ThemeProvider';
+import { OUTCOME_DISPLAYS } from './outcomeDisplays';
+import { getVerdictSummary } from './verdictSummary';
+
+interface VerdictCardProps {
+  assessment: LabelAssessment;
+  settings: DietSettings;
+  /** Puts a smaller headline beside the icon. */
+  isCompact?: boolean;
+}
+
+export function VerdictCard({
+  assessment,
+  settings,
+  isCompact = false,
+}: VerdictCardProps): ReactNode {
+  const { colors } = useTheme();
+  const { headline, tone, icon } = OUTCOME_DISPLAYS[assessment.outcome];
+  const advice = getVerdictAdvice(assessment, settings);
+  const Heading = isCompact ? Row : Column;
+
+  return (
+    <Card tone={tone}>
+      <Column gap="xs">
+        <Heading gap={isCompact ? 'sm' : 'xs'}>
+          <Icon name={icon} size={isCompact ? 28 : 40} color={tone} />
+          <Text variant={isCompact ? 'title' : 'display'} color={tone} role="heading">
+            {headline}
+          </Text>
+        </Heading>
+        <Text color={tone}>{getVerdictSummary(assessment)}</Text>
+      </Column>
+      {advice.length > 0 && <View style={[styles.divider, { backgroundColor: colors[tone] }]} />}
+      {advice.map((sentence) => (
+        <Text key={sentence} variant="label" color={tone}>
+          {sentence}
+        </Text>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  divider: { height: 1, opacity: 0.18 },
+});
