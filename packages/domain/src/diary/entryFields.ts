@@ -19,3 +19,8 @@ export function createEntryFields(newEntry: NewEntry): DiaryEntryFields {
     ...newEntry,
   };
 }
+
+/** True for meals and drinks, the types that have ingredients. */
+export function isFoodEntry({ type }: Pick<DiaryEntryFields, 'type'>): boolean {
+  return type === 'meal' || type === 'drink';
+}

@@ -1,2 +1,3 @@
 export * from './entryFields';
 export * from './localTime';
+export * from './resolveEntry';

@@ -1,4 +1,4 @@
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { DiaryEntryFields } from '../records';
 
 export type EntryTime = Pick<DiaryEntryFields, 'occurredAt' | 'utcOffsetMinutes'>;
@@ -14,6 +14,29 @@ export function createEntryTime(occurredAt: number, timeZone: TimeZone): EntryTi
 }
 
 /** Returns the day as "YYYY-MM-DD" at the stored offset, whatever the device's current zone. */
-export function getLocalDay({ occurredAt, utcOffsetMinutes }: EntryTime): string {
-  return new Date(occurredAt + utcOffsetMinutes * millisecondsInMinute).toISOString().slice(0, 10);
+export function getLocalDay(time: EntryTime): string {
+  return getWallClock(time).toISOString().slice(0, 10);
+}
+
+/** Returns the local day as a count of days since 1970-01-01. */
+export function getDayIndex({ occurredAt, utcOffsetMinutes }: EntryTime): number {
+  return Math.floor((occurredAt + utcOffsetMinutes * millisecondsInMinute) / millisecondsInDay);
+}
+
+/** Converts a result of `getDayIndex` to "YYYY-MM-DD". */
+export function toLocalDay(dayIndex: number): string {
+  return getLocalDay({ occurredAt: dayIndex * millisecondsInDay, utcOffsetMinutes: 0 });
+}
+
+/** Returns the local date and time in the UTC fields of a `Date`. */
+export function getWallClock({ occurredAt, utcOffsetMinutes }: EntryTime): Date {
+  return new Date(occurredAt + utcOffsetMinutes * millisecondsInMinute);
+}
+
+/** Returns the time at which clocks in `timeZone` show the UTC fields of `wallClock`. */
+export function resolveWallClock(wallClock: Date, timeZone: TimeZone): number {
+  const subtractOffsetAt = (timeMs: number): number =>
+    wallClock.getTime() - timeZone.getUtcOffsetMinutes(timeMs) * millisecondsInMinute;
+  // The first result is wrong when a clock change lies between it and `wallClock`.
+  return subtractOffsetAt(subtractOffsetAt(wallClock.getTime()));
 }

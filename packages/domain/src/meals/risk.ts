@@ -20,7 +20,7 @@ interface Finding {
 const RISKS_BY_SEVERITY: GlutenRisk[] = ['high', 'possible', 'unknown', 'low'];
 
 /** Returns `items` with the most severe first, otherwise in their original order. */
-function sortBySeverity<Item extends { glutenRisk: GlutenRisk }>(items: Item[]): Item[] {
+export function sortBySeverity<Item extends { glutenRisk: GlutenRisk }>(items: Item[]): Item[] {
   return RISKS_BY_SEVERITY.flatMap((risk) => items.filter((item) => item.glutenRisk === risk));
 }
 
