@@ -1,7 +1,8 @@
 import { Stack } from '../Stack';
 
 export type DiaryTabParams = {
-  Diary: undefined;
+  /** `entryId` selects the day of that entry. */
+  Diary: { entryId: string } | undefined;
   Log: undefined;
 };
 
