@@ -53,6 +53,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: RUNTIME_TESTS,
       transform: createTransform({ platform: 'web', isServer: true }),
+      setupFilesAfterEnv: ['<rootDir>/test/setup/cleanup.ts'],
     },
   ],
 };

@@ -1,6 +1,5 @@
 import type { Coordinates } from '@platesift/domain/venues';
-
-const METERS_PER_DEGREE = 111_195;
+import { getMetersPerLongitudeDegree, METERS_PER_LATITUDE_DEGREE } from '@/services/mapScale';
 
 /** Meters east and south of a center. */
 interface Offset {
@@ -10,18 +9,14 @@ interface Offset {
 
 export function getOffsetMeters(center: Coordinates, point: Coordinates): Offset {
   return {
-    x: (point.lon - center.lon) * getMetersPerLongitudeDegree(center),
-    y: (center.lat - point.lat) * METERS_PER_DEGREE,
+    x: (point.lon - center.lon) * getMetersPerLongitudeDegree(center.lat),
+    y: (center.lat - point.lat) * METERS_PER_LATITUDE_DEGREE,
   };
 }
 
 export function addOffsetMeters(center: Coordinates, { x, y }: Offset): Coordinates {
   return {
-    lat: center.lat - y / METERS_PER_DEGREE,
-    lon: center.lon + x / getMetersPerLongitudeDegree(center),
+    lat: center.lat - y / METERS_PER_LATITUDE_DEGREE,
+    lon: center.lon + x / getMetersPerLongitudeDegree(center.lat),
   };
-}
-
-function getMetersPerLongitudeDegree({ lat }: Coordinates): number {
-  return METERS_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
 }
