@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { createChanges } from '../test/records';
 import { countParallelOutcomes, getOutcome } from '../test/responses';
 import { createSecondInstance, useTestServer } from '../test/testServer';
@@ -60,6 +60,17 @@ describe('bad input', () => {
 
     expect(getOutcome(response)).toBe('413 payload_too_large');
     expect(response.json().message).toContain(`${limit} bytes`);
+  });
+
+  it('keeps the connection open, so a client that is still uploading receives the 413', async () => {
+    const url = await server.app.listen({ host: '127.0.0.1', port: 0 });
+    onTestFinished(() => server.app.server.closeAllConnections());
+    const request = { method: 'POST', headers: JSON_HEADERS, body: Buffer.alloc(20 * MEBIBYTE) };
+
+    const response = await fetch(`${url}/auth/email`, request);
+
+    expect(response.headers.get('connection')).not.toBe('close');
+    expect((await response.json()).code).toBe('payload_too_large');
   });
 });
 

@@ -31,6 +31,9 @@ export function handleError(
   const { code, message, statusCode, retryAfterSeconds } = convertToApiError(error, request);
   if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
   if (retryAfterSeconds !== undefined) reply.header('retry-after', retryAfterSeconds);
+  // Fastify closes the connection here, so a client that is still sending would get only EPIPE.
+  // Node discards the rest of the body instead, until the request timeout.
+  if (code === 'payload_too_large') reply.removeHeader('connection');
   reply.code(statusCode).send({ code, message: message.slice(0, MAX_MESSAGE_LENGTH) });
 }
 
