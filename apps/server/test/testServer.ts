@@ -1,4 +1,4 @@
-import { afterAll, afterEach, beforeAll, onTestFinished, vi } from 'vitest';
+import { afterEach, beforeAll, onTestFinished, vi } from 'vitest';
 import { type AppDependencies, createApp } from '../src/app';
 import { connectDatabase } from '../src/database/connection';
 import { createTestApp, type TestApp } from './testApp';
@@ -11,12 +11,12 @@ export function useTestServer(overrides: Overrides | (() => Overrides | Promise<
   beforeAll(async () => {
     const dependencies = typeof overrides === 'function' ? await overrides() : overrides;
     Object.assign(server, await createTestApp(dependencies));
+    return server.close;
   });
   afterEach(() => {
     vi.useRealTimers();
     vi.restoreAllMocks();
   });
-  afterAll(() => server.close());
   return server;
 }
 
