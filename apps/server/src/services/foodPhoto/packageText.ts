@@ -13,7 +13,7 @@ const MAX_PRODUCT_NAME_WORD_COUNT = 6;
 const SMALL_PRINT_PATTERN = /[,:;]|\b(salt|sugars)\s+<?\d{1,2}(\.\d+)?\s?g\b/i;
 /** A claim such as "egg-free" or "no added sugar", whose food is not the product. */
 const CLAIM_PATTERN =
-  /\w+[\s-](free(?![\s-]range)|flavou?r(ed)?)\b|\b(no( added)?|low|reduced|zero) \w+|\b(with(out)?|contains?|free from|in)\b.*/gi;
+  /\w+[\s-](free|flavou?r(ed)?)\b|\b(no( added)?|low|reduced|zero) \w+|\b(with(out)?|contains?|free from|in)\b.*/gi;
 
 /** Returns the product that `line` names, which is its last food: jam for "strawberry jam". */
 export function findProductFood({ words }: OcrLine): Food | undefined {

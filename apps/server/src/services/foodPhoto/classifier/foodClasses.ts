@@ -59,17 +59,18 @@ export interface IngredientClass extends FoodClass {
 }
 
 /**
- * ImageNet has no egg or tomato. The model assigns both to other smooth, round objects, and
+ * ImageNet has no carrot, egg or tomato. The model assigns them to classes of a similar shape, and
  * confuses round fruit with each other, so color tells them apart.
  */
 export const INGREDIENT_CLASSES: IngredientClass[] = [
-  { foodId: 'apple', imageNetClasses: ['grannySmith'], colors: ['green', 'red'] },
+  { foodId: 'apple', imageNetClasses: ['grannySmith'], colors: ['green'] },
   { foodId: 'artichoke', imageNetClasses: ['artichoke'], colors: ['green'] },
   { foodId: 'banana', imageNetClasses: ['banana'], colors: ['yellow'] },
   { foodId: 'bell-pepper', imageNetClasses: ['bellPepper'], colors: ['green', 'red', 'yellow'] },
   { foodId: 'bread', imageNetClasses: ['frenchLoaf', 'bagel'], colors: ['brown'] },
   { foodId: 'broccoli', imageNetClasses: ['broccoli'], colors: ['green'] },
   { foodId: 'cabbage', imageNetClasses: ['headCabbage'], colors: ['green', 'purple'] },
+  { foodId: 'carrot', imageNetClasses: ['hotDog', 'frenchLoaf'], colors: ['orange', 'red'] },
   { foodId: 'cauliflower', imageNetClasses: ['cauliflower'], colors: ['white', 'brown'] },
   { foodId: 'courgette', imageNetClasses: ['zucchini'], colors: ['green'] },
   { foodId: 'cucumber', imageNetClasses: ['cucumber'], colors: ['green', 'yellow'] },

@@ -15,7 +15,9 @@ const CROP_INPUT_PIXELS = 160;
 
 const MIN_WINDOW_PROBABILITY = 0.15;
 const MIN_COLOR_SHARE = 0.25;
-const MIN_VERIFIED_SCORE = 0.25;
+/** Shelves are white too, so a white food requires a window with almost no other color. */
+const MIN_WHITE_FOOD_COLOR_SHARE = 0.9;
+const MIN_VERIFIED_SCORE = 0.2;
 
 interface Detection {
   ingredient: IngredientClass;
@@ -40,6 +42,18 @@ function listWindowRegions({ info }: RgbImage): Region[] {
   );
 }
 
+function sortByScore(detections: Detection[]): Detection[] {
+  return orderBy(detections, ['score'], ['desc']);
+}
+
+function hasExpectedColors(
+  image: RgbImage,
+  { ingredient: { colors }, region }: Detection,
+): boolean {
+  const minShare = colors.includes('white') ? MIN_WHITE_FOOD_COLOR_SHARE : MIN_COLOR_SHARE;
+  return measureColorShare(image, region, colors) >= minShare;
+}
+
 /** Returns, for each ingredient, the most probable window that has the ingredient's colors. */
 async function findCandidates(model: ImageNetModel, image: RgbImage): Promise<Detection[]> {
   const modelInput = await scaleImage(image, FEATURE_STRIDE / CELL_PIXELS);
@@ -57,14 +71,8 @@ async function findCandidates(model: ImageNetModel, image: RgbImage): Promise<De
         score: getFoodProbability(ingredient, probabilities),
       }))
       .filter(({ score }) => score >= MIN_WINDOW_PROBABILITY);
-    const hasIngredientColors = ({ region }: Detection): boolean =>
-      measureColorShare(image, region, ingredient.colors) >= MIN_COLOR_SHARE;
-    return sortByScore(detections).find(hasIngredientColors) ?? [];
+    return sortByScore(detections).find((detection) => hasExpectedColors(image, detection)) ?? [];
   });
-}
-
-function sortByScore(detections: Detection[]): Detection[] {
-  return orderBy(detections, ['score'], ['desc']);
 }
 
 function getCropRegion({ info }: RgbImage, window: Region): Region {
@@ -92,18 +100,18 @@ async function verifyCandidate(
   return { ...candidate, score: Math.sqrt(candidate.score * cropProbability) };
 }
 
-function areOverlapping(first: Region, second: Region): boolean {
-  return (
-    Math.abs(first.left - second.left) < first.width &&
-    Math.abs(first.top - second.top) < first.height
-  );
+function haveOverlappingCrops(first: Region, second: Region): boolean {
+  const distance = Math.max(Math.abs(first.left - second.left), Math.abs(first.top - second.top));
+  return distance < CROP_CELLS * CELL_PIXELS;
 }
 
 /** Non-maximum suppression: one object gets only its most probable name. */
 function suppressOverlaps(detections: Detection[]): Detection[] {
   return detections.filter(
     ({ region, score }) =>
-      !detections.some((other) => other.score > score && areOverlapping(region, other.region)),
+      !detections.some(
+        (other) => other.score > score && haveOverlappingCrops(region, other.region),
+      ),
   );
 }
 

@@ -1,0 +1,61 @@
+import { once } from 'node:events';
+import { expect, it, onTestFinished } from 'vitest';
+import { observeClassifierProcesses } from '../../../test/classifierProcesses';
+import { createJpeg } from '../../../test/images';
+import { createClassifierPool } from './classifierPool';
+
+const UNAVAILABLE_ERROR = { code: 'recognition_unavailable', statusCode: 503 };
+const request = { jpeg: await createJpeg(), scene: 'meal' };
+const getClassifierProcess = observeClassifierProcesses();
+
+function createPool(limits) {
+  const pool = createClassifierPool(limits);
+  onTestFinished(pool.close);
+  return pool;
+}
+
+it('refuses a photo beyond maxQueueLength and completes the admitted ones', async () => {
+  const pool = createPool({ maxQueueLength: 1 });
+  const admittedResults = [pool.classifyPhoto(request), pool.classifyPhoto(request)];
+
+  await expect(pool.classifyPhoto(request)).rejects.toMatchObject(UNAVAILABLE_ERROR);
+  expect(await Promise.all(admittedResults)).toEqual([[], []]);
+});
+
+it('kills a process that exceeds timeoutMs', async () => {
+  const pool = createPool({ timeoutMs: 100 });
+
+  await expect(pool.classifyPhoto(request)).rejects.toMatchObject(UNAVAILABLE_ERROR);
+  expect(getClassifierProcess().signalCode).toBe('SIGKILL');
+});
+
+it('fails only the photo in progress when the process crashes', async () => {
+  const pool = createPool();
+  await pool.classifyPhoto(request);
+  process.kill(getClassifierProcess().pid, 'SIGSTOP');
+  const interruptedResult = pool.classifyPhoto(request);
+  const queuedResult = pool.classifyPhoto(request);
+
+  setTimeout(() => getClassifierProcess().kill('SIGKILL'));
+
+  await expect(interruptedResult).rejects.toMatchObject(UNAVAILABLE_ERROR);
+  expect(await queuedResult).toEqual([]);
+});
+
+it('replaces a process that crashed while idle', async () => {
+  const pool = createPool();
+  await pool.classifyPhoto(request);
+
+  process.kill(getClassifierProcess().pid, 'SIGKILL');
+  await once(getClassifierProcess(), 'exit');
+
+  expect(await pool.classifyPhoto(request)).toEqual([]);
+});
+
+it('lets the process exit when the channel to its parent closes', async () => {
+  await createPool().classifyPhoto(request);
+
+  getClassifierProcess().disconnect();
+
+  expect(await once(getClassifierProcess(), 'exit')).toEqual([0, null]);
+});
