@@ -53,6 +53,24 @@ export function createExclusionRule({ foodId, name }: FoodReference): ExclusionR
   return { food, phrases: [name, ...(food ? [food.name, ...food.aliases] : [])].map(getStems) };
 }
 
+function getRuleSubject({ family, fodmapGroup, food }: ExclusionRule): string | undefined {
+  if (family) return `family:${family}`;
+  if (fodmapGroup) return `fodmap:${fodmapGroup}`;
+  return food && `food:${food.id}`;
+}
+
+/** False for an entry that matches only by its own words. */
+export function isKnownExclusion(ingredient: FoodReference): boolean {
+  return getRuleSubject(createExclusionRule(ingredient)) !== undefined;
+}
+
+/** Returns one key for all entries with the same meaning, such as "dairy" and "Milk". */
+export function getExclusionKey(ingredient: FoodReference): string {
+  return (
+    getRuleSubject(createExclusionRule(ingredient)) ?? `name:${normalizeText(ingredient.name)}`
+  );
+}
+
 /** Follows parents, sources and components: a BLT contains bacon, which is made from pork. */
 function containsFood(food: Food | undefined, foodId: string, isGlutenFree: boolean): boolean {
   if (!food) return false;

@@ -1,3 +1,4 @@
+export { getExclusionKey, isKnownExclusion } from './exclusionRules';
 export {
   COMMON_EXCLUDED_INGREDIENTS,
   type ExclusionMatch,
