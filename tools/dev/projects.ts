@@ -7,6 +7,7 @@ function resolveAppPath(relativePath: string): string {
 
 export const DEV_SERVER_ENTRY_PATH = resolveAppPath('server/dev/main.ts');
 export const PREVIEW_DIRECTORY = resolveAppPath('mobile/dev/preview');
+export const DEVICE_DIRECTORY = resolveAppPath('mobile/dev/device');
 export const EXPO_CLI_PATH = createRequire(`${PREVIEW_DIRECTORY}/`).resolve('expo/bin/cli');
 
 /** Keeps the Expo CLI from contacting Expo's servers. */

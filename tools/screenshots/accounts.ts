@@ -31,12 +31,19 @@ export interface AccountSeeder {
   uploadPhoto(jpeg: Buffer): Promise<string>;
 }
 
+export const DEMO_EMAIL = 'demo@platesift.test';
+
 let accountCount = 0;
+
+export async function fetchSignInCode(apiUrl: string, email: string): Promise<string> {
+  const { data } = await axios.get(`${apiUrl}/dev/last-code`, { params: { email }, proxy: false });
+  return data.code;
+}
 
 export async function signIn(apiUrl: string, email: string): Promise<VerifyCodeResponse> {
   const api = axios.create({ baseURL: apiUrl, proxy: false });
   await api.post('/auth/email', { email });
-  const { code } = (await api.get('/dev/last-code', { params: { email } })).data;
+  const code = await fetchSignInCode(apiUrl, email);
   return (await api.post('/auth/verify', { email, code })).data;
 }
 

@@ -2,7 +2,7 @@ import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { delay, memoize, noop } from 'es-toolkit';
 import type { BrowserContext, Page } from 'playwright-core';
-import { createAccount, signIn } from './accounts';
+import { createAccount, DEMO_EMAIL, signIn } from './accounts';
 import type { PreviewStack } from './previewStack';
 import type { Scenario } from './scenario';
 
@@ -18,7 +18,7 @@ interface CaptureOptions {
   outputDirectory: string;
 }
 
-const signInToDemoAccount = memoize((apiUrl: string) => signIn(apiUrl, 'demo@platesift.test'));
+const signInToDemoAccount = memoize((apiUrl: string) => signIn(apiUrl, DEMO_EMAIL));
 
 /** Writes `<name>.light.png` and `<name>.dark.png`, or writes `<name>.failed.png` and rejects. */
 export async function captureScenario(
