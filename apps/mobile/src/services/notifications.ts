@@ -3,6 +3,8 @@ export interface LocalNotification {
   id: string;
   title: string;
   body: string;
+  /** Plays the sound while the app is open, when no banner appears. */
+  isAudibleInForeground?: boolean;
   trigger: { type: 'once'; timeMs: number } | { type: 'daily'; hour: number; minute: number };
 }
 

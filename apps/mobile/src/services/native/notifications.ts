@@ -12,9 +12,19 @@ export async function ensureNotificationChannel(): Promise<void> {
   });
 }
 
-/** No notification handler is set, so expo-notifications shows nothing in the foreground. */
+export function handleForegroundNotifications(): void {
+  Notifications.setNotificationHandler({
+    handleNotification: async ({ request }) => ({
+      shouldShowBanner: false,
+      shouldShowList: false,
+      shouldSetBadge: false,
+      shouldPlaySound: request.content.data?.isAudibleInForeground === true,
+    }),
+  });
+}
+
 export const notifications: NotificationService = {
-  async scheduleNotification({ id, title, body, trigger }) {
+  async scheduleNotification({ id, title, body, trigger, isAudibleInForeground = false }) {
     // iOS rejects a date that is not in the future.
     if (trigger.type === 'once' && trigger.timeMs <= Date.now()) {
       return Notifications.cancelScheduledNotificationAsync(id);
@@ -22,7 +32,7 @@ export const notifications: NotificationService = {
     await ensureNotificationChannel();
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true },
+      content: { title, body, sound: true, data: { isAudibleInForeground } },
       trigger: toNativeTrigger(trigger),
     });
   },

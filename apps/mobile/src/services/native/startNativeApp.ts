@@ -15,7 +15,7 @@ import { NativeDateTimeField } from './NativeDateTimeField';
 import { NativeDayPager } from './NativeDayPager';
 import { NativeMapView } from './NativeMapView';
 import { network } from './network';
-import { notifications } from './notifications';
+import { handleForegroundNotifications, notifications } from './notifications';
 import { permissions } from './permissions';
 import { openPhotoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
@@ -40,6 +40,7 @@ export function startNativeApp({ apiUrl, purchases, reportError }: NativeAppOpti
     reportError,
   });
   applyAppearanceChanges(runtime.appearance);
+  handleForegroundNotifications();
 
   startApp(runtime, {
     permissions,

@@ -18,7 +18,7 @@ import { dialogs } from './dialogs';
 import { exporter } from './exporter';
 import { location } from './location';
 import { network } from './network';
-import { notifications } from './notifications';
+import { handleForegroundNotifications, notifications } from './notifications';
 import { permissions } from './permissions';
 import { photoPicker } from './photoPicker';
 import { textRecognizer } from './textRecognizer';
@@ -113,6 +113,21 @@ describe('notifications', () => {
     expect(asMock(Notifications.scheduleNotificationAsync).mock.lastCall).toMatchObject([
       { identifier: 'timer', trigger: expectedTrigger },
     ]);
+  });
+
+  it.each([true, false])('follows isAudibleInForeground: %s', async (isAudibleInForeground) => {
+    const trigger = { type: 'once', timeMs: 5e12 } as const;
+    handleForegroundNotifications();
+    await notifications.scheduleNotification({ ...content, trigger, isAudibleInForeground });
+    const [handler] = asMock(Notifications.setNotificationHandler).mock.lastCall;
+    const [request] = asMock(Notifications.scheduleNotificationAsync).mock.lastCall;
+
+    const behavior = await handler.handleNotification({ request });
+
+    expect(behavior).toMatchObject({
+      shouldPlaySound: isAudibleInForeground,
+      shouldShowBanner: false,
+    });
   });
 
   it('does not schedule a time in the past', async () => {
