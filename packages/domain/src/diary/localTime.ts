@@ -1,4 +1,4 @@
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { daysInWeek, millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { DiaryEntryFields } from '../records';
 
 export type EntryTime = Pick<DiaryEntryFields, 'occurredAt' | 'utcOffsetMinutes'>;
@@ -39,4 +39,31 @@ export function resolveWallClock(wallClock: Date, timeZone: TimeZone): number {
     wallClock.getTime() - timeZone.getUtcOffsetMinutes(timeMs) * millisecondsInMinute;
   // The first result is wrong when a clock change lies between it and `wallClock`.
   return subtractOffsetAt(subtractOffsetAt(wallClock.getTime()));
+}
+
+/** Returns the time at which `targetZone` shows the date and time that `sourceZone` has at `timeMs`. */
+export function convertWallClock(
+  timeMs: number,
+  sourceZone: TimeZone,
+  targetZone: TimeZone,
+): number {
+  return resolveWallClock(getWallClock(createEntryTime(timeMs, sourceZone)), targetZone);
+}
+
+/** Returns `deviceZone`, or a fixed offset for an entry that was logged in another zone. */
+export function getEntryTimeZone(time: EntryTime, deviceZone: TimeZone): TimeZone {
+  const isDeviceZone = deviceZone.getUtcOffsetMinutes(time.occurredAt) === time.utcOffsetMinutes;
+  return isDeviceZone ? deviceZone : { getUtcOffsetMinutes: () => time.utcOffsetMinutes };
+}
+
+/** Returns the same time of day on the day `dayIndex`. */
+export function moveToDay(timeMs: number, dayIndex: number, timeZone: TimeZone): number {
+  const timeOfDayMs = getWallClock(createEntryTime(timeMs, timeZone)).getTime() % millisecondsInDay;
+  return resolveWallClock(new Date(dayIndex * millisecondsInDay + timeOfDayMs), timeZone);
+}
+
+/** Returns the first day of the week of `dayIndex`. `weekStartsOn` is 0 for Sunday, 1 for Monday. */
+export function getWeekStartIndex(dayIndex: number, weekStartsOn: number): number {
+  const weekday = new Date(dayIndex * millisecondsInDay).getUTCDay();
+  return dayIndex - ((weekday - weekStartsOn + daysInWeek) % daysInWeek);
 }

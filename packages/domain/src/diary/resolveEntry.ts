@@ -66,6 +66,11 @@ function parseEntryText(entry: DiaryEntryFields): FoodReference[] {
   return ingredients;
 }
 
+/** True when the entry has a photo and its text, such as "Lunch", names no food. */
+export function isPhotoOnly(entry: DiaryEntryFields): boolean {
+  return entry.photoKey !== null && parseEntryText(entry).length === 0;
+}
+
 /** Returns the confirmed ingredients, else those of the current analysis, else the parsed ones. */
 export function getEntryIngredients(
   entry: DiaryEntryFields,
@@ -97,8 +102,7 @@ function assessEntry(
 ): RiskAssessment {
   const risk = assessMealIngredients(ingredients, settings);
   if (entry.copiedRisk) return combineWithLabelRisk(risk, entry.copiedRisk);
-  const isPhotoOnly = entry.photoKey !== null && parseEntryText(entry).length === 0;
-  return isPhotoOnly && !hasGlutenWarning(risk) ? PHOTO_ONLY_RISK : risk;
+  return isPhotoOnly(entry) && !hasGlutenWarning(risk) ? PHOTO_ONLY_RISK : risk;
 }
 
 function getAnalysisMacros({ kcal, proteinG, carbsG, fatG }: AnalysisFields): Macros | null {

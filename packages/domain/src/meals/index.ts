@@ -1,2 +1,2 @@
 export { analyzeMealText, type MealAnalysis, parseMealIngredients } from './analysis';
-export { assessMealIngredients, canMarkGlutenFree, sortBySeverity } from './risk';
+export { assessMealIngredients, canMarkGlutenFree, limitIngredients, sortBySeverity } from './risk';
