@@ -12,7 +12,7 @@ import { useAsyncAction } from '@/features/errors/useAsyncAction';
 
 interface FoodAutocompleteProps extends Pick<
   TextFieldProps,
-  'label' | 'isLabelHidden' | 'placeholder' | 'autoFocus' | 'error'
+  'label' | 'isLabelHidden' | 'placeholder' | 'autoFocus' | 'error' | 'onChangeText'
 > {
   /** A rejection is shown beside the field, which keeps its text. */
   onAdd: (food: FoodReference) => unknown;
@@ -28,6 +28,7 @@ export function FoodAutocomplete({
   addedFoods = [],
   ingredientsOnly,
   error,
+  onChangeText,
   ...fieldProps
 }: FoodAutocompleteProps): ReactNode {
   const [text, setText] = useState('');
@@ -40,6 +41,7 @@ export function FoodAutocomplete({
   function changeText(newText: string): void {
     setText(newText);
     setInputError(undefined);
+    onChangeText?.(newText);
   }
 
   const [addFood] = useAsyncAction(

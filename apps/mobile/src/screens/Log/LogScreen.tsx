@@ -1,6 +1,107 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/components/layout/Screen';
+import {
+  createEntryTime,
+  EMPTY_ENTRY_DRAFT,
+  type EntryDraft,
+  hasDraftContent,
+  isFoodEntry,
+  moveToDay,
+} from '@platesift/domain/diary';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { IconButton } from '@/components/buttons/IconButton';
+import { useSnackbar } from '@/components/feedback/SnackbarProvider';
+import { ENTRY_TYPES } from '@/features/entries/entryPresentation';
+import { EntryFormScreen } from '@/features/entries/form/EntryFormScreen';
+import { useAsyncAction } from '@/features/errors/useAsyncAction';
+import { useSession } from '@/features/session/sessionContext';
+import type { TabScreenProps } from '@/navigation/routes';
+import type { Confirmation } from '@/services/dialogs';
+import { useServices } from '@/services/servicesContext';
+import { createEntry, duplicateEntry } from '@/stores/diary/entryActions';
+import type { LocalEntry } from '@/stores/diary/selectors';
+import { DuplicationList } from './DuplicationList';
+import { useDraftForm } from './useDraftForm';
 
-export function LogScreen(): ReactNode {
-  return <Screen title="Log" />;
+const DISCARD_CONFIRMATION: Confirmation = {
+  title: 'Discard this draft?',
+  confirmLabel: 'Discard',
+  isDestructive: true,
+};
+
+export function LogScreen({ navigation, route }: TabScreenProps<'Log'>): ReactNode {
+  const session = useSession();
+  const { dialogs } = useServices();
+  const showSnackbar = useSnackbar();
+  const form = useDraftForm();
+  const { control, getValues, setValue, reset } = form;
+  const type = useWatch({ control, name: 'type' });
+  const hasContent = useWatch({ control, compute: hasDraftContent });
+  // A new key remounts the fields, which ends a dictation that would refill the cleared form.
+  const [formKey, setFormKey] = useState(0);
+  const dayIndex = route.params?.dayIndex;
+
+  useEffect(() => {
+    if (dayIndex === undefined) return;
+    const { clock } = session;
+    setValue('time', createEntryTime(moveToDay(clock.getNowMs(), dayIndex, clock), clock));
+    navigation.setParams({ dayIndex: undefined });
+  }, [dayIndex, session, setValue, navigation]);
+
+  function clearForm(): void {
+    reset(EMPTY_ENTRY_DRAFT);
+    setFormKey((key) => key + 1);
+  }
+
+  function openDiary(entryId: string): void {
+    Keyboard.dismiss();
+    navigation.navigate('Diary', { entryId });
+  }
+
+  async function saveEntry(draft: EntryDraft): Promise<void> {
+    const entryId = await createEntry(session, draft);
+    clearForm();
+    showSnackbar({ message: `${ENTRY_TYPES[draft.type].label} saved` });
+    openDiary(entryId);
+  }
+
+  const [discardDraft] = useAsyncAction(async () => {
+    if (await dialogs.requestConfirmation(DISCARD_CONFIRMATION)) clearForm();
+  });
+
+  const [deleteDuplicate] = useAsyncAction((entryId: string) =>
+    session.records.deleteRecords('entries', [entryId]),
+  );
+
+  const [saveDuplicate] = useAsyncAction(async (entry: LocalEntry) => {
+    // The second tap of a double tap can arrive after the first has opened Diary.
+    if (!navigation.isFocused()) return;
+    const entryId = await duplicateEntry(session, entry, getValues('time'));
+    showSnackbar({
+      message: 'Logged again',
+      action: { label: 'Undo', onPress: () => deleteDuplicate(entryId) },
+    });
+    openDiary(entryId);
+  });
+
+  return (
+    <EntryFormScreen
+      key={formKey}
+      title="Log"
+      rightAction={
+        hasContent && (
+          <IconButton
+            icon="trash-can-outline"
+            accessibilityLabel="Discard draft"
+            onPress={discardDraft}
+          />
+        )
+      }
+      form={form}
+      saveLabel={`Save ${type}`}
+      onSave={saveEntry}
+    >
+      {isFoodEntry({ type }) && <DuplicationList type={type} onSelect={saveDuplicate} />}
+    </EntryFormScreen>
+  );
 }

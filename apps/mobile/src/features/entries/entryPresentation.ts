@@ -1,0 +1,30 @@
+import type { DiaryEntryFields, EntryType, GlutenRisk } from '@platesift/domain/records';
+import type { IconName } from '@/components/media/Icon';
+import type { Tone } from '@/theme/colors';
+
+interface Presentation {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+export const ENTRY_TYPES: Record<EntryType, Presentation> = {
+  meal: { label: 'Meal', icon: 'silverware-fork-knife', tone: 'primary' },
+  drink: { label: 'Drink', icon: 'coffee-outline', tone: 'warning' },
+  reaction: { label: 'Reaction', icon: 'emoticon-sick-outline', tone: 'accent' },
+  note: { label: 'Note', icon: 'note-text-outline', tone: 'neutral' },
+};
+
+export const GLUTEN_RISKS: Record<GlutenRisk, Presentation> = {
+  high: { label: 'High gluten risk', icon: 'alert-octagon-outline', tone: 'danger' },
+  possible: { label: 'Possible gluten', icon: 'alert-outline', tone: 'warning' },
+  unknown: { label: 'Gluten risk unknown', icon: 'help-circle-outline', tone: 'neutral' },
+  low: { label: 'Low gluten risk', icon: 'check', tone: 'primary' },
+};
+
+export const PARTIAL_MACROS_NOTE = 'Leaves out foods that weren’t recognised.';
+
+export function getEntryTitle({ type, text, reactions }: DiaryEntryFields): string {
+  if (reactions.length > 0) return reactions.map(({ symptom }) => symptom).join(', ');
+  return text || `${ENTRY_TYPES[type].label} photo`;
+}

@@ -1,0 +1,67 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { debounce } from 'es-toolkit';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useAsyncAction } from '@/features/errors/useAsyncAction';
+import { playHaptic } from '@/hooks/haptics';
+import { useServices } from '@/services/servicesContext';
+import type { SpeechEndReason } from '@/services/speech';
+import { useForegroundListener } from '@/services/useForegroundListener';
+import { usePermission } from '@/services/usePermission';
+
+const SILENCE_TIMEOUT_MS = 3000;
+
+export type VoiceStatus = 'listening' | SpeechEndReason;
+
+interface VoiceCapture {
+  status: VoiceStatus;
+  /** `onTranscript` receives the whole transcript so far, and is not called after an unmount. */
+  startCapture: (onTranscript: (transcript: string) => void) => void;
+  stopCapture: () => void;
+}
+
+/** Stops after `SILENCE_TIMEOUT_MS` without new words, and when the screen or the app is left. */
+export function useVoiceCapture(): VoiceCapture {
+  const { speech } = useServices();
+  const permission = usePermission('microphone');
+  const [status, setStatus] = useState<VoiceStatus>('finished');
+  const isMountedRef = useRef(false);
+  const stopCapture = useCallback(() => speech.stopRecognition(), [speech]);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+  useFocusEffect(useCallback(() => stopCapture, [stopCapture]));
+  useForegroundListener((isForeground) => {
+    if (!isForeground) stopCapture();
+  });
+
+  const [startCapture] = useAsyncAction(async (onTranscript: (transcript: string) => void) => {
+    if (!(await permission.requestPermission())) return setStatus('permission_denied');
+
+    const restartSilenceTimeout = debounce(stopCapture, SILENCE_TIMEOUT_MS);
+    let lastTranscript = '';
+    setStatus('listening');
+    playHaptic('impact');
+    restartSilenceTimeout();
+    speech.startRecognition({
+      onTranscript(transcript) {
+        // Android repeats its last partial result during silence.
+        if (transcript === lastTranscript || !isMountedRef.current) return;
+        lastTranscript = transcript;
+        restartSilenceTimeout();
+        onTranscript(transcript);
+      },
+      onEnd(reason) {
+        restartSilenceTimeout.cancel();
+        // The permission was just granted, so a denial now is a system restriction.
+        setStatus(reason === 'permission_denied' ? 'unavailable' : reason);
+      },
+    });
+  });
+
+  const isDenialObsolete = status === 'permission_denied' && permission.status === 'granted';
+  return { status: isDenialObsolete ? 'finished' : status, startCapture, stopCapture };
+}

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { RefreshControl } from 'react-native';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { SkeletonList } from '@/components/feedback/SkeletonList';
+import { useSnackbar } from '@/components/feedback/SnackbarProvider';
+import { CardList } from '@/components/lists/CardList';
+import { SwipeRow } from '@/components/lists/SwipeRow';
+import { EntryCard } from '@/features/entries/EntryCard';
+import { useDeleteEntry } from '@/features/entries/useDeleteEntry';
+import { getErrorMessage } from '@/features/errors/getErrorMessage';
+import { useAsyncAction } from '@/features/errors/useAsyncAction';
+import { useRuntime } from '@/features/session/runtimeContext';
+import { useSession } from '@/features/session/sessionContext';
+import { useRecords } from '@/features/session/useRecords';
+import { useAppNavigation } from '@/navigation/routes';
+import { getEntriesByDay } from '@/stores/diary/selectors';
+import { useTheme } from '@/theme/ThemeProvider';
+import { DaySummaryCard } from './DaySummaryCard';
+import { QuotaNotice } from './QuotaNotice';
+
+interface DayPageProps {
+  dayIndex: number;
+  isToday: boolean;
+  /** Shows a skeleton in place of the empty state. */
+  isLoading: boolean;
+  onAddEntry: () => void;
+}
+
+export function DayPage({ dayIndex, isToday, isLoading, onAddEntry }: DayPageProps): ReactNode {
+  const { colors } = useTheme();
+  const runtime = useRuntime();
+  const { sync } = useSession();
+  const navigation = useAppNavigation();
+  const showSnackbar = useSnackbar();
+  const deleteEntry = useDeleteEntry();
+  const entries = getEntriesByDay(useRecords('entries')).get(dayIndex) ?? [];
+
+  const [refreshDiary, isRefreshing] = useAsyncAction(async () => {
+    await runtime.refreshSession();
+    const { error } = sync.state.getState();
+    if (error) showSnackbar({ status: 'error', message: getErrorMessage(error) });
+  });
+
+  const emptyState = (
+    <EmptyState
+      icon="notebook-outline"
+      title={isToday ? 'Nothing logged today' : 'Nothing logged on this day'}
+      message={
+        isToday
+          ? 'Add a meal, a drink or how you feel. It only takes a moment.'
+          : 'You can still add what you remember.'
+      }
+      action={{ label: 'Log something', icon: 'plus', onPress: onAddEntry }}
+    />
+  );
+
+  return (
+    <CardList
+      data={entries}
+      keyExtractor={(entry) => entry.id}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refreshDiary}
+          tintColor={colors.mutedText}
+          colors={[colors.primary]}
+          progressBackgroundColor={colors.surface}
+        />
+      }
+      ListHeaderComponent={entries.length > 0 ? <DaySummaryCard entries={entries} /> : null}
+      ListFooterComponent={<QuotaNotice entries={entries} />}
+      ListEmptyComponent={isLoading ? <SkeletonList /> : emptyState}
+      renderItem={({ item: entry }) => (
+        <SwipeRow
+          itemId={entry.id}
+          onEdit={() => navigation.navigate('EntryEditor', { entryId: entry.id })}
+          onDelete={() => deleteEntry(entry.id)}
+        >
+          <EntryCard entry={entry} />
+        </SwipeRow>
+      )}
+    />
+  );
+}
