@@ -1,0 +1,85 @@
+import { screen } from '@testing-library/react-native';
+import {
+  acceptConsents,
+  answerRequiredQuestions,
+  continueFromIbsToConsent,
+  continueTo,
+  finishOnboarding,
+  getStoredProfile,
+} from '../onboardingSteps';
+import { renderSignedInApp } from '../renderApp';
+import { enterText, pressButton, pressControl } from '../userSteps';
+
+it('sets the app up for a user with newly diagnosed coeliac disease', async () => {
+  const app = await renderSignedInApp({ profile: null });
+
+  await pressControl('radio', /Strictly gluten-free/);
+  await pressControl('radio', 'Diagnosed');
+  await continueTo('Do you eat gluten-free oats?');
+  await pressControl('radio', /Yes, I eat them/);
+  await continueTo('Do you have IBS?');
+  await pressControl('radio', /I don’t have IBS/);
+  await continueFromIbsToConsent();
+  await acceptConsents();
+  expect(screen.getByText('Likely gluten-free')).toBeOnTheScreen();
+  await pressControl('radio', 'Crisps');
+  expect(screen.getByText(/With coeliac disease, traces matter/)).toBeOnTheScreen();
+  await finishOnboarding();
+
+  expect(getStoredProfile(app.session)).toMatchObject({
+    dietType: 'strict',
+    celiacStatus: 'diagnosed',
+    eatsGlutenFreeOats: true,
+    hasIbs: false,
+    fodmapGroups: [],
+  });
+});
+
+it('sets the app up for a user with IBS', async () => {
+  const app = await renderSignedInApp({ profile: null });
+
+  await pressControl('radio', /No restriction/);
+  await continueTo('Do you have IBS?');
+  await pressControl('radio', /I have IBS/);
+  await pressControl('radio', 'Constipation');
+  await pressControl('radio', 'Not tested');
+  expect(screen.getByText(/Ask a doctor about a test before cutting it out/)).toBeOnTheScreen();
+  await pressControl('checkbox', /Mannitol/);
+  await continueTo('Any other foods you avoid?');
+  await pressControl('checkbox', 'Milk');
+  await continueTo('Which symptoms matter?');
+  await pressButton('Remove Tiredness');
+  await enterText('Your own symptom', ' back  ache');
+  await continueTo('Before you start');
+  await acceptConsents();
+  expect(screen.getByText(/Fructose in honey/)).toBeOnTheScreen();
+  expect(screen.getByText('On your avoid list')).toBeOnTheScreen();
+  await finishOnboarding();
+
+  expect(getStoredProfile(app.session)).toMatchObject({
+    celiacStatus: 'not_tested',
+    hasIbs: true,
+    ibsPattern: 'constipation',
+    fodmapGroups: ['fructans', 'gos', 'lactose', 'fructose', 'sorbitol'],
+    excludedIngredients: [{ foodId: 'milk', name: 'milk' }],
+    trackedSymptoms: ['Constipation', 'Stomach pain', 'Bloating', 'Wind', 'Back ache'],
+  });
+});
+
+it('sets the app up for a curious user who gives only the required answers', async () => {
+  const app = await renderSignedInApp({ profile: null });
+
+  await answerRequiredQuestions();
+  await acceptConsents();
+  expect(screen.getByLabelText('Step 6 of 6')).toBeOnTheScreen();
+  expect(screen.getByText(/You are not avoiding gluten/)).toBeOnTheScreen();
+  await finishOnboarding();
+
+  expect(getStoredProfile(app.session)).toMatchObject({
+    dietType: 'none',
+    celiacStatus: null,
+    hasIbs: false,
+    excludedIngredients: [],
+    trackedSymptoms: ['Bloating', 'Stomach pain', 'Tiredness'],
+  });
+});
