@@ -22,6 +22,15 @@ export function getFoodIngredients(recipe: Pick<RecipeContent, 'ingredients'>): 
   return recipe.ingredients.filter((ingredient) => !isGroupHeading(ingredient));
 }
 
+/** False for a recipe that the catalog could generate again, so deleting it loses nothing. */
+export function hasUserContent({ templateId, notes, photoKey }: RecipeFields): boolean {
+  return templateId === null || notes !== '' || photoKey !== null;
+}
+
+export function countMissingIngredients(recipe: RecipeContent): number {
+  return getFoodIngredients(recipe).filter(({ have }) => !have).length;
+}
+
 export function toggleIngredient(recipe: RecipeContent, toggledIndex: number): RecipeIngredient[] {
   return recipe.ingredients.map((ingredient, index) =>
     index === toggledIndex ? { ...ingredient, have: !ingredient.have } : ingredient,

@@ -31,6 +31,13 @@ describe('toRecipeContent', () => {
     expect(toRecipeContent(values, previous)).toEqual(previous);
   });
 
+  it.each([
+    [{ notes: 'More pepper.' }, 'kedgeree'],
+    [{ steps: [{ text: 'Simmer.' }] }, null],
+  ])('after the edit %j, has the templateId %s', (changes, expectedTemplateId) => {
+    expect(toRecipeContent({ ...values, ...changes }, recipe).templateId).toBe(expectedTemplateId);
+  });
+
   it('drops blank rows', () => {
     const content = toRecipeContent({ ...toRecipeFormValues(), title: 'Soup' });
 

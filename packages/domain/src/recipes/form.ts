@@ -1,4 +1,4 @@
-import { compact, sumBy } from 'es-toolkit';
+import { compact, isEqual, pick, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import {
   MAX_FOOD_NAME_LENGTH,
@@ -95,9 +95,12 @@ function toIngredient(row: IngredientText, previous: RecipeContent | undefined):
   return unchangedIngredient ? { ...unchangedIngredient, ...text } : createIngredient(text);
 }
 
-/** Converts `values`, which must satisfy `recipeFormSchema`, and drops their blank rows. */
+/**
+ * Converts `values`, which must satisfy `recipeFormSchema`, and drops their blank rows. An edit of
+ * any field except `notes` clears `templateId`, because the template no longer yields the recipe.
+ */
 export function toRecipeContent(values: RecipeFormValues, previous?: RecipeContent): RecipeContent {
-  return {
+  const fields = {
     title: collapseWhitespace(values.title),
     servings: Number(values.servings),
     minutes: parseMinutes(values.minutes),
@@ -105,7 +108,13 @@ export function toRecipeContent(values: RecipeFormValues, previous?: RecipeConte
       .filter((row) => row.name.trim() !== '')
       .map((row) => toIngredient(row, previous)),
     steps: compact(values.steps.map((row) => collapseWhitespace(row.text))),
+  };
+  const isUnedited =
+    previous !== undefined &&
+    isEqual(fields, pick(previous, ['title', 'servings', 'minutes', 'ingredients', 'steps']));
+  return {
+    ...fields,
     notes: values.notes.trim(),
-    templateId: previous?.templateId ?? null,
+    templateId: isUnedited ? previous.templateId : null,
   };
 }

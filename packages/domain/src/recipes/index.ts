@@ -2,9 +2,11 @@ export { assessRecipe, type RecipeAssessment, type RecipeFinding } from './asses
 export { applySubstitution } from './assessment/substitution';
 export { getRecipeCategory, type RecipeCategory } from './category';
 export {
+  countMissingIngredients,
   formatIngredientCount,
   formatMinutes,
   formatRecipeSummary,
+  hasUserContent,
   isGroupHeading,
   type RecipeContent,
   toggleIngredient,
@@ -30,7 +32,7 @@ export { type UnitSystem, unitSystemSchema } from './quantities/units';
 export { createRecipeFields } from './recipeFields';
 export { scaleRecipe } from './scaling';
 export { getRecipeSensitivities } from './sensitivities';
-export { findStepTimers, formatCountdown, splitStepText } from './steps/timers';
+export { findStepTimers, formatCountdown, formatTimerDuration } from './steps/timers';
 export {
   addPantryItems,
   getCommonPantryItems,

@@ -7,7 +7,7 @@ import { assessRecipe } from '../assessment/assessRecipe';
 import { formatRecipeText } from '../plainText/formatRecipeText';
 import { parseRecipeText } from '../plainText/parseRecipeText';
 import { parseQuantity } from '../quantities/parseQuantity';
-import { findStepTimers, splitStepText } from '../steps/timers';
+import { findStepTimers } from '../steps/timers';
 import { createInventory } from '../suggestions/inventory';
 import {
   type CompiledTemplate,
@@ -151,11 +151,16 @@ describe.each(templates)('catalog recipe $template.id', (compiledTemplate) => {
   });
 
   it('has no number in its steps but times and temperatures', () => {
-    const runs = recipes.flatMap(({ steps }) => steps.flatMap(splitStepText));
+    const stepsWithoutTimers = recipes
+      .flatMap(({ steps }) => steps)
+      .map((step) =>
+        findStepTimers(step).reduceRight(
+          (text, { start, end }) => text.slice(0, start) + text.slice(end),
+          step,
+        ),
+      );
 
-    expect(
-      runs.filter((run) => run.durationSeconds === null && /\d(?!\d*°C)/.test(run.text)),
-    ).toEqual([]);
+    expect(stepsWithoutTimers.filter((text) => /\d(?!\d*°C)/.test(text))).toEqual([]);
   });
 
   it('takes longer than each of its timers', () => {

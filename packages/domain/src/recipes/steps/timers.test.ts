@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { findStepTimers, formatCountdown, splitStepText } from './timers';
+import { findStepTimers, formatCountdown, formatTimerDuration } from './timers';
 
 describe('findStepTimers', () => {
   it.each([
@@ -30,14 +30,13 @@ describe('findStepTimers', () => {
   });
 });
 
-describe('splitStepText', () => {
-  it('returns the text between the timers as well', () => {
-    expect(splitStepText('Boil 5 min, rest 1 min')).toEqual([
-      { text: 'Boil ', durationSeconds: null },
-      { text: '5 min', durationSeconds: 300 },
-      { text: ', rest ', durationSeconds: null },
-      { text: '1 min', durationSeconds: 60 },
-    ]);
+describe('formatTimerDuration', () => {
+  it.each([
+    [30, '30 sec'],
+    [90, '1 min 30 sec'],
+    [4500, '1 hr 15 min'],
+  ])('formats %i seconds as "%s"', (durationSeconds, expected) => {
+    expect(formatTimerDuration(durationSeconds)).toBe(expected);
   });
 });
 

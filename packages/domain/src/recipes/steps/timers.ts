@@ -1,4 +1,6 @@
+import { compact } from 'es-toolkit';
 import type { TextRange } from '../../text';
+import { formatMinutes } from '../content';
 import {
   AMOUNT_WORD_SOURCE,
   NUMERAL_SOURCE,
@@ -9,12 +11,6 @@ import {
 export interface StepTimer extends TextRange {
   /** For a range such as "8-10 minutes", the lower end. */
   durationSeconds: number;
-}
-
-export interface StepTextRun {
-  text: string;
-  /** Null for the text between timers. */
-  durationSeconds: number | null;
 }
 
 const AMOUNT_SOURCE = `${NUMERAL_SOURCE}|${AMOUNT_WORD_SOURCE}`;
@@ -50,17 +46,11 @@ export function findStepTimers(step: string): StepTimer[] {
   );
 }
 
-/** Splits `step` at its timers. The runs' texts concatenate to `step`. */
-export function splitStepText(step: string): StepTextRun[] {
-  const runs: StepTextRun[] = [];
-  let offset = 0;
-  for (const { start, end, durationSeconds } of findStepTimers(step)) {
-    runs.push({ text: step.slice(offset, start), durationSeconds: null });
-    runs.push({ text: step.slice(start, end), durationSeconds });
-    offset = end;
-  }
-  runs.push({ text: step.slice(offset), durationSeconds: null });
-  return runs.filter((run) => run.text !== '');
+/** Formats `durationSeconds` as "30 sec", "1 min 30 sec" or "1 hr 15 min". */
+export function formatTimerDuration(durationSeconds: number): string {
+  const seconds = durationSeconds % 60;
+  const minutesText = formatMinutes(Math.floor(durationSeconds / 60));
+  return compact([minutesText, seconds > 0 && `${seconds} sec`]).join(' ');
 }
 
 /** Rounds up, so that "0:00" appears only when no time remains. */

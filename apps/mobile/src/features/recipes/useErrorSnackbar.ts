@@ -1,0 +1,8 @@
+import { useSnackbar } from '@/components/feedback/SnackbarProvider';
+import { getErrorMessage } from '@/features/errors/getErrorMessage';
+
+/** Returns a rejection handler for toggles, where `useAsyncAction` would ignore rapid presses. */
+export function useErrorSnackbar(): (error: unknown) => void {
+  const showSnackbar = useSnackbar();
+  return (error) => showSnackbar({ status: 'error', message: getErrorMessage(error) });
+}

@@ -1,0 +1,17 @@
+import { useSession } from '@/features/session/sessionContext';
+import { useStoredValue } from '@/features/session/useStoredValue';
+import type { StoredValueDefinition } from '@/stores/valueStore';
+import { useErrorSnackbar } from './useErrorSnackbar';
+
+/** Like `useState`, for a value that is stored on the device. */
+export function usePreference<Value>(
+  definition: StoredValueDefinition<Value>,
+): [value: Value, setValue: (value: Value) => void] {
+  const { values } = useSession();
+  const showError = useErrorSnackbar();
+
+  return [
+    useStoredValue(definition),
+    (value) => values.setValue(definition, value).catch(showError),
+  ];
+}

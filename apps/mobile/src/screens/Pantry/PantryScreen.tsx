@@ -1,0 +1,91 @@
+import { parsePantryText } from '@platesift/domain/recipes';
+import { type FoodReference, MAX_FOOD_NAME_LENGTH } from '@platesift/domain/records';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Button } from '@/components/buttons/Button';
+import { Screen } from '@/components/layout/Screen';
+import { SectionHeading } from '@/components/text/SectionHeading';
+import { useSnackbar } from '@/components/feedback/SnackbarProvider';
+import { useAsyncAction } from '@/features/errors/useAsyncAction';
+import { FoodAutocomplete } from '@/features/foods/FoodAutocomplete';
+import { RecipeFilterChips } from '@/features/recipes/RecipeFilterChips';
+import { useErrorSnackbar } from '@/features/recipes/useErrorSnackbar';
+import { useSession } from '@/features/session/sessionContext';
+import { useProfile } from '@/features/session/useRecords';
+import { useStoredValue } from '@/features/session/useStoredValue';
+import type { StackScreenProps } from '@/navigation/routes';
+import { addDraftItems, clearSubmittedDraft, PANTRY_DRAFT } from '@/stores/pantry/pantryDraft';
+import { generateSuggestions } from '@/stores/recipes/suggestions';
+import { ClearDraftButton } from './ClearDraftButton';
+import { NearestRecipesSheet } from './NearestRecipesSheet';
+import { PantryItems } from './PantryItems';
+import { PantryPhoto } from './PantryPhoto';
+import { QuickAddChips } from './QuickAddChips';
+import { StaplesRow } from './StaplesRow';
+
+const NO_SUGGESTIONS_MESSAGE = 'No recipe fits your filters and avoid list. Try fewer filters.';
+
+export function PantryScreen({ navigation }: StackScreenProps<'Pantry'>): ReactNode {
+  const session = useSession();
+  const profile = useProfile();
+  const draft = useStoredValue(PANTRY_DRAFT);
+  const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
+  const [typedText, setTypedText] = useState('');
+  const [isNearestSheetOpen, setIsNearestSheetOpen] = useState(false);
+  const hasTypedItems = typedText.trim() !== '' && typedText.length <= MAX_FOOD_NAME_LENGTH;
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => clearSubmittedDraft(session).catch(showError)),
+    [navigation, session, showError],
+  );
+
+  /** An unrecognized name may be a list, such as "eggs, ham". */
+  function addFood(food: FoodReference): Promise<void> {
+    return addDraftItems(session, food.foodId ? [food] : parsePantryText(food.name));
+  }
+
+  const [suggestMeal, isSuggesting] = useAsyncAction(async () => {
+    if (hasTypedItems) await addDraftItems(session, parsePantryText(typedText));
+    const [suggestion] = await generateSuggestions(session, profile);
+    if (!suggestion) showSnackbar({ status: 'error', message: NO_SUGGESTIONS_MESSAGE });
+    else if (!suggestion.isCloseMatch) setIsNearestSheetOpen(true);
+    else navigation.navigate('RecipeSuggestion', { recipeId: suggestion.recipeId });
+  });
+
+  return (
+    <Screen
+      title="What you have"
+      onBack={navigation.goBack}
+      rightAction={(draft.photoKey !== null || draft.items.length > 0) && <ClearDraftButton />}
+      footer={
+        <>
+          <QuickAddChips items={draft.items} />
+          <Button
+            label="Suggest a meal"
+            icon="chef-hat"
+            isDisabled={draft.items.length === 0 && !hasTypedItems}
+            isLoading={isSuggesting}
+            onPress={suggestMeal}
+          />
+        </>
+      }
+    >
+      <PantryPhoto draft={draft} />
+      <FoodAutocomplete
+        label="Add an ingredient"
+        isLabelHidden
+        placeholder="Type an ingredient, or a list"
+        ingredientsOnly
+        addedFoods={draft.items}
+        onAdd={addFood}
+        onChangeText={setTypedText}
+      />
+      {draft.items.length > 0 && <PantryItems items={draft.items} />}
+      <SectionHeading title="Kind of meal" />
+      <RecipeFilterChips />
+      <StaplesRow />
+      {isNearestSheetOpen && <NearestRecipesSheet onClose={() => setIsNearestSheetOpen(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { RecipeNotFound } from '@/features/recipes/RecipeNotFound';
+import { useRecipe } from '@/features/recipes/useRecipe';
+import type { StackScreenProps } from '@/navigation/routes';
+import { RecipeDetail } from './RecipeDetail';
+import { useToggleSaved } from './useToggleSaved';
+
+export function RecipeDetailScreen({ route }: StackScreenProps<'RecipeDetail'>): ReactNode {
+  const recipe = useRecipe(route.params.recipeId);
+  const toggleSaved = useToggleSaved();
+
+  if (!recipe) return <RecipeNotFound />;
+  return <RecipeDetail key={recipe.id} recipe={recipe} onToggleSaved={toggleSaved} />;
+}

@@ -1,0 +1,80 @@
+import { formatMinutes } from '@platesift/domain/recipes';
+import { MAX_RECIPE_SERVINGS } from '@platesift/domain/records';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Chip } from '@/components/chips/Chip';
+import { ChipGroup } from '@/components/chips/ChipGroup';
+import { Stepper } from '@/components/forms/Stepper';
+import { Column } from '@/components/layout/Column';
+import { Row } from '@/components/layout/Row';
+import { IconTile } from '@/components/media/IconTile';
+import { Text } from '@/components/text/Text';
+import { StoredPhoto } from '@/features/photos/StoredPhoto';
+import { getCategoryIcon } from '@/features/recipes/categoryIcons';
+import type { StoredRecipe } from '@/features/recipes/useRecipe';
+import { formatCount } from '@/format/words';
+import { CookedHistory } from './CookedHistory';
+
+interface RecipeHeaderProps {
+  recipe: StoredRecipe;
+  overline?: string;
+  description?: string;
+  servings: number;
+  onServingsChange: (servings: number) => void;
+}
+
+export function RecipeHeader({
+  recipe,
+  overline,
+  description,
+  servings,
+  onServingsChange,
+}: RecipeHeaderProps): ReactNode {
+  const { photoKey, title, minutes } = recipe;
+
+  return (
+    <>
+      {photoKey !== null && (
+        <StoredPhoto
+          photoKey={photoKey}
+          accessibilityLabel="Your photo of this dish"
+          style={styles.photo}
+        />
+      )}
+      <Row>
+        {photoKey === null && <IconTile {...getCategoryIcon(recipe)} size={72} />}
+        <Column gap="none" isFlexible>
+          {overline ? (
+            <Text variant="labelStrong" color="primary">
+              {overline}
+            </Text>
+          ) : null}
+          <Text variant="headline" role="heading">
+            {title}
+          </Text>
+        </Column>
+      </Row>
+      <ChipGroup>
+        {minutes !== null && <Chip icon="clock-outline" label={formatMinutes(minutes)} />}
+        <Stepper
+          name="servings"
+          value={servings}
+          valueLabel={formatCount(servings, 'serving')}
+          min={1}
+          max={MAX_RECIPE_SERVINGS}
+          onChange={onServingsChange}
+        />
+      </ChipGroup>
+      {description ? (
+        <Text variant="detail" color="mutedText">
+          {description}
+        </Text>
+      ) : null}
+      <CookedHistory recipeId={recipe.id} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { aspectRatio: 16 / 9 },
+});
