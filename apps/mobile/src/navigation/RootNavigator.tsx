@@ -3,6 +3,7 @@ import { PROFILE_ID } from '@platesift/domain/records';
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { PaywallSheet } from '@/features/paywall/PaywallSheet';
+import { TimerWatcher } from '@/features/recipes/timers/TimerWatcher';
 import { useRecord } from '@/features/session/useRecords';
 import { useNavigationTheme } from '@/theme/navigationTheme';
 import { diaryGroup } from './groups/diary';
@@ -39,6 +40,7 @@ export function SignedInNavigator(): ReactNode {
   return (
     <RootNavigator screens={hasProfile ? mainScreens : onboardingGroup}>
       <PaywallSheet />
+      <TimerWatcher />
     </RootNavigator>
   );
 }
