@@ -35,6 +35,12 @@ describe('assessScan', () => {
 
     expect(assessScan(scan, settings).outcome).toBe('likely_free');
   });
+
+  it.each(['ocr', 'typed'] as const)('keeps a shared warning beside a clean %s text', (source) => {
+    const scan = { ...createBarcodeScan('Rice, salt. Gluten free.', 'may_contain'), source };
+
+    expect(assessScan(scan, DEFAULT_DIET_SETTINGS).outcome).toBe('may_contain');
+  });
 });
 
 describe('getStoredAssessment', () => {

@@ -2,7 +2,7 @@ import { lowerFirst, uniq, upperFirst } from 'es-toolkit';
 import type { LabelOutcome } from '../contracts/labels';
 import type { DietSettings, ProductScanFields, RiskAssessment } from '../records';
 import { assessLabelText } from './assessLabelText';
-import { getGlutenRisk, getSeverityRank, isWarning } from './outcomes';
+import { getGlutenRisk, getSeverityRank, isReassuring, isWarning } from './outcomes';
 import type { GlutenFlag, LabelAssessment } from './types';
 
 export type ScanInput = Pick<
@@ -28,16 +28,17 @@ export function assessScan(scan: ScanInput, settings: DietSettings): LabelAssess
   const options = { settings, source, incompleteCause, hasConfirmedClaim };
   const assessment = assessLabelText(ingredientsText, options);
 
-  // The user's own reading of the packet replaces the shared record.
-  const sharedVerdict = source === 'product_record' ? productRecord?.verdict : undefined;
-  if (!sharedVerdict || !isWarning(sharedVerdict)) return assessment;
+  if (!productRecord) return assessment;
+  const { verdict: sharedVerdict, hasConflict } = productRecord;
+  if (!isWarning(sharedVerdict)) return assessment;
   const sharedRank = getSeverityRank(sharedVerdict);
   if (getSeverityRank(assessment.outcome) >= sharedRank) return assessment;
 
-  // The user's settings or claim may lift a warning that the text explains. A warning that it does
-  // not explain comes from the server's rules, which can be newer than the phone's.
+  // The user's settings or claim may lift a shared warning that the text explains. Any other comes
+  // from a different report, or from the server's rules, which can be newer than the phone's.
   const defaultOutcome = assessLabelText(ingredientsText, { source }).outcome;
-  if (getSeverityRank(defaultOutcome) >= sharedRank) return assessment;
+  const isDisputed = hasConflict && isReassuring(assessment.outcome);
+  if (!isDisputed && getSeverityRank(defaultOutcome) >= sharedRank) return assessment;
   return { ...assessment, outcome: sharedVerdict, verdict: sharedVerdict };
 }
 

@@ -3,4 +3,5 @@ export {
   isUsableSubmission,
   type ProductSubmission,
   RECENT_SUBMISSION_AGE_MS,
+  VIEWER_OPTIONS,
 } from './productRecord';

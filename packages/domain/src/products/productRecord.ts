@@ -38,7 +38,7 @@ const CLAIM_LINE = 'Gluten-free.\n';
 const MIN_AGREEING_ACCOUNT_COUNT = 2;
 
 /** Everything on a viewer's phone that can lift a warning from the shared text. */
-const VIEWER_OPTIONS = [false, true].flatMap((eatsGlutenFreeOats) =>
+export const VIEWER_OPTIONS = [false, true].flatMap((eatsGlutenFreeOats) =>
   [false, true].map((hasConfirmedClaim) => ({
     settings: { ...DEFAULT_DIET_SETTINGS, eatsGlutenFreeOats },
     hasConfirmedClaim,

@@ -5,6 +5,7 @@ import { Card } from '@/components/layout/Card';
 import { Sheet } from '@/components/overlays/Sheet';
 import { HighlightedText } from '@/components/text/HighlightedText';
 import { IconText } from '@/components/text/IconText';
+import { Text } from '@/components/text/Text';
 import {
   type Finding,
   getExclusionFindings,
@@ -21,8 +22,6 @@ interface LabelTextCardProps {
   assessment: LabelAssessment;
   settings: DietSettings;
   uncertainRanges?: UncertainRange[];
-  /** Shown inside the card, below the text. */
-  children?: ReactNode;
 }
 
 /** A label's text with highlights, each of which opens its explanation. */
@@ -30,14 +29,13 @@ export function LabelTextCard({
   text,
   assessment,
   settings,
-  uncertainRanges,
-  children,
+  uncertainRanges = [],
 }: LabelTextCardProps): ReactNode {
   const [selected, setSelected] = useState<Finding | null>(null);
   const highlights = [
     ...getGlutenFindings(assessment),
     ...getExclusionFindings(text, settings),
-    ...getUncertaintyFindings(text, uncertainRanges ?? []),
+    ...getUncertaintyFindings(text, uncertainRanges),
   ].map((finding) => ({ ...finding, onPress: () => setSelected(finding) }));
 
   return (
@@ -46,7 +44,11 @@ export function LabelTextCard({
         text={text.replace(SOFT_LINE_BREAK_PATTERN, '$1 ')}
         highlights={highlights}
       />
-      {children}
+      {uncertainRanges.length > 0 && (
+        <Text variant="caption" color="mutedText">
+          Grey marks a word we weren’t sure of, and “…” a gap.
+        </Text>
+      )}
       <Sheet title={selected?.heading} isOpen={selected !== null} onClose={() => setSelected(null)}>
         {selected && (
           <IconText

@@ -1,5 +1,6 @@
-import { getVerdictAdvice, type LabelAssessment } from '@platesift/domain/gluten';
+import { getVerdictAdvice, isWarning, type LabelAssessment } from '@platesift/domain/gluten';
 import type { DietSettings } from '@platesift/domain/records';
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/layout/Card';
@@ -14,6 +15,8 @@ import { getVerdictSummary } from './verdictSummary';
 interface VerdictCardProps {
   assessment: LabelAssessment;
   settings: DietSettings;
+  /** What to do next. It replaces the general advice, unless the outcome is a warning. */
+  tip?: string;
   /** Puts a smaller headline beside the icon. */
   isCompact?: boolean;
 }
@@ -21,11 +24,16 @@ interface VerdictCardProps {
 export function VerdictCard({
   assessment,
   settings,
+  tip,
   isCompact = false,
 }: VerdictCardProps): ReactNode {
   const { colors } = useTheme();
   const { headline, tone, icon } = OUTCOME_DISPLAYS[assessment.outcome];
-  const advice = getVerdictAdvice(assessment, settings);
+  const hasGeneralAdvice = tip === undefined || isWarning(assessment.outcome);
+  const advice = compact([
+    ...(hasGeneralAdvice ? getVerdictAdvice(assessment, settings) : []),
+    tip,
+  ]);
   const Heading = isCompact ? Row : Column;
 
   return (

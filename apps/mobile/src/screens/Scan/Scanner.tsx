@@ -1,0 +1,128 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/buttons/Button';
+import { Column } from '@/components/layout/Column';
+import { Row } from '@/components/layout/Row';
+import { Screen } from '@/components/layout/Screen';
+import type { TopBarProps } from '@/components/navigation/TopBar';
+import { Sheet } from '@/components/overlays/Sheet';
+import { ProgressCard } from '@/features/scans/ProgressCard';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { BarcodeForm } from './BarcodeForm';
+import { CameraBackdrop } from './CameraBackdrop';
+import { CameraToggles } from './CameraToggles';
+import { LabelControls } from './LabelControls';
+import { isCameraUnavailable, NoCameraPanel } from './NoCameraPanel';
+import { PhotoTray } from './PhotoTray';
+import type { ScanMode } from './scanMode';
+import { SHUTTER_SIZE } from './ShutterButton';
+import { useBarcodeLookup } from './useBarcodeLookup';
+import { useCamera } from './useCamera';
+import { type LabelCaptureOptions, useLabelCapture } from './useLabelCapture';
+import { Viewfinder } from './Viewfinder';
+
+interface ScannerProps extends LabelCaptureOptions, Pick<TopBarProps, 'onBack' | 'leftAction'> {
+  /** Shown only while the camera is unavailable. */
+  title: string;
+  mode: ScanMode;
+  modeSelector?: ReactNode;
+}
+
+export function Scanner({
+  title,
+  mode,
+  modeSelector,
+  onBack,
+  leftAction,
+  ...captureOptions
+}: ScannerProps): ReactNode {
+  const camera = useCamera();
+  const capture = useLabelCapture(captureOptions);
+  const lookup = useBarcodeLookup(captureOptions.onScanSaved);
+  const [isTypingBarcode, setIsTypingBarcode] = useState(false);
+  const progress = capture.progress ?? lookup.progress;
+  useAndroidBack(() => progress?.onCancel(), progress !== null && camera.status === 'ready');
+
+  const progressCard = progress && <ProgressCard {...progress} />;
+  const photoTray = capture.isCollecting && <PhotoTray capture={capture} />;
+
+  if (isCameraUnavailable(camera.status)) {
+    return (
+      <Screen
+        title={title}
+        onBack={onBack}
+        leftAction={leftAction}
+        footer={progressCard ?? photoTray}
+      >
+        <NoCameraPanel
+          status={camera.status}
+          capture={capture}
+          onRestartCamera={camera.restartCamera}
+          onSubmitBarcode={captureOptions.previousScan ? undefined : lookup.lookUpBarcode}
+        />
+      </Screen>
+    );
+  }
+
+  function submitTypedBarcode(barcode: string): void {
+    setIsTypingBarcode(false);
+    void lookup.lookUpBarcode(barcode);
+  }
+
+  const isLabelMode = mode === 'label';
+
+  return (
+    <Screen
+      layout="fixed"
+      onBack={onBack}
+      leftAction={leftAction}
+      rightAction={<CameraToggles camera={camera} capture={isLabelMode ? capture : null} />}
+      backdrop={
+        camera.cameraProps && (
+          <CameraBackdrop
+            cameraProps={camera.cameraProps}
+            onBarcodeScanned={
+              isLabelMode || isTypingBarcode ? undefined : lookup.handleBarcodeEvent
+            }
+            frozenPhotoKey={capture.progress ? capture.photoKeys.at(-1) : undefined}
+          />
+        )
+      }
+    >
+      {progressCard ? (
+        <Column isFlexible justify="flex-end">
+          {progressCard}
+        </Column>
+      ) : (
+        <>
+          <Viewfinder mode={mode} />
+          {(isLabelMode && photoTray) || modeSelector}
+          {isLabelMode ? (
+            <LabelControls camera={camera} capture={capture} />
+          ) : (
+            <Row justify="center" style={styles.barcodeControls}>
+              <Button
+                label="Type the barcode"
+                icon="keyboard-outline"
+                variant="secondary"
+                onPress={() => setIsTypingBarcode(true)}
+              />
+            </Row>
+          )}
+        </>
+      )}
+      <Sheet
+        title="Type the barcode"
+        isOpen={isTypingBarcode}
+        onClose={() => setIsTypingBarcode(false)}
+      >
+        <BarcodeForm autoFocus onSubmit={submitTypedBarcode} />
+      </Sheet>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Keeps the mode selector in the same position in both modes.
+  barcodeControls: { minHeight: SHUTTER_SIZE },
+});

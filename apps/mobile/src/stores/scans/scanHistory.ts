@@ -1,0 +1,48 @@
+import type { LabelOutcome } from '@platesift/domain/contracts/labels';
+import { assessScan } from '@platesift/domain/gluten';
+import type { DietSettings } from '@platesift/domain/records';
+import { normalizeText, tokenizeWords } from '@platesift/domain/text';
+import { memoize, orderBy } from 'es-toolkit';
+import memoizeOne from 'memoize-one';
+import type { Scan } from './scanRecords';
+
+interface ScanFilter {
+  query: string;
+  outcome: LabelOutcome | null;
+}
+
+/** Each version of a scan is assessed at most once, when it is first shown or filtered. */
+const getOutcomeCache = memoizeOne((settings: DietSettings) =>
+  memoize((scan: Scan) => assessScan(scan, settings).outcome),
+);
+
+export function getScanOutcome(scan: Scan, settings: DietSettings): LabelOutcome {
+  return getOutcomeCache(settings)(scan);
+}
+
+const sortScans = memoizeOne((scans: ReadonlyMap<string, Scan>) =>
+  orderBy([...scans.values()], ['scannedAt'], ['desc']),
+);
+
+const createSearchTexts = memoizeOne((scans: Scan[]) =>
+  scans.map(({ productName, barcode, ingredientsText }) =>
+    normalizeText([productName, barcode, ingredientsText].join(' ')),
+  ),
+);
+
+function searchScans(scans: Scan[], query: string): Scan[] {
+  const words = tokenizeWords(query);
+  if (words.length === 0) return scans;
+  const searchTexts = createSearchTexts(scans);
+  return scans.filter((_, index) => words.every(({ text }) => searchTexts[index]?.includes(text)));
+}
+
+/** Returns the scans with `outcome` that contain every word of `query`, the newest first. */
+export function filterScans(
+  scans: ReadonlyMap<string, Scan>,
+  { query, outcome }: ScanFilter,
+  settings: DietSettings,
+): Scan[] {
+  const matches = searchScans(sortScans(scans), query);
+  return outcome ? matches.filter((scan) => getScanOutcome(scan, settings) === outcome) : matches;
+}

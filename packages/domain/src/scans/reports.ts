@@ -1,0 +1,48 @@
+import { pick } from 'es-toolkit';
+import type { LabelOutcome } from '../contracts/labels';
+import { assessLabelText, getSeverityRank, isWarning, type LabelOptions } from '../gluten';
+import { VIEWER_OPTIONS } from '../products';
+import type { ProductRecordSummary, ProductScanFields } from '../records';
+
+/** A label's text from either the user's own scan or the shared record. */
+interface Report extends Pick<ProductScanFields, 'ingredientsText' | 'incompleteCause'> {
+  hasConfirmedClaim?: boolean;
+}
+
+export type SharedReport = Report & ProductRecordSummary;
+
+function getOutcome(report: Report, viewerOptions: LabelOptions): LabelOutcome {
+  return assessLabelText(report.ingredientsText, {
+    settings: viewerOptions.settings,
+    source: 'product_record',
+    incompleteCause: report.incompleteCause,
+    hasConfirmedClaim: report.hasConfirmedClaim || viewerOptions.hasConfirmedClaim,
+  }).outcome;
+}
+
+/** True if `report` gives a more severe warning than `other` under any settings or claim. */
+export function hasAdditionalWarning(report: Report, other: Report): boolean {
+  return VIEWER_OPTIONS.some((options) => {
+    const outcome = getOutcome(report, options);
+    return (
+      isWarning(outcome) && getSeverityRank(outcome) > getSeverityRank(getOutcome(other, options))
+    );
+  });
+}
+
+/** Returns the summary of `shared` to store with `own`, which the server may not have seen yet. */
+export function summarizeProductRecord(shared: SharedReport, own: Report): ProductRecordSummary {
+  const areReadable = [shared, own].every((report) => getOutcome(report, {}) !== 'unreadable');
+  const differsFromOwn =
+    areReadable && (hasAdditionalWarning(shared, own) || hasAdditionalWarning(own, shared));
+  return {
+    ...pick(shared, ['verdict', 'sourceScanCount', 'updatedAt']),
+    hasConflict: shared.hasConflict || differsFromOwn,
+  };
+}
+
+/** Returns the shared record as it was stored with `scan`. */
+export function getStoredReport(scan: ProductScanFields): SharedReport | null {
+  if (!scan.productRecord) return null;
+  return { ...scan.productRecord, ...pick(scan, ['ingredientsText', 'incompleteCause']) };
+}

@@ -1,0 +1,42 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { orderBy } from 'es-toolkit';
+import { isUsableSubmission } from '../products';
+import type { ProductScanFields } from '../records';
+
+/** The server dates a submission on arrival, so an older scan would pass as a current recipe. */
+const MAX_SUBMISSION_DELAY_MS = 30 * millisecondsInDay;
+
+type OwnReading = ProductScanFields & { source: 'ocr' | 'typed' };
+
+function isUsableOwnReading(scan: ProductScanFields): scan is OwnReading {
+  const { source } = scan;
+  return source !== 'product_record' && isUsableSubmission({ ...scan, source });
+}
+
+/** Returns the scans of `barcode`, the newest first. */
+export function findBarcodeScans(scans: ProductScanFields[], barcode: string): ProductScanFields[] {
+  const matches = scans.filter((scan) => scan.barcode === barcode);
+  return orderBy(matches, ['scannedAt'], ['desc']);
+}
+
+/** Returns the newest readable label that the user photographed or typed for `barcode`. */
+export function findOwnReading(
+  scans: ProductScanFields[],
+  barcode: string,
+): OwnReading | undefined {
+  return findBarcodeScans(scans, barcode).find(isUsableOwnReading);
+}
+
+/** True if `scan` is complete, and is the newest reading of its barcode among `scans`. */
+export function isSubmittable(
+  scan: ProductScanFields,
+  scans: ProductScanFields[],
+  nowMs: number,
+): scan is ProductScanFields & { barcode: string } {
+  return (
+    scan.barcode !== null &&
+    scan.incompleteCause === null &&
+    nowMs - scan.scannedAt <= MAX_SUBMISSION_DELAY_MS &&
+    scan === findOwnReading(scans, scan.barcode)
+  );
+}
