@@ -22,7 +22,7 @@ export const asciiString = customType<{
   configRequired: true;
 }>({ dataType: ({ length }) => `varchar(${length}) character set ascii collate ascii_bin` });
 
-export function uuid(): CustomColumn<string> {
+export function uuidColumn(): CustomColumn<string> {
   return asciiString({ length: 36 });
 }
 

@@ -1,9 +1,9 @@
 import type { NotNull } from 'drizzle-orm';
 import { bigint, index, int, mysqlTable, varchar } from 'drizzle-orm/mysql-core';
-import { asciiString, epochMs, uuid } from '../columns';
+import { asciiString, epochMs, uuidColumn } from '../columns';
 
 export const users = mysqlTable('users', {
-  id: uuid().primaryKey(),
+  id: uuidColumn().primaryKey(),
   authSubject: varchar({ length: 254 }).notNull().unique(),
   createdAt: epochMs().notNull(),
   /** The revision of the user's latest change. Sync cursors are revisions. */
@@ -11,8 +11,8 @@ export const users = mysqlTable('users', {
 });
 
 /** The owner of a row that is deleted with the account. */
-export function userIdColumn(): NotNull<ReturnType<typeof uuid>> {
-  return uuid()
+export function userIdColumn(): NotNull<ReturnType<typeof uuidColumn>> {
+  return uuidColumn()
     .references(() => users.id, { onDelete: 'cascade' })
     .notNull();
 }
@@ -22,7 +22,7 @@ export const sessions = mysqlTable(
   {
     tokenHash: asciiString({ length: 64 }).primaryKey(),
     /** Null after the account's deletion, which the token's device learns at its next request. */
-    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    userId: uuidColumn().references(() => users.id, { onDelete: 'set null' }),
     expiresAt: epochMs().notNull(),
   },
   (table) => [index('expiresAt').on(table.expiresAt)],

@@ -1,5 +1,5 @@
 import { index, int, mysqlEnum, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
-import { asciiString, epochMs, jsonValue, uuid } from '../columns';
+import { asciiString, epochMs, jsonValue, uuidColumn } from '../columns';
 import { userIdColumn } from './accounts';
 
 export const usageCounters = mysqlTable(
@@ -17,10 +17,10 @@ export const aiOperations = mysqlTable(
   'ai_operations',
   {
     userId: userIdColumn(),
-    idempotencyKey: uuid().notNull(),
+    idempotencyKey: uuidColumn().notNull(),
     inputHash: asciiString({ length: 64 }).notNull(),
     /** Distinguishes an attempt from an earlier, expired one with the same `idempotencyKey`. */
-    reservationId: uuid().notNull().unique(),
+    reservationId: uuidColumn().notNull().unique(),
     status: mysqlEnum(['reserved', 'completed']).notNull(),
     /** The month that a refund goes to. Null when the user had Premium. */
     chargedMonth: asciiString({ length: 7 }),

@@ -1,12 +1,12 @@
 import { index, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
-import { epochMs, uuid } from '../columns';
+import { epochMs, uuidColumn } from '../columns';
 import { userIdColumn } from './accounts';
 
 export const photos = mysqlTable(
   'photos',
   {
     userId: userIdColumn(),
-    photoKey: uuid().notNull(),
+    photoKey: uuidColumn().notNull(),
     /** When the photo was uploaded, or the purge last found a record that references it. */
     referencedAt: epochMs().notNull(),
     checkedAt: epochMs().notNull(),
@@ -18,4 +18,4 @@ export const photos = mysqlTable(
 );
 
 /** Deleted accounts whose photo files still have to be removed. */
-export const mediaPurges = mysqlTable('media_purges', { userId: uuid().primaryKey() });
+export const mediaPurges = mysqlTable('media_purges', { userId: uuidColumn().primaryKey() });

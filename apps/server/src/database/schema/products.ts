@@ -1,16 +1,16 @@
 import type { ProductSubmission } from '@platesift/domain/products';
 import { type IncompleteCause, MAX_PRODUCT_NAME_LENGTH } from '@platesift/domain/records';
 import { boolean, mysqlTable, text, unique, varchar } from 'drizzle-orm/mysql-core';
-import { asciiString, epochMs, uuid } from '../columns';
+import { asciiString, epochMs, uuidColumn } from '../columns';
 import { users } from './accounts';
 
 export const productSubmissions = mysqlTable(
   'product_submissions',
   {
-    id: uuid().primaryKey(),
+    id: uuidColumn().primaryKey(),
     barcode: asciiString({ length: 13 }).notNull(),
     /** Null after the account's deletion: its warning still protects other users. */
-    submitterId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    submitterId: uuidColumn().references(() => users.id, { onDelete: 'set null' }),
     name: varchar({ length: MAX_PRODUCT_NAME_LENGTH }).notNull(),
     ingredientsText: text().notNull(),
     source: asciiString({ length: 8 }).$type<ProductSubmission['source']>().notNull(),

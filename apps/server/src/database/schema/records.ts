@@ -31,14 +31,14 @@ import {
   primaryKey,
   text,
 } from 'drizzle-orm/mysql-core';
-import { epochMs, jsonValue, uuid } from '../columns';
+import { epochMs, jsonValue, uuidColumn } from '../columns';
 import { userIdColumn } from './accounts';
 
 const syncColumns = {
   userId: userIdColumn(),
-  id: uuid().notNull(),
+  id: uuidColumn().notNull(),
   updatedAt: epochMs().notNull(),
-  mutationId: uuid().notNull(),
+  mutationId: uuidColumn().notNull(),
   revision: bigint({ mode: 'number' }).notNull(),
   /** The size of the fields as JSON. It bounds a page of changes before its rows are read. */
   byteCount: int().notNull(),
@@ -71,15 +71,15 @@ export const entries = mysqlTable(
     occurredAt: epochMs().notNull(),
     utcOffsetMinutes: int().notNull(),
     text: text().notNull(),
-    photoKey: uuid(),
+    photoKey: uuidColumn(),
     voiceTranscript: text(),
     reactions: jsonValue<DiaryEntry['reactions']>().notNull(),
     stoolType: int(),
     confirmedIngredients: jsonValue<DiaryEntry['confirmedIngredients']>(),
     copiedMacros: jsonValue<DiaryEntry['copiedMacros']>(),
     copiedRisk: jsonValue<DiaryEntry['copiedRisk']>(),
-    recipeId: uuid(),
-    analysisRequestId: uuid(),
+    recipeId: uuidColumn(),
+    analysisRequestId: uuidColumn(),
   },
   createSyncIndexes,
 );
@@ -88,7 +88,7 @@ export const analyses = mysqlTable(
   'analyses',
   {
     ...syncColumns,
-    analysisRequestId: uuid().notNull(),
+    analysisRequestId: uuidColumn().notNull(),
     ingredients: jsonValue<Analysis['ingredients']>().notNull(),
     suggestedIngredients: jsonValue<Analysis['suggestedIngredients']>().notNull(),
     glutenRisk: mysqlEnum(glutenRiskSchema.enum).notNull(),
@@ -162,8 +162,8 @@ export const recipes = mysqlTable(
     glutenNote: text().notNull(),
     notes: text().notNull(),
     templateId: text(),
-    sourcePhotoKey: uuid(),
-    photoKey: uuid(),
+    sourcePhotoKey: uuidColumn(),
+    photoKey: uuidColumn(),
     saved: boolean().notNull(),
     createdAt: epochMs().notNull(),
   },
