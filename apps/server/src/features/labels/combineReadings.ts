@@ -1,3 +1,4 @@
+import { getLabelLayout } from '@platesift/domain/labels';
 import {
   type IncompleteCause,
   MAX_LABEL_TEXT_LENGTH,
@@ -8,10 +9,15 @@ import { sortBy, uniqBy } from 'es-toolkit';
 import type { PhotoReading } from './readLabelPhoto';
 import { appendMissedFindings, findFlags } from './transcript/missedFindings';
 import { joinIndependentTranscripts, type Transcript } from './transcript/transcripts';
-import { getLabelLayout } from '@platesift/domain/labels';
 
-/** Leaves room for the findings of the text that is cut off. */
+interface LabelReading extends Transcript {
+  incompleteCause: IncompleteCause | null;
+}
+
+/** Leaves room for the findings of any text that is cut off. */
 const MAX_TRANSCRIPT_LENGTH = MAX_LABEL_TEXT_LENGTH * 0.8;
+/** The causes whose advice also applies when another photo has the whole list. */
+const SPECIFIC_CAUSES: IncompleteCause[] = ['cropped', 'end_missing', 'gap'];
 
 function truncateTranscript({ text, uncertainRanges }: Transcript, maxLength: number): Transcript {
   return {
@@ -22,28 +28,30 @@ function truncateTranscript({ text, uncertainRanges }: Transcript, maxLength: nu
   };
 }
 
-/** Combines the photos of one label, the one with the list's heading first. */
-export function combineReadings(readings: PhotoReading[]): PhotoReading {
-  const ordered = sortBy(readings, [
-    ({ text }) => (getLabelLayout(text).headings.length > 0 ? 0 : 1),
-  ]);
+function getDisplayRank({ text, incompleteCause }: PhotoReading): number {
+  const { headings, lists } = getLabelLayout(text);
+  return [incompleteCause === null, headings.length > 0, lists.length > 0, true].indexOf(true);
+}
+
+/** Any photo may hold the allergen advice, so one that was not fully read makes the label partial. */
+function combineCauses([main, ...others]: PhotoReading[]): IncompleteCause | null {
+  if (!main) return 'no_text';
+  const partial = others.find((other) => other.incompleteCause !== null && !other.isStatementPanel);
+  if (main.incompleteCause !== null || !partial) return main.incompleteCause;
+  return SPECIFIC_CAUSES.find((cause) => cause === partial.incompleteCause) ?? 'low_confidence';
+}
+
+/** Combines the photos of one label into one text that starts with the ingredient list. */
+export function combineReadings(readings: PhotoReading[]): LabelReading {
+  const ordered = sortBy(readings, [getDisplayRank]);
   const joined = joinIndependentTranscripts(uniqBy(ordered, ({ text }) => normalizeText(text)));
   const transcript = appendMissedFindings(
     truncateTranscript(joined, MAX_TRANSCRIPT_LENGTH),
     readings.flatMap(({ text }) => findFlags(text)),
   );
+  const isTruncated = joined.text.length > MAX_TRANSCRIPT_LENGTH;
   return {
     ...truncateTranscript(transcript, MAX_LABEL_TEXT_LENGTH),
-    incompleteCause:
-      joined.text.length > MAX_TRANSCRIPT_LENGTH ? 'end_missing' : combineCauses(ordered),
+    incompleteCause: isTruncated ? 'end_missing' : combineCauses(ordered),
   };
-}
-
-/**
- * A photo without a complete list may show an allergen statement that was only partly read, so it
- * makes the whole label incomplete.
- */
-function combineCauses(readings: PhotoReading[]): IncompleteCause | null {
-  const [first, ...others] = readings.map(({ incompleteCause }) => incompleteCause);
-  return first ?? (others.every((cause) => cause === null) ? null : 'low_confidence');
 }

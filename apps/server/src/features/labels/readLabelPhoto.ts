@@ -1,17 +1,46 @@
-import type { IncompleteCause } from '@platesift/domain/records';
+import type { GlutenFlag } from '@platesift/domain/gluten';
 import type { RecognizeLines } from '../../services/ocr/types';
-import { findIncompleteCause } from './completeness/incompleteCause';
+import { assessCompleteness, type Completeness } from './completeness/assessCompleteness';
 import { decodePhoto } from './imaging/grayImage';
 import { createPageText } from './layout/pageText';
 import { arrangeRows, getText } from './layout/rows';
-import { findUprightPage } from './recognition/orientation';
+import type { LineReading } from './recognition/lineReadings';
+import { findUprightPage, type SampledPage } from './recognition/orientation';
 import { readAllLines, readWholePage, rereadDoubtfulLines } from './recognition/passes';
+import { correctSpelling } from './recognition/spelling';
 import { appendMissedFindings, findTermFlags } from './transcript/missedFindings';
 import { transcribePage } from './transcript/transcribePage';
-import type { Transcript } from './transcript/transcripts';
+import { createTranscript, type Transcript } from './transcript/transcripts';
 
-export interface PhotoReading extends Transcript {
-  incompleteCause: IncompleteCause | null;
+export interface PhotoReading extends Transcript, Completeness {}
+
+function isExactTerm({ kind }: GlutenFlag): boolean {
+  return kind !== 'misreading';
+}
+
+function findLineFlags(readings: LineReading[]): GlutenFlag[] {
+  return findTermFlags(getText(arrangeRows(readings)));
+}
+
+/** Returns the best reading of each line, and the gluten terms of all its readings. */
+async function readPageLines(
+  recognizeLines: RecognizeLines,
+  sampledPage: SampledPage,
+): Promise<{ readings: LineReading[]; flags: GlutenFlag[] }> {
+  const readings = await readAllLines(recognizeLines, sampledPage);
+  const flags = findLineFlags(readings);
+  if (flags.some(({ severity, grain }) => severity === 'contains' && grain !== null)) {
+    return { readings, flags };
+  }
+  const { preferred, rejected } = await rereadDoubtfulLines(
+    recognizeLines,
+    sampledPage.page,
+    readings,
+  );
+  return {
+    readings: preferred,
+    flags: [...flags, ...[preferred, rejected].flatMap(findLineFlags)],
+  };
 }
 
 /** Reads one photo in up to three passes. A later pass runs only if it could change the verdict. */
@@ -21,20 +50,20 @@ export async function readLabelPhoto(
 ): Promise<PhotoReading> {
   const sampledPage = await findUprightPage(recognizeLines, await decodePhoto(photo));
   const { page } = sampledPage;
+  const { readings, flags } = await readPageLines(recognizeLines, sampledPage);
+  const pageText = createPageText(arrangeRows(readings.map(correctSpelling)));
+  const completeness = assessCompleteness(page, readings, pageText);
 
-  let readings = await readAllLines(recognizeLines, sampledPage);
-  const flags = findTermFlags(getText(arrangeRows(readings)));
-  if (!flags.some(({ severity, grain }) => severity === 'contains' && grain !== null)) {
-    const { preferred, rejected } = await rereadDoubtfulLines(recognizeLines, page, readings);
-    readings = preferred;
-    flags.push(...findTermFlags(getText(arrangeRows(rejected))));
-  }
-
-  const pageText = createPageText(arrangeRows(readings));
-  const incompleteCause = findIncompleteCause(page, readings, pageText);
-  const hasCertainTerm = findTermFlags(pageText.text).some(({ kind }) => kind !== 'misreading');
-  if (incompleteCause !== null && !hasCertainTerm) {
+  const hasExactTerm = flags.some(isExactTerm);
+  if (completeness.incompleteCause !== null && !hasExactTerm) {
     flags.push(...findTermFlags(await readWholePage(recognizeLines, page, readings)));
   }
-  return { ...appendMissedFindings(transcribePage(page, pageText), flags), incompleteCause };
+
+  // Noise that is read as text sometimes resembles a food, so only exact gluten terms are kept.
+  const isNoise =
+    completeness.incompleteCause === 'illegible' && pageText.headings.length === 0 && !hasExactTerm;
+  const transcript = isNoise
+    ? appendMissedFindings(createTranscript(''), flags.filter(isExactTerm))
+    : appendMissedFindings(transcribePage(page, pageText), flags);
+  return { ...transcript, ...completeness };
 }

@@ -37,7 +37,10 @@ const LAYOUT_PARAMETERS: Record<OcrOptions['layout'], Partial<Tesseract.WorkerPa
   sparse: { tessedit_pageseg_mode: Tesseract.PSM.SPARSE_TEXT, tessedit_do_invert: '1' },
 };
 
-function getLanguageDataDirectory(languageCode: string): string {
+/** Keeps Tesseract's diagnostics out of the structured log. */
+const SILENT_CONFIG = 'debug_file /dev/null';
+
+export function getLanguageDataDirectory(languageCode: string): string {
   const entryPath = createRequire(import.meta.url).resolve(`@tesseract.js-data/${languageCode}`);
   return join(dirname(entryPath), '4.0.0_best_int');
 }
@@ -60,13 +63,19 @@ function extractLines(page: Tesseract.Page): OcrLine[] {
 
 export async function startTesseractWorker(language: Language): Promise<TesseractWorker> {
   const languageCode = TESSERACT_LANGUAGE_CODES[language];
-  const tesseract = await Tesseract.createWorker(languageCode, Tesseract.OEM.LSTM_ONLY, {
+  const options: Partial<Tesseract.WorkerOptions> = {
     // Without `langPath` the data is downloaded; without `cacheMethod` it is copied to the cwd.
     langPath: getLanguageDataDirectory(languageCode),
     cacheMethod: 'none',
     // A failed job rejects its promise. Without a handler it also throws an uncaught exception.
     errorHandler: () => undefined,
-  });
+  };
+  const tesseract = await Tesseract.createWorker(
+    languageCode,
+    Tesseract.OEM.LSTM_ONLY,
+    options,
+    SILENT_CONFIG,
+  );
 
   // tesseract.js does not observe its thread: a job would stay pending after the thread ended.
   let stopReason: Error | undefined;
@@ -83,7 +92,7 @@ export async function startTesseractWorker(language: Language): Promise<Tesserac
   });
 
   async function runRecognition(image: Buffer, layout: OcrOptions['layout']): Promise<OcrLine[]> {
-    await tesseract.setParameters({ ...LAYOUT_PARAMETERS[layout], debug_file: '/dev/null' });
+    await tesseract.setParameters(LAYOUT_PARAMETERS[layout]);
     const { data } = await tesseract.recognize(image, {}, { text: false, blocks: true });
     return extractLines(data);
   }

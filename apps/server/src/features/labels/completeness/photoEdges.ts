@@ -6,8 +6,6 @@ import { getValueAt } from '../imaging/polyline';
 import type { Row } from '../layout/rows';
 import { getCharacterWidth, getPrintedInterval } from './typography';
 
-/** In character widths. A narrower margin could be the space before a word that was cut off. */
-const MIN_SIDE_MARGIN = 1.2;
 /** Distances below a baseline, in text heights, at which the letters of a next row would be. */
 const NEXT_ROW_DEPTHS = [1.4, 1.2, 1, 0.8, 0.6];
 const MIN_NEXT_ROW_STROKE_COUNT = 4;
@@ -18,8 +16,14 @@ function getY(row: Row, x: number, depth: number): number {
   return getValueAt(row.baseline, x) + depth * row.textHeight;
 }
 
-export function touchesSide(page: Page, row: Row, side: keyof Interval): boolean {
-  const margin = getCharacterWidth(row) * MIN_SIDE_MARGIN;
+/** True if a side of the photo is within `characterCount` character widths of `row`. */
+export function isNearSide(
+  page: Page,
+  row: Row,
+  side: keyof Interval,
+  characterCount: number,
+): boolean {
+  const margin = getCharacterWidth(row) * characterCount;
   const x = getPrintedInterval(row)[side] + (side === 'left' ? -margin : margin);
   return !page.containsPoint(x, getY(row, x, -0.5));
 }

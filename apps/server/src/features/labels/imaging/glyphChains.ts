@@ -1,6 +1,6 @@
 import { meanBy, medianBy } from 'es-toolkit';
 import type { Box } from '../../../services/ocr/types';
-import { getCenterY, getHeight, getWidth } from './geometry';
+import { getCenterY, getHeight, getWidth, intersectIntervals } from './geometry';
 
 interface Chain {
   glyphs: Box[];
@@ -16,6 +16,7 @@ const MAX_GLYPH_ASPECT_RATIO = 10;
 // In multiples of the chain's glyph height.
 const MAX_HEIGHT_RATIO = 2.1;
 const MAX_GAP = 2.2;
+const MAX_END_GAP = 1.4;
 const MAX_CENTER_OFFSET = 0.55;
 const GAP_COST = 0.15;
 
@@ -35,6 +36,17 @@ function appendGlyph(chain: Chain, glyph: Box): void {
   chain.right = Math.max(chain.right, glyph.right);
   chain.centerY = meanBy(chain.glyphs.slice(-4), getCenterY);
   chain.glyphHeight = medianBy(chain.glyphs.slice(-8), getHeight);
+}
+
+/** A lone, narrow mark far from the next glyph is usually a piece of the packet's edge. */
+function removeStrayEnds({ glyphs, glyphHeight }: Chain): Box[] {
+  const isStray = (end: Box | undefined, neighbor: Box | undefined): boolean =>
+    end !== undefined &&
+    neighbor !== undefined &&
+    getWidth(end) < glyphHeight &&
+    -getWidth(intersectIntervals(end, neighbor)) > glyphHeight * MAX_END_GAP;
+  const start = isStray(glyphs[0], glyphs[1]) ? 1 : 0;
+  return glyphs.slice(start, isStray(glyphs.at(-1), glyphs.at(-2)) ? -1 : undefined);
 }
 
 /** Links glyphs of similar height into rows. Each chain is ordered from left to right. */
@@ -63,5 +75,5 @@ export function chainGlyphs(glyphs: Box[]): Box[][] {
     }
     appendGlyph(bestChain, glyph);
   }
-  return chains.map((chain) => chain.glyphs);
+  return chains.map(removeStrayEnds);
 }

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Box } from '../../../services/ocr/types';
 import { transformImage, type GrayImage } from './grayImage';
 
@@ -33,13 +34,15 @@ function extractComponent(mask: Uint8Array, width: number, startIndex: number): 
   return box;
 }
 
-function extractGlyphs(mask: Uint8Array, width: number): Box[] {
+async function extractGlyphs(mask: Uint8Array, width: number): Promise<Box[]> {
   const glyphs: Box[] = [];
   for (let index = mask.indexOf(1); index !== -1; index = mask.indexOf(1, index)) {
     const box = extractComponent(mask, width, index);
     const longSide = Math.max(box.right - box.left, box.bottom - box.top);
     if (longSide >= MIN_GLYPH_SIDE && longSide <= MAX_GLYPH_SIDE) glyphs.push(box);
   }
+  // One mask takes tens of milliseconds, so other requests are served before the next step.
+  await setImmediate();
   return glyphs;
 }
 
@@ -67,5 +70,8 @@ export async function findGlyphs(image: GrayImage): Promise<GlyphsByPolarity> {
     if (difference < -threshold) darkMask[index] = 1;
     if (difference > threshold) lightMask[index] = 1;
   }
-  return { dark: extractGlyphs(darkMask, width), light: extractGlyphs(lightMask, width) };
+  return {
+    dark: await extractGlyphs(darkMask, width),
+    light: await extractGlyphs(lightMask, width),
+  };
 }

@@ -30,13 +30,14 @@ const DESCENT = 0.38;
 /** Includes punctuation, and a first or last letter that was not chained. */
 const SEARCH_PADDING = 1;
 /** Tesseract reads a wider blank margin as a mark. */
-const MARGIN = 0.35;
+const MARGIN = 0.5;
 const LIGHTING_WINDOW = 4;
 
 const MAX_STRETCH = 1.8;
 /** Limits the gain in a blank part of a line, where it would amplify noise. */
 const MIN_CONTRAST_RATIO = 0.5;
 const WHITE = 255;
+const MAX_RULE_LEVEL = 150;
 const MIN_STROKE_EDGE_STEP = 90;
 
 /** Measures the background and the contrast along `line`, which change with shade and gloss. */
@@ -90,6 +91,23 @@ function resampleLine(photo: GrayImage, line: TextLine, format: LineFormat): Str
   return { pixels: new Uint8Array(pixels.buffer), width, height, getPhotoX };
 }
 
+/** Whitens borders and the packet's dark surroundings, which unlike letters span the whole strip. */
+function eraseVerticalRules({ pixels, width, height }: GrayImage): void {
+  const rowOffsets = range(0, pixels.length, width);
+  const hasInkNear = (index: number): boolean =>
+    Math.min(pixels[index - 2] ?? WHITE, pixels[index] ?? WHITE, pixels[index + 2] ?? WHITE) <
+    MAX_RULE_LEVEL;
+  // In the middle of tightly spaced print, a letter can touch the lines above and below.
+  const endColumns = range(width).filter((column) => Math.min(column, width - column) < height);
+  const ruleColumns = endColumns.filter((column) =>
+    rowOffsets.every((rowOffset) => hasInkNear(rowOffset + column)),
+  );
+  for (const column of ruleColumns) {
+    const [left, right] = [Math.max(0, column - 2), Math.min(width, column + 3)];
+    for (const rowOffset of rowOffsets) pixels.fill(WHITE, rowOffset + left, rowOffset + right);
+  }
+}
+
 /** Returns the columns at the sides of strokes. Blank and solid areas have none. */
 function findEdgeColumns({ pixels, width, height }: GrayImage): number[] {
   // The top and bottom rows can hold the descenders and ascenders of neighboring lines.
@@ -106,6 +124,7 @@ function findEdgeColumns({ pixels, width, height }: GrayImage): number[] {
 /** Renders `line` as straight, evenly lit, black-on-white text. */
 export function renderLineImage(photo: GrayImage, line: TextLine, format: LineFormat): LineImage {
   const strip = resampleLine(photo, line, format);
+  eraseVerticalRules(strip);
   const edgeColumns = findEdgeColumns(strip);
   const margin = Math.round(MARGIN * format.textHeight);
   const left = Math.max(0, (edgeColumns[0] ?? 0) - margin);

@@ -15,14 +15,14 @@ interface GrayLevels {
   background: number;
   /** The absolute difference between the print and the background. */
   contrast: number;
-  /** Print covers less than half of its band. The spaces between letters cover more. */
-  isMostlyBackground: boolean;
+  /** Above 1 if the median level is nearer to the background than to the print, as in text. */
+  backgroundBias: number;
 }
 
 const SAMPLE_COLUMN_COUNT = 48;
 /** Heights above the baseline, in text heights. */
 const SAMPLE_HEIGHTS = [-0.36, -0.18, 0, 0.18, 0.36, 0.54, 0.72, 0.9, 1.08, 1.26];
-const MIN_INK_DISTANCE_RATIO = 0.8;
+
 const MIN_COLLINEAR_HEIGHT_RATIO = 0.6;
 const MAX_COLLINEAR_OFFSET = 0.45;
 
@@ -40,7 +40,7 @@ export function measureLevels(image: GrayImage, band: TextBand): GrayLevels {
   return {
     background: getLevel(0.75),
     contrast: getDistance(0.04, 0.75),
-    isMostlyBackground: getDistance(0.04, 0.5) > getDistance(0.5, 0.96) * MIN_INK_DISTANCE_RATIO,
+    backgroundBias: getDistance(0.04, 0.5) / getDistance(0.5, 0.96),
   };
 }
 

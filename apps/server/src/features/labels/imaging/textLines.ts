@@ -1,11 +1,11 @@
-import { difference, medianBy, orderBy, percentile, sumBy } from 'es-toolkit';
+import { difference, median, medianBy, orderBy, percentile, sumBy } from 'es-toolkit';
 import type { Box } from '../../../services/ocr/types';
 import { fitBaseline } from './baseline';
 import { getCenterX, getWidth, intersectIntervals } from './geometry';
 import { chainGlyphs } from './glyphChains';
 import type { GlyphsByPolarity, Polarity } from './glyphs';
 import type { GrayImage } from './grayImage';
-import { getValueAt } from './polyline';
+import { getValueAt, type Polyline } from './polyline';
 import { areCollinear, getBaselineDistance, measureLevels, type TextBand } from './textBands';
 
 export interface TextLine extends TextBand {
@@ -19,24 +19,46 @@ const MAX_CHAIN_COUNT = 500;
 const MIN_TEXT_HEIGHT_PIXELS = 7;
 const MIN_GLYPH_COVERAGE = 0.4;
 const MIN_CONTRAST = 18;
-/** In text heights. A wider space may separate two columns. */
+// A chain of the spaces between letters has a low background bias. So does dense, blurred print.
+const MIN_BIAS = 0.8;
+const MIN_LONG_LINE_BIAS = 0.5;
+const MIN_LONG_LINE_GLYPH_COUNT = 8;
+const MIN_INSIDE_OVERLAP_SHARE = 0.6;
+const MAX_INSIDE_HEIGHT_RATIO = 4;
+// In text heights.
+const DESCENDER_DEPTH = 0.3;
+const ACCENT_HEIGHT = 1.1;
+/** A wider space may separate two columns. */
 const MAX_MERGED_GAP = 1.2;
+
 const MAIN_LINE_COUNT = 7;
 const MIN_FAINT_LINE_GLYPH_COUNT = 12;
 const FAINT_CONTRAST_RATIO = 0.35;
+
+function estimateTextHeight(glyphs: Box[], baseline: Polyline): number {
+  const ascents = glyphs.map((glyph) => getValueAt(baseline, getCenterX(glyph)) - glyph.top);
+  const commonHeight = percentile(ascents, 88);
+  // In lowercase text with few ascenders, `commonHeight` is only the height of an "x".
+  const ascenders = ascents.filter(
+    (ascent) => ascent > commonHeight * 1.2 && ascent < commonHeight * 1.5,
+  );
+  return ascenders.length > 0 ? median(ascenders) : commonHeight;
+}
 
 /** Returns null when the chain has the shape or gray levels of texture rather than print. */
 function measureLine(image: GrayImage, glyphs: Box[], polarity: Polarity): TextLine | null {
   const baseline = fitBaseline(glyphs);
   const width = getWidth(baseline);
-  const ascents = glyphs.map((glyph) => getValueAt(baseline, getCenterX(glyph)) - glyph.top);
-  const textHeight = percentile(ascents, 88);
+  const textHeight = estimateTextHeight(glyphs, baseline);
   if (textHeight < MIN_TEXT_HEIGHT_PIXELS || width < textHeight) return null;
   if (sumBy(glyphs, getWidth) < width * MIN_GLYPH_COVERAGE) return null;
 
   const band = { left: baseline.left, right: baseline.right, baseline, textHeight, polarity };
-  const { contrast, isMostlyBackground } = measureLevels(image, band);
-  return isMostlyBackground && contrast >= MIN_CONTRAST ? { ...band, glyphs, contrast } : null;
+  const { contrast, backgroundBias } = measureLevels(image, band);
+  const minBias = glyphs.length >= MIN_LONG_LINE_GLYPH_COUNT ? MIN_LONG_LINE_BIAS : MIN_BIAS;
+  return backgroundBias > minBias && contrast >= MIN_CONTRAST
+    ? { ...band, glyphs, contrast }
+    : null;
 }
 
 function continuesLine(fragment: TextLine, line: TextLine): boolean {
@@ -50,10 +72,16 @@ function continuesLine(fragment: TextLine, line: TextLine): boolean {
 
 /** True for a chain of the accents, descenders or enclosed spaces of the letters of `line`. */
 function isInsideLine(fragment: TextLine, line: TextLine): boolean {
-  if (getWidth(intersectIntervals(fragment, line)) < getWidth(fragment) * 0.6) return false;
+  const overlapShare = getWidth(intersectIntervals(fragment, line)) / getWidth(fragment);
+  if (overlapShare < MIN_INSIDE_OVERLAP_SHARE || fragment.glyphs.length > line.glyphs.length)
+    return false;
   const centerHeight =
     (getBaselineDistance(fragment, line) + fragment.textHeight / 2) / line.textHeight;
-  return line.textHeight < fragment.textHeight * 4 && centerHeight > -0.3 && centerHeight < 1.1;
+  return (
+    line.textHeight < fragment.textHeight * MAX_INSIDE_HEIGHT_RATIO &&
+    centerHeight > -DESCENDER_DEPTH &&
+    centerHeight < ACCENT_HEIGHT
+  );
 }
 
 function mergeFragments(image: GrayImage, fragments: TextLine[]): TextLine[] {
@@ -82,7 +110,9 @@ export function findTextLines(image: GrayImage, glyphs: GlyphsByPolarity): TextL
       .flatMap((chain) => measureLine(image, chain, polarity) ?? []),
   );
   const getProminence = (line: TextLine): number =>
-    getWidth(line) * Math.min(line.glyphs.length, 8);
+    sumBy(line.glyphs, getWidth) *
+    Math.min(line.glyphs.length, MIN_LONG_LINE_GLYPH_COUNT) *
+    line.contrast;
   const merged = mergeFragments(image, orderBy(fragments, [getProminence], ['desc']));
   const lines = orderBy(merged, [(line) => line.glyphs.length], ['desc']);
 

@@ -15,6 +15,7 @@ export interface PageText extends LabelLayout {
   paragraphs: IndexedRow[][];
 }
 
+const ENUMERATION_PATTERN = /[\p{L})][,;]( |$)| - /u;
 const TABLE_TITLE_PATTERN =
   /\b(nutri[tzc]i|n[aä]hrwert|voedingswaarde|typical values|valeurs moyennes)/i;
 const TABLE_VALUE_PATTERN = /\d\s?(m?g|%|kj|kcal)?$/i;
@@ -45,7 +46,11 @@ function findHeadedLists(text: string, { headings, lists }: LabelLayout): TextRa
   });
 }
 
-function resemblesTableRow({ words }: Row): boolean {
+export function isEnumeration({ words }: Row): boolean {
+  return ENUMERATION_PATTERN.test(joinWords(words)) && countKnownWords(words) > 0;
+}
+
+export function resemblesTableRow({ words }: Row): boolean {
   const text = joinWords(words);
   if (/\p{L}[,;] /u.test(text)) return false;
   return (

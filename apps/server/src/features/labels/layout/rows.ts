@@ -4,13 +4,18 @@ import { getCenterX, getCoveringInterval, getWidth, intersectIntervals } from '.
 import { getValueAt } from '../imaging/polyline';
 import { areCollinear, getBaselineDistance, type TextBand } from '../imaging/textBands';
 import type { LineReading } from '../recognition/lineReadings';
-import { countKnownWords, isText, joinWords } from '../recognition/words';
+import { isText, joinWords } from '../recognition/words';
 
 /** The lines that are printed side by side in one column of text, joined. */
 export type Row = LineReading;
 
 /** The largest baseline distance between the rows of one paragraph, in text heights. */
 export const MAX_ROW_PITCH = 2.6;
+const ILLEGIBLE_WORD_PATTERN = /\p{L}{5}/u;
+/** A few words without the punctuation of a list. */
+const TABLE_LABEL_PATTERN = /^(?!.*\D[,;.]).{1,30}$/;
+/** A number, "nil", "none", "not detected" or "ND". */
+const TABLE_CELL_PATTERN = /^(\S*\d|n[io]|nd\b)/i;
 
 export function overlapsHorizontally(first: TextBand, second: TextBand): boolean {
   return getWidth(intersectIntervals(first, second)) > 0;
@@ -28,13 +33,21 @@ export function getText(rows: Row[]): string {
 /** True for a space in justified text, a gap left by glare, and the values of a table row. */
 function continuesRow(row: Row, line: LineReading, lines: LineReading[]): boolean {
   if (line.left < row.right - row.textHeight || !areCollinear(row, line)) return false;
-  const isSpaceInsideColumn = lines.some(
+  const rowText = joinWords(row.words);
+  // "Gluten" without the "Nil" beside it would be a warning.
+  if (TABLE_LABEL_PATTERN.test(rowText) && TABLE_CELL_PATTERN.test(joinWords(line.words)))
+    return true;
+
+  const neighbors = lines.filter(
     (other) =>
-      other.left < row.right &&
-      other.right > line.left &&
+      other !== line &&
+      overlapsHorizontally(other, line) &&
       Math.abs(getPitch(other, line)) <= MAX_ROW_PITCH,
   );
-  return isSpaceInsideColumn || countKnownWords(line.words) === 0;
+  // The space is between two columns unless a line above or below crosses it.
+  return neighbors.length === 0
+    ? /[,;:]$/.test(rowText)
+    : neighbors.some((other) => other.left < row.right);
 }
 
 function appendLine(row: Row, line: LineReading): Row {
@@ -86,5 +99,9 @@ function sortInReadingOrder(rows: Row[]): Row[] {
 
 /** Discards noise, and returns the remaining text as rows in reading order. */
 export function arrangeRows(readings: LineReading[]): Row[] {
-  return sortInReadingOrder(joinLines(readings.filter(({ words }) => isText(words))));
+  // An illegible word is kept if it is part of a row of text, where it is marked as doubtful.
+  const lines = readings.filter(
+    ({ words }) => isText(words) || ILLEGIBLE_WORD_PATTERN.test(joinWords(words)),
+  );
+  return sortInReadingOrder(joinLines(lines).filter(({ words }) => isText(words)));
 }

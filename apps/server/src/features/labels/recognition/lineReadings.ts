@@ -4,7 +4,7 @@ import { getWidth, type Interval } from '../imaging/geometry';
 import { encodePgm, type GrayImage } from '../imaging/grayImage';
 import { type LineFormat, renderLineImage } from '../imaging/lineImage';
 import type { TextLine } from '../imaging/textLines';
-import { removeStrayMarks, type Word } from './words';
+import { isLegible, removeStrayMarks, type Word } from './words';
 
 export interface PositionedWord extends Word, Interval {}
 
@@ -12,6 +12,7 @@ export interface LineReading extends TextLine {
   words: PositionedWord[];
   /** The x coordinates of the sides of printed strokes, in ascending order. */
   strokeEdges: number[];
+  isSkipped: boolean;
 }
 
 export interface LinePass {
@@ -25,8 +26,10 @@ export const STANDARD_FORMAT: LineFormat = { textHeight: 28, glyphWidth: 0.55, m
 /** Tesseract makes different errors on wider letters. */
 export const WIDE_FORMAT: LineFormat = { textHeight: 32, glyphWidth: 0.75, minStretch: 1.3 };
 
-/** The total length of the lines of one pass, in text heights: about 6,000 characters. */
+// Lengths of lines, in text heights: 100 is about 150 characters.
 const MAX_PASS_LENGTH = 4000;
+/** Gravel or fabric yields hundreds of lines, none of which is legible. */
+const MAX_ILLEGIBLE_LENGTH = 700;
 
 async function readLine(pass: LinePass, line: TextLine): Promise<LineReading> {
   const { recognizeLines, image, language, format } = pass;
@@ -40,22 +43,36 @@ async function readLine(pass: LinePass, line: TextLine): Promise<LineReading> {
       left: lineImage.getPhotoX(box.left),
       right: lineImage.getPhotoX(box.right),
     }));
-  return { ...line, words: removeStrayMarks(words), strokeEdges: lineImage.strokeEdges };
+  return {
+    ...line,
+    words: removeStrayMarks(words),
+    strokeEdges: lineImage.strokeEdges,
+    isSkipped: false,
+  };
 }
 
-/** Reads `lines` in order. Those past `MAX_PASS_LENGTH` get no words. */
-export async function readLines(pass: LinePass, lines: TextLine[]): Promise<LineReading[]> {
+/** Reads `lines` in order. Those that remain when a length limit is reached get no words. */
+export async function readLines(
+  pass: LinePass,
+  lines: TextLine[],
+  maxIllegibleLength = MAX_ILLEGIBLE_LENGTH,
+): Promise<LineReading[]> {
   const readings: LineReading[] = [];
   let totalLength = 0;
+  let illegibleLength = 0;
   for (const line of lines) {
-    totalLength += getWidth(line) / line.textHeight;
-    readings.push(
-      totalLength <= MAX_PASS_LENGTH
-        ? await readLine(pass, line)
-        : { ...line, words: [], strokeEdges: [] },
-    );
+    if (totalLength > MAX_PASS_LENGTH || illegibleLength > maxIllegibleLength) break;
+    const reading = await readLine(pass, line);
+    readings.push(reading);
+    const length = getWidth(line) / line.textHeight;
+    totalLength += length;
+    if (!isLegible(reading.words)) illegibleLength += length;
   }
-  return readings;
+  const skippedLines = lines.slice(readings.length);
+  return [
+    ...readings,
+    ...skippedLines.map((line) => ({ ...line, words: [], strokeEdges: [], isSkipped: true })),
+  ];
 }
 
 export function getWords(readings: LineReading[]): PositionedWord[] {

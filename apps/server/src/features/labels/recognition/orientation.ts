@@ -5,7 +5,7 @@ import type { GrayImage } from '../imaging/grayImage';
 import { createPage, type Page } from '../imaging/page';
 import { estimateTextAngle } from '../imaging/textAngle';
 import { getWords, type LineReading, readLines, STANDARD_FORMAT } from './lineReadings';
-import { countKnownWords, getMeanConfidence } from './words';
+import { countConfidentWords, countKnownWords } from './words';
 
 export interface SampledPage {
   page: Page;
@@ -14,22 +14,24 @@ export interface SampledPage {
 }
 
 const SAMPLE_LINE_COUNT = 4;
+/** In text heights. */
+const MAX_ILLEGIBLE_SAMPLE_LENGTH = 120;
 /** Line detection follows a smaller tilt by itself. */
 const MIN_CORRECTED_DEGREES = 7;
-const MIN_UPRIGHT_SCORE = 3.5;
-const CONFIDENCE_PER_POINT = 25;
+const MIN_UPRIGHT_SCORE = 4;
 
 /** Returns the clockwise rotations to try, the most likely first. */
 function listRotations(textAngle: number): number[] {
-  const rightAngle = Math.round(textAngle / 90) * 90;
-  const angle = Math.abs(textAngle - rightAngle) < MIN_CORRECTED_DEGREES ? rightAngle : textAngle;
-  return uniq([360 - angle, 0, 180 - angle, 90, 270].map((degrees) => degrees % 360));
+  const tilt = textAngle - Math.round(textAngle / 90) * 90;
+  const correction = Math.abs(tilt) < MIN_CORRECTED_DEGREES ? 0 : -tilt;
+  const quarterTurns = Math.abs(textAngle) > 45 ? [90, 270, 180] : [180, 90, 270];
+  return uniq([correction, 0, ...quarterTurns.map((degrees) => degrees + correction)]);
 }
 
-/** Upright text has known words, or high confidence if its language is not supported. */
+/** Upright text has known words, or at least confident ones if its language is not supported. */
 function scoreSample({ sample }: SampledPage): number {
   const words = getWords(sample);
-  return countKnownWords(words) + getMeanConfidence(words) / CONFIDENCE_PER_POINT;
+  return countKnownWords(words) + countConfidentWords(words);
 }
 
 /** Reads the longest lines in each likely orientation, until they are legible. */
@@ -43,6 +45,7 @@ export async function findUprightPage(
     const sample = await readLines(
       { recognizeLines, image: page.image, language: 'en', format: STANDARD_FORMAT },
       page.lines.slice(0, SAMPLE_LINE_COUNT),
+      MAX_ILLEGIBLE_SAMPLE_LENGTH,
     );
     return { page, sample };
   }

@@ -21,6 +21,8 @@ import {
 } from './words';
 import { difference, maxBy, minBy, zip } from 'es-toolkit';
 
+/** More lines than this are texture, on which Tesseract's line detection takes half a minute. */
+const MAX_WHOLE_PAGE_LINE_COUNT = 250;
 const MIN_SETTLED_CONFIDENCE = 85;
 const MIN_UNREAD_GLYPH_COUNT = 10;
 /** When two readings are compared, one known word counts as this much mean confidence. */
@@ -72,6 +74,9 @@ export async function readWholePage(
   { image }: Page,
   readings: LineReading[],
 ): Promise<string> {
+  if (readings.length > MAX_WHOLE_PAGE_LINE_COUNT || readings.some(({ isSkipped }) => isSkipped))
+    return '';
+
   const language = selectLanguage(readings);
   try {
     const lines = await recognizeLines(encodePgm(image), { language, layout: 'block' });

@@ -5,15 +5,26 @@ import type { OcrWord } from '../../../services/ocr/types';
 export type Word = Pick<OcrWord, 'text' | 'confidence'>;
 
 const MIN_CONFIDENCE = 60;
+const HIGH_CONFIDENCE = 85;
+const MIN_LEGIBLE_KNOWN_WORD_SHARE = 0.3;
+/** Noise often reads as a shorter word. */
+const LONG_WORD_PATTERN = /\p{L}{4}/u;
 /** Marks that Tesseract reports for borders, creases and the edges of a packet. */
 const STRAY_MARKS_PATTERN = /^[|~_\\—‘“"']+|[|~_\\—]+$/g;
-/** Alone, this is a value in a nutrition table and not the start of an advisory. */
-const TRACE_VALUE_PATTERN = /^traces?( traces?)*$/i;
+/** Without an allergen, "traces" is a value in a nutrition table and not an advisory. */
+const TRACE_VALUE_PATTERN = /^traces?( traces?| (?!of|d[e'’])[\p{L}\d]\S{0,2})*$/iu;
 const MEANINGFUL_WORD_PATTERN = /[\p{L}\d]|^[-&%/+:;,.()[\]]{1,2}$/u;
+
+/** A leading bar is either a border or a misread "I" or "l", as in "|ngredients". */
+function cleanWordText(text: string): string {
+  const strippedText = text.replace(STRAY_MARKS_PATTERN, '');
+  if (!/^[|\\]\p{L}/u.test(text) || isKnownWord(strippedText)) return strippedText;
+  return [`I${strippedText}`, `l${strippedText}`].find(isKnownWord) ?? strippedText;
+}
 
 export function removeStrayMarks<Item extends Word>(words: Item[]): Item[] {
   return words
-    .map((word) => ({ ...word, text: word.text.replace(STRAY_MARKS_PATTERN, '') }))
+    .map((word) => ({ ...word, text: cleanWordText(word.text) }))
     .filter((word) => MEANINGFUL_WORD_PATTERN.test(word.text));
 }
 
@@ -25,15 +36,27 @@ export function isDoubtfulWord({ text, confidence }: Word): boolean {
   return confidence < MIN_CONFIDENCE && /\p{L}.*\p{L}/u.test(text) && !isKnownWord(text);
 }
 
-/** Shorter words are not counted, because noise often reads as one of them. */
 export function countKnownWords(words: Word[]): number {
-  return words.filter(({ text }) => /\p{L}{4}/u.test(text) && isKnownWord(text)).length;
+  return words.filter(({ text }) => LONG_WORD_PATTERN.test(text) && isKnownWord(text)).length;
+}
+
+export function countConfidentWords(words: Word[]): number {
+  return words.filter(
+    ({ text, confidence }) => LONG_WORD_PATTERN.test(text) && confidence >= HIGH_CONFIDENCE,
+  ).length;
 }
 
 /** Returns the mean confidence per character, or 0 without words. */
 export function getMeanConfidence(words: Word[]): number {
   const characterCount = sumBy(words, ({ text }) => text.length);
   return sumBy(words, ({ text, confidence }) => confidence * text.length) / (characterCount || 1);
+}
+
+export function isLegible(words: Word[]): boolean {
+  return (
+    getMeanConfidence(words) >= MIN_CONFIDENCE ||
+    countKnownWords(words) > words.length * MIN_LEGIBLE_KNOWN_WORD_SHARE
+  );
 }
 
 /** False for what Tesseract reads in pictures, barcodes and texture. */

@@ -32,10 +32,19 @@ function isCoveredBy(flag: GlutenFlag, other: GlutenFlag): boolean {
   );
 }
 
+/** True for "gluten" outside a statement, which is what remains of a badly read "gluten free". */
+function isHalfReadClaim({ grain, kind }: GlutenFlag): boolean {
+  return grain === null && (kind === 'source' || kind === 'misreading');
+}
+
 /** Appends, as doubtful text, the ingredients of `flags` that `transcript` does not warn about. */
 export function appendMissedFindings(transcript: Transcript, flags: GlutenFlag[]): Transcript {
-  const ownFlags = findFlags(transcript.text);
-  const missedFlags = flags.filter((flag) => !ownFlags.some((own) => isCoveredBy(flag, own)));
+  const { flagged: ownFlags, hasGlutenFreeClaim } = assessLabelText(transcript.text, {
+    source: 'ocr',
+  });
+  const missedFlags = flags
+    .filter((flag) => !ownFlags.some((ownFlag) => isCoveredBy(flag, ownFlag)))
+    .filter((flag) => !(hasGlutenFreeClaim && isHalfReadClaim(flag)));
   const excerpts = uniq(missedFlags.map(({ ingredient }) => ingredient));
   return joinIndependentTranscripts([
     transcript,

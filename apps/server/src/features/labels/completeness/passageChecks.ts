@@ -1,50 +1,61 @@
-import { assessLabelText } from '@platesift/domain/gluten';
 import type { IncompleteCause } from '@platesift/domain/records';
 import { getCoveringInterval } from '../imaging/geometry';
 import type { Page } from '../imaging/page';
-import type { PageText } from '../layout/pageText';
+import { areCollinear } from '../imaging/textBands';
 import { getPitch, MAX_ROW_PITCH, overlapsHorizontally } from '../layout/rows';
 import { getWords, type LineReading } from '../recognition/lineReadings';
-import { getMeanConfidence, isDoubtfulWord, isText, joinWords } from '../recognition/words';
+import { getMeanConfidence, isDoubtfulWord, isLegible, joinWords } from '../recognition/words';
 import { findGaps } from './gaps';
-import { findPassages, type Passage } from './passages';
-import { hasPrintBelow, isVisibleAtDepth, touchesSide } from './photoEdges';
+import type { Passage } from './passages';
+import { hasPrintBelow, isVisibleAtDepth, isNearSide } from './photoEdges';
 import { endsSentence } from './typography';
 
-interface Evidence extends Passage {
+interface Surroundings {
   page: Page;
   /** The detected lines in which no text was recognized. */
   unreadLines: LineReading[];
 }
 
-const MIN_LEGIBLE_CONFIDENCE = 55;
+interface Evidence extends Passage, Surroundings {}
+
 const MIN_RELIABLE_CONFIDENCE = 75;
 const MAX_DOUBTFUL_WORD_COUNT = 1;
-const MIN_PRINTED_LINE_GLYPH_COUNT = 8;
+const MIN_FLUSH_ROW_COUNT = 3;
+// In character widths.
+const NARROW_SPACE_WIDTH = 0.5;
+const WIDE_SPACE_WIDTH = 1.4;
 // Distances below a baseline, in text heights.
 const COMMA_DEPTH = 0.25;
 const NEXT_ROW_TOP_DEPTH = 1;
 const NEXT_ROW_BASELINE_DEPTH = 2;
 
 function isIllegible({ rows }: Evidence): boolean {
-  return getMeanConfidence(getWords(rows)) < MIN_LEGIBLE_CONFIDENCE;
+  return !isLegible(getWords(rows));
+}
+
+/** A narrow margin could be the space before a lost word, unless other rows end there too. */
+function isCroppedOnRight({ page, rows }: Evidence): boolean {
+  const countRowsWithin = (characterCount: number): number =>
+    rows.filter((row) => isNearSide(page, row, 'right', characterCount)).length;
+  return (
+    countRowsWithin(NARROW_SPACE_WIDTH) > 0 ||
+    (countRowsWithin(WIDE_SPACE_WIDTH) > 0 &&
+      countRowsWithin(2 * WIDE_SPACE_WIDTH) < MIN_FLUSH_ROW_COUNT)
+  );
 }
 
 /** A row that is not left of the heading has its start in the photo, as the heading does. */
-function isCropped({ page, rows, precedingText }: Evidence): boolean {
+function isCroppedOnLeft({ page, rows, precedingText }: Evidence): boolean {
   const [headingRow] = rows;
   const startsWithHeading = precedingText === '' || precedingText.endsWith('\n');
   const safeLeft =
     headingRow && startsWithHeading ? headingRow.left - headingRow.textHeight : Infinity;
-  return rows.some(
-    (row) =>
-      touchesSide(page, row, 'right') || (row.left < safeLeft && touchesSide(page, row, 'left')),
-  );
+  return rows.some((row) => row.left < safeLeft && isNearSide(page, row, 'left', WIDE_SPACE_WIDTH));
 }
 
 /** In "…salt. Filling ingredients: …" at the top edge, the heading is not the list's start. */
 function isStartMissing({ page, paragraphRows: [firstRow], precedingText }: Evidence): boolean {
-  const followsList = /^\p{Ll}|[,;)]/u.test(precedingText);
+  const followsList = /^\p{Ll}.*\.|[,;]/su.test(precedingText);
   return followsList && firstRow !== undefined && !isVisibleAtDepth(page, firstRow, -MAX_ROW_PITCH);
 }
 
@@ -93,43 +104,43 @@ function hasUnreadLine({ rows, unreadLines }: Evidence): boolean {
   );
 }
 
+function hasSkippedLine({ unreadLines }: Evidence): boolean {
+  return unreadLines.some(({ isSkipped }) => isSkipped);
+}
+
 function hasGap({ page, rows }: Evidence): boolean {
   return findGaps(page.image, rows).length > 0;
+}
+
+/** A streak of glare down a tin splits one list into what looks like two columns. */
+function isSplitVertically({ rows, detachedRows }: Evidence): boolean {
+  return detachedRows.some((detachedRow) =>
+    rows.some((row) => row !== detachedRow && areCollinear(row, detachedRow)),
+  );
 }
 
 /** In the order in which the user should correct them. */
 const CHECKS: [IncompleteCause, (evidence: Evidence) => boolean][] = [
   ['illegible', isIllegible],
-  ['cropped', isCropped],
+  ['cropped', isCroppedOnRight],
+  ['cropped', isCroppedOnLeft],
   ['start_missing', isStartMissing],
   ['end_missing', isUnfinished],
   ['end_missing', mayContinueBelow],
   ['gap', hasGap],
+  ['gap', isSplitVertically],
   ['low_confidence', hasLowConfidence],
   ['low_confidence', hasUnreadLine],
+  ['low_confidence', hasSkippedLine],
 ];
 
-function explainMissingList(page: Page, { text, rows }: PageText): IncompleteCause {
-  const hasPrint = page.lines.some(({ glyphs }) => glyphs.length >= MIN_PRINTED_LINE_GLYPH_COUNT);
-  if (rows.length === 0 && !hasPrint) return 'no_text';
-  if (getMeanConfidence(getWords(rows)) < MIN_LEGIBLE_CONFIDENCE) return 'illegible';
-  return assessLabelText(text, { source: 'ocr' }).incompleteCause ?? 'start_missing';
-}
-
-/** Returns why the photo does not prove that its whole ingredient list was read, or null. */
-export function findIncompleteCause(
-  page: Page,
-  readings: LineReading[],
-  pageText: PageText,
+/** Returns the first fault of any of `passages`, or null if all are whole and legible. */
+export function checkPassages(
+  passages: Passage[],
+  surroundings: Surroundings,
 ): IncompleteCause | null {
-  const passages = findPassages(pageText);
-  if (passages.length === 0) return explainMissingList(page, pageText);
-
-  const unreadLines = readings.filter(
-    ({ words, glyphs }) => glyphs.length >= MIN_PRINTED_LINE_GLYPH_COUNT && !isText(words),
-  );
   const failedCheck = CHECKS.find(([, hasFault]) =>
-    passages.some((passage) => hasFault({ ...passage, page, unreadLines })),
+    passages.some((passage) => hasFault({ ...passage, ...surroundings })),
   );
   return failedCheck?.[0] ?? null;
 }
