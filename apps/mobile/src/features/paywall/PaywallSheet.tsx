@@ -1,18 +1,87 @@
-import { type ReactNode, use } from 'react';
+import type { Entitlement } from '@platesift/domain/tiers';
+import { type ReactNode, use, useEffect, useEffectEvent } from 'react';
+import { Button } from '@/components/buttons/Button';
+import { Notice } from '@/components/feedback/Notice';
+import { useSnackbar } from '@/components/feedback/SnackbarProvider';
 import { Sheet } from '@/components/overlays/Sheet';
 import { Text } from '@/components/text/Text';
-import { PaywallRequestContext } from './PaywallProvider';
+import { useSession } from '@/features/session/sessionContext';
+import { AllowanceMeter } from '@/features/subscription/AllowanceMeter';
+import { useEntitlement } from '@/features/subscription/useEntitlement';
+import { usePurchaseFlow } from '@/features/subscription/usePurchaseFlow';
+import { useUnfinishedPurchases } from '@/features/subscription/useUnfinishedPurchases';
+import { subscribeToFirstRefusal } from '@/stores/subscription/firstRefusal';
+import { BenefitsCard } from './BenefitsCard';
+import { PaywallLinks } from './PaywallLinks';
+import { type PaywallRequest, PaywallRequestContext, useRequestPremium } from './PaywallProvider';
+import { PurchasePanel } from './PurchasePanel';
+import { TEXT_BY_REASON } from './reasonTexts';
 
+/** Stays mounted while signed in. Closes as soon as the tier is Premium, whatever the cause. */
 export function PaywallSheet(): ReactNode {
   const request = use(PaywallRequestContext);
+  const entitlement = useEntitlement();
+  const showSnackbar = useSnackbar();
+  const isPremium = entitlement.tier === 'premium';
+  useUnfinishedPurchases();
+  useFirstRefusalPaywall();
+
+  useEffect(() => {
+    if (!request || !isPremium) return;
+    showSnackbar({ message: 'Welcome to Premium' });
+    request.closePaywall(true);
+  }, [request, isPremium, showSnackbar]);
+
+  return request && !isPremium && <OpenPaywall request={request} entitlement={entitlement} />;
+}
+
+function useFirstRefusalPaywall(): void {
+  const session = useSession();
+  const requestPremium = useRequestPremium();
+  const openPaywall = useEffectEvent(() => void requestPremium('entry_analysis'));
+
+  useEffect(() => subscribeToFirstRefusal(session, () => openPaywall()), [session]);
+}
+
+interface OpenPaywallProps {
+  request: PaywallRequest;
+  entitlement: Entitlement;
+}
+
+function OpenPaywall({ request, entitlement }: OpenPaywallProps): ReactNode {
+  const { reason, onTypeLabel, closePaywall } = request;
+  const { title, description } = TEXT_BY_REASON[reason];
+  const flow = usePurchaseFlow();
+  const isPending = flow.pendingOperation !== null;
+
+  function dismissPaywall(): void {
+    closePaywall(false);
+  }
+
+  function typeLabel(): void {
+    dismissPaywall();
+    onTypeLabel?.();
+  }
 
   return (
-    <Sheet
-      title="Platesift Premium"
-      isOpen={request !== null}
-      onClose={() => request?.closePaywall(false)}
-    >
-      <Text>This is part of Premium.</Text>
+    <Sheet isOpen title={title} isDismissible={!isPending} onClose={dismissPaywall}>
+      <Text variant="detail" color="mutedText">
+        {description}
+      </Text>
+      <AllowanceMeter entitlement={entitlement} />
+      {onTypeLabel && (
+        <Button
+          label="Type the label for free"
+          icon="keyboard-outline"
+          variant="secondary"
+          isDisabled={isPending}
+          onPress={typeLabel}
+        />
+      )}
+      <BenefitsCard />
+      {flow.notice && <Notice {...flow.notice} isAlert />}
+      <PurchasePanel flow={flow} />
+      <PaywallLinks flow={flow} onNavigate={dismissPaywall} />
     </Sheet>
   );
 }
