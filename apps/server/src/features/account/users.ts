@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '@platesift/domain/contracts/account';
 import { PROFILE_ID } from '@platesift/domain/records';
+import { getQuotaResetTime } from '@platesift/domain/tiers';
 import { eq, type SQL } from 'drizzle-orm';
 import type { Database } from '../../database/connection';
 import { users } from '../../database/schema/accounts';
 import { ApiError } from '../../http/ApiError';
-import { getQuotaResetTime, readRemainingCallCount } from '../ai/quota';
+import { readRemainingCallCount } from '../ai/quota';
 import { isPremiumActive, selectPremiumUntil } from '../subscriptions/premium';
 import { readRecord } from '../sync/recordStore';
 
@@ -26,7 +27,7 @@ async function readMatchingUser(database: Database, condition: SQL): Promise<Use
     ...user,
     tier: isPremium ? 'premium' : 'free',
     remainingCallCount: isPremium ? null : await readRemainingCallCount(database, user.id),
-    quotaResetsAt: getQuotaResetTime(),
+    quotaResetsAt: getQuotaResetTime(Date.now()),
     profile: await readRecord(database, user.id, 'profiles', PROFILE_ID),
   };
 }

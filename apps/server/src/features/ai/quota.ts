@@ -11,11 +11,6 @@ export function getCurrentMonth(): string {
   return new Date().toISOString().slice(0, 'YYYY-MM'.length);
 }
 
-export function getQuotaResetTime(): number {
-  const now = new Date();
-  return Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + 1);
-}
-
 function matchCounter(userId: string, month: string): SQL | undefined {
   return and(eq(usageCounters.userId, userId), eq(usageCounters.month, month));
 }
