@@ -56,7 +56,11 @@ export const scenarios: Scenario[] = [
   }),
   createScenario('diet-untested', 1, (page) => pressControl(page, 'radio', 'Not tested')),
   createScenario('gluten-details', 2),
-  createScenario('ibs', 3, (page) => scrollToText(page, 'Do you have IBS?')),
+  createScenario('ibs-unanswered', 2, async (page) => {
+    await pressButton(page, 'Continue');
+    await waitForText(page, 'Do you have IBS?');
+  }),
+  createScenario('ibs-answered', 3, (page) => scrollToText(page, 'Do you have IBS?')),
   createScenario('ibs-fodmaps', 3, (page) => scrollToText(page, 'Lactose')),
   createScenario('excluded-ingredients', 4, async (page) => {
     await enterText(page, 'Another food', 'mushrooms');

@@ -168,7 +168,7 @@ describe('getSummaryStatements', () => {
 describe('summarizeNames', () => {
   it.each([
     [['milk', 'egg'], 'Milk, egg'],
-    [['milk', 'egg', 'nuts', 'soya', 'fish', 'corn'], 'Milk, egg, nuts, soya and 2 more'],
+    [['milk', 'egg', 'nuts', 'soya', 'fish', 'corn'], 'Milk, egg, nuts and 3 more'],
   ])('summarizes %o', (names, expected) => {
     expect(summarizeNames(names)).toBe(expected);
   });

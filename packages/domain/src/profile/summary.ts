@@ -3,7 +3,7 @@ import { type DietType, fodmapGroupSchema, type ProfileFields } from '../records
 import { FODMAP_GROUP_DESCRIPTIONS } from '../sensitivities';
 import { isAvoidingGluten } from './answers';
 
-const MAX_LISTED_NAME_COUNT = 4;
+const MAX_LISTED_NAME_COUNT = 3;
 
 export interface SummaryStatement {
   topic: 'gluten' | 'oats' | 'fodmaps' | 'excluded_ingredients' | 'symptoms';
@@ -14,15 +14,15 @@ export interface SummaryStatement {
 const GLUTEN_STATEMENTS: Record<DietType | 'celiac', Omit<SummaryStatement, 'topic'>> = {
   celiac: {
     title: 'Warn you about gluten and traces',
-    description: 'With advice for coeliac disease on each label.',
+    description: 'With advice for coeliac disease.',
   },
   strict: {
     title: 'Warn you about gluten and traces',
-    description: 'With advice for a strict diet on each label.',
+    description: 'With advice for a strict diet.',
   },
   reducing: {
     title: 'Show you where the gluten is',
-    description: 'With gentler advice when it is only traces.',
+    description: 'With gentler advice about traces.',
   },
   none: {
     title: 'Keep gluten in the background',
@@ -30,7 +30,7 @@ const GLUTEN_STATEMENTS: Record<DietType | 'celiac', Omit<SummaryStatement, 'top
   },
 };
 
-/** Lists the first few of `names` and counts the rest: "Milk, egg, nuts, soya and 2 more". */
+/** Lists the first few of `names` and counts the rest: "Milk, egg, nuts and 2 more". */
 export function summarizeNames(names: string[]): string {
   const listedNames = upperFirst(names.slice(0, MAX_LISTED_NAME_COUNT).join(', '));
   const omittedCount = names.length - MAX_LISTED_NAME_COUNT;
@@ -62,7 +62,7 @@ function describeFodmaps({ fodmapGroups }: ProfileFields): SummaryStatement | nu
   return {
     topic: 'fodmaps',
     title: 'Point out FODMAPs',
-    description: `${groups}. Recipes with fewer come first.`,
+    description: `${groups}.`,
   };
 }
 

@@ -3,9 +3,12 @@ import { Screen } from '@/components/layout/Screen';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { SectionHeading } from '@/components/text/SectionHeading';
+import { DeleteAccountRow } from '@/features/accountDeletion/DeleteAccountRow';
+import { ExportDiaryRow } from '@/features/export/ExportDiaryRow';
 import { GuideList } from '@/features/guides/GuideList';
 import { SignOutSheet } from '@/features/profile/SignOutSheet';
 import { ReminderSettings } from '@/features/reminder/ReminderSettings';
+import { SubscriptionSection } from '@/features/subscription/SubscriptionSection';
 import type { StackScreenProps } from '@/navigation/routes';
 import { AccountCard } from './AccountCard';
 import { AnswerList } from './AnswerList';
@@ -22,9 +25,12 @@ export function ProfileScreen({ navigation }: StackScreenProps<'Profile'>): Reac
       <SectionHeading title="Diet and symptoms" />
       <AnswerList />
 
+      <SubscriptionSection />
+
       <SectionHeading title="Your diary" />
       <ListGroup>
         <HideCaloriesRow />
+        <ExportDiaryRow />
       </ListGroup>
       <ReminderSettings />
 
@@ -64,6 +70,7 @@ export function ProfileScreen({ navigation }: StackScreenProps<'Profile'>): Reac
           title="Sign out"
           onPress={() => setIsSignOutOpen(true)}
         />
+        <DeleteAccountRow />
       </ListGroup>
       <SignOutSheet
         isOpen={isSignOutOpen}

@@ -44,8 +44,7 @@ export function ExcludedIngredientFields(): ReactNode {
         onAdd={(text) => setValue(addTypedIngredients(ingredients, text))}
       />
       <Disclaimer>
-        We can miss an ingredient, so always read the packet if you have an allergy. Talk to a
-        dietitian before cutting foods out.
+        With an allergy, always read the packet too. Ask a dietitian before cutting foods out.
       </Disclaimer>
     </Column>
   );
