@@ -1,0 +1,2 @@
+export { createDiaryCsv } from './diaryCsv';
+export { type ExportedEntry, listExportedEntries } from './exportedEntries';

@@ -1,0 +1,26 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import pluralize from 'pluralize';
+import { getCeliacTestingAdvice } from '../profile';
+import type { DietSettings } from '../records';
+import { getResultTriggers, type PatternResult } from './results';
+import { isGlutenSource } from './triggers';
+
+/** Formats `delayMs` as "under an hour" or "about 5 hours". */
+export function formatDelay(delayMs: number): string {
+  if (delayMs < millisecondsInHour) return 'under an hour';
+  return `about ${pluralize('hour', Math.round(delayMs / millisecondsInHour), true)}`;
+}
+
+/** Lowercases the first letter of `symptom` for use in a sentence, but not that of "IBS flare". */
+export function formatInlineSymptom(symptom: string): string {
+  return symptom.replace(/^\p{Lu}(?!\p{Lu})/u, (letter) => letter.toLowerCase());
+}
+
+/** A user whom onboarding did not ask about celiac tests counts as untested. */
+export function getTestingAdvice(
+  results: PatternResult[],
+  { dietType, celiacStatus }: DietSettings,
+): string | null {
+  if (!results.flatMap(getResultTriggers).some(isGlutenSource)) return null;
+  return getCeliacTestingAdvice({ dietType, celiacStatus: celiacStatus ?? 'not_tested' });
+}
