@@ -9,6 +9,7 @@ import { registerHealthRoutes } from './features/health/routes';
 import { registerMealRoutes } from './features/meals/routes';
 import { registerLabelRoutes } from './features/labels/routes';
 import { registerMediaRoutes } from './features/media/routes';
+import { registerPatternRoutes } from './features/patterns/routes';
 import { registerProductRoutes } from './features/products/routes';
 import { registerNotificationRoutes, registerReceiptRoutes } from './features/subscriptions/routes';
 import { registerSyncRoutes } from './features/sync/routes';
@@ -64,6 +65,7 @@ function registerAuthenticatedRoutes(scope: App, dependencies: AppDependencies):
   registerLabelRoutes(scope, dependencies);
   registerProductRoutes(scope, dependencies);
   registerMealRoutes(scope, dependencies);
+  registerPatternRoutes(scope, dependencies);
   registerVenueRoutes(scope, dependencies);
   registerReceiptRoutes(scope, dependencies);
 }

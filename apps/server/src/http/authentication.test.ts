@@ -45,6 +45,14 @@ const AUTHENTICATED_ROUTES = {
     '404 not_found',
     (user, { photoKey, idempotencyKey }) => user.callAi('/ai/pantry', { photoKey }, idempotencyKey),
   ],
+  'POST /ai/pattern-summary': [
+    '200',
+    async (user, { id, idempotencyKey }) => {
+      await grantPremium(server.database, user.id);
+      const query = { userId: id, windowDays: 90, referenceTime: Date.now(), utcOffsetMinutes: 0 };
+      return user.callAi('/ai/pattern-summary', query, idempotencyKey);
+    },
+  ],
   'POST /ai/read-label': [
     '404 not_found',
     (user, { photoKey }) => user.callAi('/ai/read-label', { photoKeys: [photoKey] }),
