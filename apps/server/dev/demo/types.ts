@@ -1,7 +1,9 @@
-import type { CollectionName, RecordFields } from '@platesift/domain/records';
+import type { CollectionName, RecordFields, Venue } from '@platesift/domain/records';
 
 export interface DemoContext {
   nowMs: number;
+  /** The first few become saved venues. */
+  venues: Venue[];
 }
 
 /** An analysis has the id of its entry. */

@@ -22,7 +22,7 @@ import type { MediaDependencies } from '../media/photos';
 import { writeChanges } from '../sync/changeStore';
 import { readRecord } from '../sync/recordStore';
 
-const MODEL_NAME = 'platesift-meal-parser-1';
+export const MODEL_NAME = 'platesift-meal-parser-1';
 const UNKNOWN_MACROS = { kcal: null, proteinG: null, carbsG: null, fatG: null };
 
 export interface MealDependencies extends MediaDependencies {
