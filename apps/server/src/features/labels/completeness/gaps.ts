@@ -1,4 +1,4 @@
-import { median, windowed } from 'es-toolkit';
+import { compact, median, windowed } from 'es-toolkit';
 import { getCenterX, getCoveringInterval, getWidth, type Interval } from '../imaging/geometry';
 import type { GrayImage } from '../imaging/grayImage';
 import { getPitch, MAX_ROW_PITCH, type Row } from '../layout/rows';
@@ -15,11 +15,13 @@ export interface Gap {
 interface RowContext extends GlareSearch {
   previous: Row | undefined;
   next: Row | undefined;
+  headingRow: Row | undefined;
   isCentered: boolean;
 }
 
 /** Justification widens all the spaces of a row equally. */
 const MAX_JUSTIFIED_SPACE_RATIO = 1.5;
+const MAX_HEADING_WORD_COUNT = 3;
 // In text heights.
 const MAX_HEADING_PITCH = 4.5;
 const ROW_CENTER_DEPTH = -0.4;
@@ -38,8 +40,11 @@ function findWideSpaces(row: Row): Interval[] {
   );
 }
 
-function isHeadingRow({ row, previous }: RowContext): boolean {
-  return previous === undefined && row.words.length <= 3 && !/[,;]|:./.test(joinWords(row.words));
+/** Returns the first of `rows` if it holds only the heading, which has its own spacing. */
+function findHeadingRow([row]: Row[]): Row | undefined {
+  return row && row.words.length <= MAX_HEADING_WORD_COUNT && !/[,;]|:./.test(joinWords(row.words))
+    ? row
+    : undefined;
 }
 
 /** Only nearby rows define the column, whose sides slant in a tilted photo. */
@@ -57,10 +62,11 @@ function isCenteredText(rows: Row[]): boolean {
   return centeredRows.length >= 2;
 }
 
-function isIndented(context: RowContext): boolean {
-  const { row, previous = row, next = row } = context;
-  const indent = getPrintedInterval(row).left - getCoveringInterval([previous, next]).left;
-  return indent >= getMinGapWidth(row) && !context.isCentered && !isHeadingRow(context);
+function isIndented({ row, previous, next, headingRow, isCentered }: RowContext): boolean {
+  if (isCentered || row === headingRow) return false;
+  // A list in a frame is indented from its heading, so its second row is the better reference.
+  const neighbors = previous === headingRow && next ? [next] : compact([previous, next]);
+  return getPrintedInterval(row).left - getCoveringInterval(neighbors).left >= getMinGapWidth(row);
 }
 
 /** True if the sentence continues with a word that would have fitted, or after an empty row. */
@@ -70,7 +76,7 @@ function isInterrupted(context: RowContext): boolean {
   if (!next || !nextWord || endsSentence(joinWords(row.words))) return false;
 
   const pitch = getPitch(row, next);
-  if (isHeadingRow(context)) return pitch > MAX_HEADING_PITCH;
+  if (row === context.headingRow) return pitch > MAX_HEADING_PITCH;
   const nextWordWidth = (nextWord.text.length + 1) * getCharacterWidth(next);
   const unusedWidth = column.right - getPrintedInterval(row).right - nextWordWidth;
   return (
@@ -95,18 +101,19 @@ function findGapWordIndexes(context: RowContext): number[] {
 
 /** Finds where glare, a fold or a thumb may hide words in `rows`, which are one run of text. */
 export function findGaps(image: GrayImage, rows: Row[]): Gap[] {
-  const glareLevel = getGlareLevel(image, rows);
-  const isCentered = isCenteredText(rows);
+  const sharedContext = {
+    image,
+    glareLevel: getGlareLevel(image, rows),
+    headingRow: findHeadingRow(rows),
+    isCentered: isCenteredText(rows),
+  };
   return rows.flatMap((row, index) => {
-    const column = getColumnAt(rows, index);
-    const neighbors = { previous: rows[index - 1], next: rows[index + 1] };
     const wordIndexes = findGapWordIndexes({
-      image,
+      ...sharedContext,
       row,
-      column,
-      glareLevel,
-      isCentered,
-      ...neighbors,
+      column: getColumnAt(rows, index),
+      previous: rows[index - 1],
+      next: rows[index + 1],
     });
     return wordIndexes.map((wordIndex) => ({ row, wordIndex }));
   });

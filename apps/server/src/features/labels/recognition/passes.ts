@@ -38,7 +38,7 @@ export async function readAllLines(
   { page, sample }: SampledPage,
 ): Promise<LineReading[]> {
   const language = selectLanguage(sample);
-  const reusedReadings = language === 'en' ? sample : [];
+  const reusedReadings = language === 'en' ? sample.filter(({ isSkipped }) => !isSkipped) : [];
   const pass = { recognizeLines, image: page.image, language, format: STANDARD_FORMAT };
   return [...reusedReadings, ...(await readLines(pass, page.lines.slice(reusedReadings.length)))];
 }
