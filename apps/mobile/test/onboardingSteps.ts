@@ -8,7 +8,7 @@ export function getStoredProfile(session: Session) {
 }
 
 /** Presses Continue once for each of `headings`, and waits for that heading. */
-export async function continueTo(...headings: string[]) {
+export async function continueToSteps(...headings: string[]) {
   for (const heading of headings) {
     await pressButton('Continue');
     await screen.findByText(heading);
@@ -16,13 +16,17 @@ export async function continueTo(...headings: string[]) {
 }
 
 export function continueFromIbsToConsent() {
-  return continueTo('Any other foods you avoid?', 'Which symptoms matter?', 'Before you start');
+  return continueToSteps(
+    'Any other foods you avoid?',
+    'Which symptoms matter?',
+    'Before you start',
+  );
 }
 
 export async function acceptConsents() {
   await pressControl('checkbox', 'I understand and accept this');
   await pressControl('checkbox', 'You may store my health data');
-  await continueTo('You’re all set');
+  await continueToSteps('You’re all set');
 }
 
 export async function finishOnboarding() {
@@ -33,7 +37,7 @@ export async function finishOnboarding() {
 /** Gives only the required answers, and stops on the consent step. */
 export async function answerRequiredQuestions() {
   await pressControl('radio', /No restriction/);
-  await continueTo('Do you have IBS?');
+  await continueToSteps('Do you have IBS?');
   await pressControl('radio', /I don’t have IBS/);
   await continueFromIbsToConsent();
 }

@@ -30,6 +30,7 @@ function createRowScenario(name: string, rowName: string | RegExp, expectedText:
 
 export const scenarios: Scenario[] = [
   createScenario('profile-top', (page) => waitForText(page, 'Diet and symptoms')),
+  createScenario('profile-preferences', (page) => scrollToText(page, 'Hide calories')),
   createScenario('profile-bottom', (page) => scrollToText(page, 'Sign out')),
   createRowScenario('profile-sign-out', 'Sign out', 'Stay signed in'),
   createScenario('profile-sign-out-unsynced', async (page) => {
@@ -46,7 +47,7 @@ export const scenarios: Scenario[] = [
     await pressButton(page, /^Symptoms/);
     await pressButton(page, 'Reorder');
     await enterText(page, 'Your own symptom', 'A heavy feeling under the ribs after a large meal');
-    await waitForText(page, '40 characters or fewer');
+    await scrollToText(page, '40 characters or fewer');
   }),
   createRowScenario('guide-hidden-gluten', 'Where gluten hides', 'Soy sauce'),
   createRowScenario('guide-fodmaps', 'FODMAPs explained', 'The six groups'),

@@ -3,7 +3,7 @@ import {
   acceptConsents,
   answerRequiredQuestions,
   continueFromIbsToConsent,
-  continueTo,
+  continueToSteps,
   finishOnboarding,
   getStoredProfile,
 } from '../onboardingSteps';
@@ -15,9 +15,9 @@ it('sets the app up for a user with newly diagnosed coeliac disease', async () =
 
   await pressControl('radio', /Strictly gluten-free/);
   await pressControl('radio', 'Diagnosed');
-  await continueTo('Do you eat gluten-free oats?');
+  await continueToSteps('Do you eat gluten-free oats?');
   await pressControl('radio', /Yes, I eat them/);
-  await continueTo('Do you have IBS?');
+  await continueToSteps('Do you have IBS?');
   await pressControl('radio', /I don’t have IBS/);
   await continueFromIbsToConsent();
   await acceptConsents();
@@ -39,18 +39,18 @@ it('sets the app up for a user with IBS', async () => {
   const app = await renderSignedInApp({ profile: null });
 
   await pressControl('radio', /No restriction/);
-  await continueTo('Do you have IBS?');
+  await continueToSteps('Do you have IBS?');
   await pressControl('radio', /I have IBS/);
   await pressControl('radio', 'Constipation');
   await pressControl('radio', 'Not tested');
   expect(screen.getByText(/Ask a doctor about a test before cutting it out/)).toBeOnTheScreen();
   await pressControl('checkbox', /Mannitol/);
-  await continueTo('Any other foods you avoid?');
+  await continueToSteps('Any other foods you avoid?');
   await pressControl('checkbox', 'Milk');
-  await continueTo('Which symptoms matter?');
+  await continueToSteps('Which symptoms matter?');
   await pressButton('Remove Tiredness');
   await enterText('Your own symptom', ' back  ache');
-  await continueTo('Before you start');
+  await continueToSteps('Before you start');
   await acceptConsents();
   expect(screen.getByText(/Fructose in honey/)).toBeOnTheScreen();
   expect(screen.getByText('On your avoid list')).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
-import { continueTo } from '../../../test/onboardingSteps';
+import { continueToSteps } from '../../../test/onboardingSteps';
 import { renderSignedInApp } from '../../../test/renderApp';
 import { pressButton, pressControl } from '../../../test/userSteps';
 
@@ -11,7 +11,7 @@ function pressHardwareBack() {
 beforeEach(async () => {
   await renderSignedInApp({ profile: null });
   await pressControl('radio', /Cutting down/);
-  await continueTo('Do you eat gluten-free oats?');
+  await continueToSteps('Do you eat gluten-free oats?');
 });
 
 it('returns to the previous step with its answer', async () => {

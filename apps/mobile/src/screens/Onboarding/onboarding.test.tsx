@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   acceptConsents,
   answerRequiredQuestions,
-  continueTo,
+  continueToSteps,
   finishOnboarding,
   getStoredProfile,
 } from '../../../test/onboardingSteps';
@@ -36,7 +36,7 @@ it('shows the coeliac-testing advice only to an untested user', async () => {
 
 it('does not ask about coeliac testing twice', async () => {
   await pressControl('radio', /Cutting down/);
-  await continueTo('Do you eat gluten-free oats?', 'Do you have IBS?');
+  await continueToSteps('Do you eat gluten-free oats?', 'Do you have IBS?');
 
   await pressControl('radio', /I have IBS/);
 
@@ -63,7 +63,7 @@ it('stores the time of each consent', async () => {
   await pressControl('checkbox', 'I understand and accept this');
   app.device.clock.setTime('2026-03-02T09:05:00Z');
   await pressControl('checkbox', 'You may store my health data');
-  await continueTo('You’re all set');
+  await continueToSteps('You’re all set');
 
   await finishOnboarding();
 
@@ -74,7 +74,7 @@ it('stores the time of each consent', async () => {
 
 it('resumes on the same step with the same answers after a restart', async () => {
   await pressControl('radio', /Cutting down/);
-  await continueTo('Do you eat gluten-free oats?');
+  await continueToSteps('Do you eat gluten-free oats?');
   await pressControl('radio', /Yes, I eat them/);
 
   await app.restartApp();

@@ -21,7 +21,7 @@ export const PRIVACY_ARTICLE: Article = {
         {
           icon: 'barcode',
           title: 'Product labels',
-          text: 'The name and ingredients you add to a barcode are shared with other users, without your identity or photo.',
+          text: 'The name and ingredients you add to a barcode are shared with other users, without your identity or photo. They stay if you delete the scan or your account.',
         },
         {
           icon: 'map-marker-outline',
@@ -36,12 +36,17 @@ export const PRIVACY_ARTICLE: Article = {
         {
           icon: 'bug-outline',
           title: 'Crash reports',
-          text: 'Sentry receives the technical details of a crash and your phone’s model. Never diary text, your email address, your location or screenshots.',
+          text: 'Sentry receives the technical details of a crash and of your phone. Never diary text, your email address, your location or screenshots.',
         },
         {
           icon: 'barcode-scan',
           title: 'Scanning on Android',
           text: 'Google’s ML Kit reads barcodes and label text on the phone, and sends usage metrics to Google.',
+        },
+        {
+          icon: 'email-outline',
+          title: 'Sign-in and purchases',
+          text: 'Our mail provider delivers your sign-in codes. The app store handles payments, and we never see your card.',
         },
         {
           icon: 'microphone-outline',

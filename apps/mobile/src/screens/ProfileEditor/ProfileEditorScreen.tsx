@@ -37,8 +37,7 @@ const EDITORS: Record<ProfileSection, { description: string; Fields: () => React
     Fields: ExcludedIngredientFields,
   },
   symptoms: {
-    description:
-      'These are your choices when you log a reaction. Removing one keeps its past reactions.',
+    description: 'Your choices when you log a reaction. Removing one keeps its past reactions.',
     Fields: SymptomFields,
   },
 };

@@ -6,8 +6,9 @@ const SYNC_TIMEOUT_MS = 10_000;
 
 /** Resolves to the number of items that still exist only on this device. */
 export async function syncBeforeSignOut(session: Session): Promise<number> {
-  if (session.countUnsyncedItems() > 0) {
-    await Promise.race([session.sync.requestRun(), delay(SYNC_TIMEOUT_MS)]);
-  }
+  if (session.countUnsyncedItems() === 0) return 0;
+  const timer = new AbortController();
+  await Promise.race([session.sync.requestRun(), delay(SYNC_TIMEOUT_MS, { signal: timer.signal })]);
+  timer.abort();
   return session.countUnsyncedItems();
 }
