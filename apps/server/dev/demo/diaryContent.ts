@@ -106,7 +106,7 @@ export const TRIGGER_DRINKS = [
 /** The lists below are days before today, and repeat with this period. */
 export const CYCLE_DAY_COUNT = 31;
 /** A milk drink, followed by bloating. */
-export const TRIGGER_DAYS = [1, 2, 8, 13, 14, 20, 26, 27];
+export const TRIGGER_DAYS = [1, 2, 6, 13, 14, 20, 26, 27];
 /** Bloating without milk. */
 export const UNEXPLAINED_DAYS = [18];
 

@@ -91,3 +91,15 @@ export function analyzePatterns(diary: DiaryRecords, query: PatternQuery): Patte
 export function listResults({ symptoms }: PatternAnalysis): PatternResult[] {
   return symptoms.flatMap(({ results }) => results);
 }
+
+export function findResult(
+  analysis: PatternAnalysis,
+  symptomKey: string,
+  triggerId: string,
+): PatternResult | undefined {
+  return listResults(analysis).find(
+    (result) =>
+      result.symptomKey === symptomKey &&
+      getResultTriggers(result).some(({ id }) => id === triggerId),
+  );
+}

@@ -1,15 +1,7 @@
-import { millisecondsInHour } from 'date-fns/constants';
-import pluralize from 'pluralize';
 import { getCeliacTestingAdvice } from '../profile';
 import type { DietSettings } from '../records';
 import { getResultTriggers, type PatternResult } from './results';
 import { isGlutenSource } from './triggers';
-
-/** Formats `delayMs` as "under an hour" or "about 5 hours". */
-export function formatDelay(delayMs: number): string {
-  if (delayMs < millisecondsInHour) return 'under an hour';
-  return `about ${pluralize('hour', Math.round(delayMs / millisecondsInHour), true)}`;
-}
 
 /** Lowercases the first letter of `symptom` for use in a sentence, but not that of "IBS flare". */
 export function formatInlineSymptom(symptom: string): string {

@@ -1,16 +1,17 @@
 export {
   analyzePatterns,
+  findResult,
   listResults,
   MIN_REACTION_COUNT,
   type PatternAnalysis,
   type SymptomAnalysis,
 } from './analyzePatterns';
 export { MIN_EPISODE_COUNT } from './associations';
-export { formatDelay, formatInlineSymptom, getTestingAdvice } from './descriptions';
+export { formatInlineSymptom, getTestingAdvice } from './descriptions';
 export type { DiaryRecords } from './diaryRecords';
 export type { FrequentTrigger } from './frequentTriggers';
 export { listOccurrences, type Occurrence } from './occurrences';
 export { type Evidence, getResultTriggers, type PatternResult } from './results';
 export { composeSummary, getSummaryStartTime } from './summary/composeSummary';
-export { toExcludedIngredient, type Trigger } from './triggers';
+export { isGlutenSource, toExcludedIngredient, type Trigger } from './triggers';
 export type { PatternWindow } from './window';

@@ -1,9 +1,10 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { meanBy, sortBy, upperFirst } from 'es-toolkit';
 import pluralize from 'pluralize';
 import type { SummarySection } from '../../contracts/patterns';
 import { getWallClock } from '../../diary';
 import { MIN_REACTION_COUNT, type PatternAnalysis } from '../analyzePatterns';
-import { formatDelay, formatInlineSymptom } from '../descriptions';
+import { formatInlineSymptom } from '../descriptions';
 import type { PatternResult } from '../results';
 
 /** Each lasts `HOURS_PER_DAY_PERIOD`, starting at midnight. */
@@ -67,6 +68,12 @@ export function describeTrend(current: PatternAnalysis, previous: PatternAnalysi
 /** Returns the first result of each symptom, strongest first. */
 export function getLeadingResults({ symptoms }: PatternAnalysis): PatternResult[] {
   return symptoms.flatMap(({ results }) => results.slice(0, 1)).slice(0, MAX_SUMMARY_RESULT_COUNT);
+}
+
+/** Formats `delayMs` as "under an hour" or "about 5 hours". */
+function formatDelay(delayMs: number): string {
+  if (delayMs < millisecondsInHour) return 'under an hour';
+  return `about ${pluralize('hour', Math.round(delayMs / millisecondsInHour), true)}`;
 }
 
 function describeResult(result: PatternResult): SectionText {

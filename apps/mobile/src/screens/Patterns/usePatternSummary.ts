@@ -1,0 +1,39 @@
+import type { PatternSummary, WindowDays } from '@platesift/domain/contracts/patterns';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { hasErrorCode, isTransientError } from '@/api/ApiError';
+import { useRequestPremium } from '@/features/paywall/PaywallProvider';
+import { useSession } from '@/features/session/sessionContext';
+import { requestSummary } from '@/stores/patterns/patternActions';
+import { usePatternQuery } from './usePatternAnalysis';
+
+const MAX_RETRY_COUNT = 3;
+
+/** Requests one summary per mount. */
+export function usePatternSummary(windowDays: WindowDays): UseQueryResult<PatternSummary> {
+  const session = useSession();
+  const requestPremium = useRequestPremium();
+  // The server binds an idempotency key to one body, so retries repeat the first query.
+  const [query] = useState(usePatternQuery(windowDays));
+  const [idempotencyKey] = useState(() => session.createId());
+
+  async function loadSummary(): Promise<PatternSummary> {
+    try {
+      return await requestSummary(session, query, idempotencyKey);
+    } catch (error) {
+      if (!hasErrorCode(error, 'premium_required')) throw error;
+      // The stored tier is out of date, and `requestPremium` would accept it.
+      await session.refreshAccount();
+      if (!(await requestPremium('pattern_summary'))) throw error;
+      return requestSummary(session, query, idempotencyKey);
+    }
+  }
+
+  return useQuery({
+    queryKey: ['pattern-summary', idempotencyKey],
+    queryFn: loadSummary,
+    retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+}

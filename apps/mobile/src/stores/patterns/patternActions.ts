@@ -1,0 +1,27 @@
+import type { PatternQuery, PatternSummary } from '@platesift/domain/contracts/patterns';
+import { addExcludedIngredients } from '@platesift/domain/profile';
+import { type FoodReference, PROFILE_ID } from '@platesift/domain/records';
+import { fetchPatternSummary } from '../../api/patterns';
+import type { Session } from '../../runtime/session';
+import { listDirtyChanges } from '../../sync/localChanges';
+
+export async function excludeIngredient(
+  session: Session,
+  ingredient: FoodReference,
+): Promise<void> {
+  await session.records.updateRecord('profiles', PROFILE_ID, ({ excludedIngredients }) => ({
+    excludedIngredients: addExcludedIngredients(excludedIngredients, [ingredient]),
+  }));
+}
+
+/** Rejects with the sync's error if edits remain unsent, because the summary would omit them. */
+export async function requestSummary(
+  session: Session,
+  query: PatternQuery,
+  idempotencyKey: string,
+): Promise<PatternSummary> {
+  await session.sync.requestRun();
+  const { error } = session.sync.state.getState();
+  if (error && listDirtyChanges(session.records.state.getState()).length > 0) throw error;
+  return fetchPatternSummary(session.api, query, idempotencyKey);
+}
