@@ -6,6 +6,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { IconText } from '@/components/text/IconText';
 import { getErrorMessage } from '@/features/errors/getErrorMessage';
 import { useAsyncAction } from '@/features/errors/useAsyncAction';
+import { useExportDiary } from '@/features/export/useExportDiary';
 import { useRuntime } from '@/features/session/runtimeContext';
 import { useAccount } from '@/features/session/sessionContext';
 import { openSubscriptionManagement } from '@/features/subscription/storeLinks';
@@ -16,6 +17,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
   const { dialogs } = useServices();
   const { authSubject: email, premiumUntil } = useAccount();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [exportDiary, isExporting] = useExportDiary();
   const [manageSubscription] = useAsyncAction(openSubscriptionManagement);
 
   const [deleteAccount, isDeleting] = useAsyncAction(
@@ -57,8 +59,17 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
       )}
       {errorMessage !== null && <Notice tone="danger" message={errorMessage} isAlert />}
       <Button
+        label="Export my diary first"
+        icon="tray-arrow-up"
+        variant="secondary"
+        isLoading={isExporting}
+        isDisabled={isDeleting}
+        onPress={exportDiary}
+      />
+      <Button
         label="Delete my account"
         variant="danger"
+        isDisabled={isExporting}
         isLoading={isDeleting}
         onPress={deleteAccount}
       />

@@ -80,7 +80,7 @@ function OpenPaywall({ request, entitlement }: OpenPaywallProps): ReactNode {
       )}
       <BenefitsCard />
       {flow.notice && <Notice {...flow.notice} isAlert />}
-      <PurchasePanel flow={flow} />
+      {!flow.hasUnfinishedPurchase && <PurchasePanel flow={flow} />}
       <PaywallLinks flow={flow} onNavigate={dismissPaywall} />
     </Sheet>
   );

@@ -26,5 +26,5 @@ export const TEXT_BY_REASON: Record<PaywallReason, { title: string; description:
     title: 'Get an AI summary',
     description: 'A short write-up of your patterns is part of Premium.',
   },
-  upgrade: { title: 'Go beyond the limits', description: FREE_FEATURES },
+  upgrade: { title: 'Lift the limits', description: FREE_FEATURES },
 };

@@ -56,7 +56,7 @@ function PremiumTierDetails({ premiumUntil }: { premiumUntil: number }): ReactNo
         subtitle="Change or cancel in the App Store"
         onPress={manageSubscription}
       />
-      <AutoAnalysisRow subtitle="Analyse each meal and drink you save" />
+      <AutoAnalysisRow subtitle="For meals and drinks" />
     </ListGroup>
   );
 }

@@ -38,7 +38,7 @@ const NOTICE_BY_RESULT: Record<PurchaseResult, PurchaseNotice | null> = {
     message: 'Premium starts by itself once the payment is approved.',
   },
   unverified: {
-    title: 'We couldn’t confirm your purchase yet',
+    title: 'Purchase not confirmed yet',
     message: 'You won’t pay twice. We’ll try again when you next open Platesift, or tap Restore.',
   },
 };
@@ -49,6 +49,8 @@ export interface PurchaseFlow {
   pendingOperation: OperationName | null;
   /** Explains why the latest operation did not activate Premium. */
   notice: PurchaseNotice | null;
+  /** True while a purchase awaits approval or verification. */
+  hasUnfinishedPurchase: boolean;
 }
 
 export function usePurchaseFlow(): PurchaseFlow {
@@ -70,7 +72,12 @@ export function usePurchaseFlow(): PurchaseFlow {
     typeof outcome === 'string'
       ? NOTICE_BY_RESULT[outcome]
       : outcome && createFailureNotice(operationName, outcome.error);
-  return { runOperation, pendingOperation: isPending ? operationName : null, notice };
+  return {
+    runOperation,
+    pendingOperation: isPending ? operationName : null,
+    notice,
+    hasUnfinishedPurchase: outcome === 'pending' || outcome === 'unverified',
+  };
 }
 
 function createFailureNotice(operationName: OperationName, error: unknown): PurchaseNotice {
