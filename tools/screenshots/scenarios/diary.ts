@@ -40,6 +40,8 @@ async function logMeal(page: Page): Promise<void> {
   await openTab(page, 'Log');
   await enterText(page, 'What did you eat?', 'Cheese sandwich and an apple');
   await pressButton(page, 'Save meal');
+  await waitForText(page, 'Meal saved');
+  await page.getByText('Meal saved').waitFor({ state: 'hidden' });
 }
 
 async function logMealOffline(page: Page): Promise<void> {
@@ -47,6 +49,12 @@ async function logMealOffline(page: Page): Promise<void> {
   await page.context().setOffline(true);
   await logMeal(page);
   await waitForText(page, 'not backed up yet');
+}
+
+/** The first sync belongs to the preview's sign-in, which precedes the launch. */
+async function stallLaunchSync(page: Page): Promise<void> {
+  await stallRequests(page, '/sync');
+  await page.route('**/sync', (route) => route.continue(), { times: 1 });
 }
 
 async function openReactionForm(page: Page): Promise<void> {
@@ -76,7 +84,7 @@ export const scenarios: Scenario[] = [
   createScenario('diary-empty', (page) => waitForText(page, 'Nothing logged'), { account: {} }),
   createScenario('diary-loading', (page) => page.getByLabel('Loading').waitFor(), {
     account: {},
-    preparePage: (page) => stallRequests(page, '/sync'),
+    preparePage: stallLaunchSync,
   }),
   createScenario('diary-partial-total', async (page) => {
     await pressControl(page, 'radio', /Thursday/);
@@ -98,12 +106,26 @@ export const scenarios: Scenario[] = [
     },
     { account: {} },
   ),
+  createScenario(
+    'diary-quota-exceeded',
+    async (page) => {
+      await logMeal(page);
+      await pressButton(page, 'Close');
+      await waitForText(page, 'Analyse with Premium');
+    },
+    { account: { usedCallCount: 10 } },
+  ),
+  createScenario('diary-new-entry', logMeal),
   createScenario('diary-search', (page) => searchDiary(page, 'egg', 'Yesterday')),
   createScenario('diary-search-empty', (page) => searchDiary(page, 'sushi', 'No entries found')),
-  createScenario('log-meal', async (page) => {
-    await openTab(page, 'Log');
-    await waitForText(page, 'Log again');
-  }),
+  createScenario(
+    'log-meal',
+    async (page) => {
+      await openTab(page, 'Log');
+      await waitForText(page, 'Log again');
+    },
+    { account: { seed: seedDiaryWeek, usedCallCount: 7 } },
+  ),
   createScenario(
     'log-photo',
     async (page) => {

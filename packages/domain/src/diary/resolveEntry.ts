@@ -66,9 +66,9 @@ function parseEntryText(entry: DiaryEntryFields): FoodReference[] {
   return ingredients;
 }
 
-/** True when the entry has a photo and its text, such as "Lunch", names no food. */
+/** True when the entry has a photo and its text, such as "Lunch", names no recognized food. */
 export function isPhotoOnly(entry: DiaryEntryFields): boolean {
-  return entry.photoKey !== null && parseEntryText(entry).length === 0;
+  return entry.photoKey !== null && parseEntryText(entry).every(isUnrecognized);
 }
 
 /** Returns the confirmed ingredients, else those of the current analysis, else the parsed ones. */
@@ -102,7 +102,8 @@ function assessEntry(
 ): RiskAssessment {
   const risk = assessMealIngredients(ingredients, settings);
   if (entry.copiedRisk) return combineWithLabelRisk(risk, entry.copiedRisk);
-  return isPhotoOnly(entry) && !hasGlutenWarning(risk) ? PHOTO_ONLY_RISK : risk;
+  const hasNoFinding = risk.glutenRisk === 'low' || ingredients.length === 0;
+  return hasNoFinding && isPhotoOnly(entry) ? PHOTO_ONLY_RISK : risk;
 }
 
 function getAnalysisMacros({ kcal, proteinG, carbsG, fatG }: AnalysisFields): Macros | null {

@@ -1,12 +1,19 @@
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/feedback/Notice';
+import { useAppNavigation } from '@/navigation/routes';
 
 export function MedicalAdviceNotice({ isAlert }: { isAlert?: boolean }): ReactNode {
+  const navigation = useAppNavigation();
+
   return (
     <Notice
       icon="stethoscope"
       title="Please see a doctor"
       message="Blood in your stool or severe pain should be checked. Get urgent help if the pain is sudden or the bleeding is heavy."
+      action={{
+        label: 'Other signs to look for',
+        onPress: () => navigation.navigate('Guide', { guideId: 'warning_signs' }),
+      }}
       isAlert={isAlert}
     />
   );

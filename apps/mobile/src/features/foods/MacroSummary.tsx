@@ -31,7 +31,7 @@ export function MacroSummary({ macros, note, trailing }: MacroSummaryProps): Rea
   return (
     <Card>
       <Row gap="sm" justify="space-between" isWrapping>
-        <Row gap="xs" align="baseline" accessible>
+        <Row gap="xs" align="baseline" accessible aria-label={`${macros.kcal} kcal, estimate`}>
           <Text variant="headline">{formatNumber(macros.kcal)}</Text>
           <Text variant="detail" color="mutedText">
             kcal · estimate

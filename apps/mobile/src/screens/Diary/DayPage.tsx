@@ -17,16 +17,25 @@ import { getEntriesByDay } from '@/stores/diary/selectors';
 import { useTheme } from '@/theme/ThemeProvider';
 import { DaySummaryCard } from './DaySummaryCard';
 import { QuotaNotice } from './QuotaNotice';
+import { useScrollToEntry } from './useScrollToEntry';
 
 interface DayPageProps {
   dayIndex: number;
   isToday: boolean;
   /** Shows a skeleton in place of the empty state. */
   isLoading: boolean;
+  /** The list scrolls to this entry when it is on this day. */
+  targetEntryId: string | undefined;
   onAddEntry: () => void;
 }
 
-export function DayPage({ dayIndex, isToday, isLoading, onAddEntry }: DayPageProps): ReactNode {
+export function DayPage({
+  dayIndex,
+  isToday,
+  isLoading,
+  targetEntryId,
+  onAddEntry,
+}: DayPageProps): ReactNode {
   const { colors } = useTheme();
   const runtime = useRuntime();
   const { sync } = useSession();
@@ -34,6 +43,7 @@ export function DayPage({ dayIndex, isToday, isLoading, onAddEntry }: DayPagePro
   const showSnackbar = useSnackbar();
   const deleteEntry = useDeleteEntry();
   const entries = getEntriesByDay(useRecords('entries')).get(dayIndex) ?? [];
+  const listRef = useScrollToEntry(entries, targetEntryId);
 
   const [refreshDiary, isRefreshing] = useAsyncAction(async () => {
     await runtime.refreshSession();
@@ -56,6 +66,7 @@ export function DayPage({ dayIndex, isToday, isLoading, onAddEntry }: DayPagePro
 
   return (
     <CardList
+      ref={listRef}
       data={entries}
       keyExtractor={(entry) => entry.id}
       refreshControl={

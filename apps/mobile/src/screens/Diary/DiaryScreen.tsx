@@ -16,7 +16,8 @@ import { WeekToolbar } from './WeekToolbar';
 
 export function DiaryScreen({ navigation, route }: TabScreenProps<'Diary'>): ReactNode {
   const { DayPager } = useServices();
-  const selection = useSelectedDay(route.params?.entryId);
+  const targetEntryId = route.params?.entryId;
+  const selection = useSelectedDay(targetEntryId);
   const isLoading = useIsInitialSyncRunning();
   // Diary stays mounted for as long as the user is signed in.
   useDailyReminder();
@@ -56,6 +57,7 @@ export function DiaryScreen({ navigation, route }: TabScreenProps<'Diary'>): Rea
             dayIndex={index}
             isToday={index === todayIndex}
             isLoading={isLoading}
+            targetEntryId={targetEntryId}
             onAddEntry={() =>
               navigation.navigate('Log', index < todayIndex ? { dayIndex: index } : undefined)
             }

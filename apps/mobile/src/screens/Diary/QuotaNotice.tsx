@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/feedback/Notice';
 import { getErrorCodeMessage } from '@/features/errors/getErrorMessage';
 import { useRequestPremium } from '@/features/paywall/PaywallProvider';
-import { useAccount } from '@/features/session/sessionContext';
 import { useRecords } from '@/features/session/useRecords';
+import { useEntitlement } from '@/features/subscription/useEntitlement';
 import { getUnfinishedJob } from '@/stores/analysisState';
 import type { LocalEntry } from '@/stores/diary/selectors';
 import { spacing } from '@/theme/tokens';
@@ -12,7 +12,7 @@ import { spacing } from '@/theme/tokens';
 /** Links to the paywall when the server refused to analyze one of `entries`. */
 export function QuotaNotice({ entries }: { entries: LocalEntry[] }): ReactNode {
   const analyses = useRecords('analyses');
-  const { remainingCallCount } = useAccount();
+  const { remainingCallCount } = useEntitlement();
   const requestPremium = useRequestPremium();
   const hasRefusedEntry = entries.some(
     (entry) => getUnfinishedJob(entry, analyses.get(entry.id))?.state === 'quota_exceeded',

@@ -6,8 +6,9 @@ import { getErrorCodeMessage } from '@/features/errors/getErrorMessage';
 import { useAsyncAction } from '@/features/errors/useAsyncAction';
 import { useRequestPremium } from '@/features/paywall/PaywallProvider';
 import { useIsConnected } from '@/features/session/runtimeContext';
-import { useAccount, useSession } from '@/features/session/sessionContext';
+import { useSession } from '@/features/session/sessionContext';
 import { useProfile } from '@/features/session/useRecords';
+import { useEntitlement } from '@/features/subscription/useEntitlement';
 import { getAnalysisState } from '@/stores/analysisState';
 import { requestEntryAnalysis } from '@/stores/diary/entryActions';
 import type { LocalEntry } from '@/stores/diary/selectors';
@@ -24,7 +25,7 @@ export function AnalysisNotice({ entry, analysis, resolvedEntry }: AnalysisNotic
   const { hideCalories } = useProfile();
   const isConnected = useIsConnected();
   const requestPremium = useRequestPremium();
-  const isQuotaExhausted = useAccount().remainingCallCount === 0;
+  const isQuotaExhausted = useEntitlement().remainingCallCount === 0;
   const state = getAnalysisState(entry, analysis);
 
   const [analyzeEntry] = useAsyncAction(async () => {

@@ -14,6 +14,7 @@ import { useSnackbar } from '@/components/feedback/SnackbarProvider';
 import { ENTRY_TYPES } from '@/features/entries/entryPresentation';
 import { EntryFormScreen } from '@/features/entries/form/EntryFormScreen';
 import { useAsyncAction } from '@/features/errors/useAsyncAction';
+import { RemainingCallsNotice } from '@/features/paywall/RemainingCallsNotice';
 import { useSession } from '@/features/session/sessionContext';
 import type { TabScreenProps } from '@/navigation/routes';
 import type { Confirmation } from '@/services/dialogs';
@@ -101,7 +102,12 @@ export function LogScreen({ navigation, route }: TabScreenProps<'Log'>): ReactNo
       saveLabel={`Save ${type}`}
       onSave={saveEntry}
     >
-      {isFoodEntry({ type }) && <DuplicationList type={type} onSelect={saveDuplicate} />}
+      {isFoodEntry({ type }) && (
+        <>
+          <RemainingCallsNotice />
+          <DuplicationList type={type} onSelect={saveDuplicate} />
+        </>
+      )}
     </EntryFormScreen>
   );
 }

@@ -21,6 +21,11 @@ export function StoolTypeField({ control }: EntryFieldProps): ReactNode {
     <>
       <SectionHeading title="Stool type (optional)" />
       <Card padding="md" gap="sm">
+        <Text variant="detail" color="mutedText" align="center">
+          {value === null
+            ? 'The Bristol scale, from hard to watery'
+            : STOOL_TYPES[value - 1]?.description}
+        </Text>
         <Row gap="none" justify="center" isWrapping role="radiogroup" aria-label="Stool type">
           {STOOL_TYPES.map(({ description }, index) => {
             const stoolType = index + 1;
@@ -42,11 +47,6 @@ export function StoolTypeField({ control }: EntryFieldProps): ReactNode {
             );
           })}
         </Row>
-        <Text variant="detail" color="mutedText" align="center">
-          {value === null
-            ? 'The Bristol scale, from hard to watery'
-            : STOOL_TYPES[value - 1]?.description}
-        </Text>
       </Card>
     </>
   );

@@ -1,0 +1,21 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type Ref, useEffect, useRef } from 'react';
+import type { LocalEntry } from '@/stores/diary/selectors';
+
+/** Scrolls when `entryId` changes and not on mount, so that a revisited day opens at its top. */
+export function useScrollToEntry(
+  entries: LocalEntry[],
+  entryId: string | undefined,
+): Ref<FlashListRef<LocalEntry>> {
+  const listRef = useRef<FlashListRef<LocalEntry>>(null);
+  const previousEntryIdRef = useRef(entryId);
+  const index = entries.findIndex(({ id }) => id === entryId);
+
+  useEffect(() => {
+    if (previousEntryIdRef.current === entryId) return;
+    previousEntryIdRef.current = entryId;
+    if (index > 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  }, [entryId, index]);
+
+  return listRef;
+}

@@ -1,0 +1,85 @@
+import { describe, expect, it } from 'vitest';
+import { resolveFoodName } from '../foods';
+import { DEFAULT_DIET_SETTINGS, type DiaryEntryFields } from '../records';
+import { applyEntryInput, confirmIngredients } from './entryEdits';
+import { type EntryDraft, toEntryDraft, toEntryInput } from './entryForm';
+import { resolveEntry } from './resolveEntry';
+import { createMeal } from './test/records';
+
+const RICE = resolveFoodName('rice');
+const CORRECTED_MEAL = createMeal('pasta', {
+  confirmedIngredients: [{ ...resolveFoodName('pasta'), isGlutenFree: true }],
+  copiedMacros: { kcal: 300, proteinG: 8, carbsG: 60, fatG: 2 },
+});
+
+function editEntry(entry: DiaryEntryFields, changes: Partial<EntryDraft>) {
+  return applyEntryInput(entry, toEntryInput({ ...toEntryDraft(entry), ...changes }, entry));
+}
+
+function getRisk(entry: DiaryEntryFields) {
+  return resolveEntry(entry, undefined, DEFAULT_DIET_SETTINGS)?.glutenRisk;
+}
+
+describe('applyEntryInput', () => {
+  it.each<Partial<EntryDraft>>([
+    { text: 'pasta and bread' },
+    { photoKey: 'new photo' },
+    { type: 'note' },
+  ])('discards corrections, macros and the analysis after the change %o', (changes) => {
+    expect(editEntry({ ...CORRECTED_MEAL, photoKey: 'photo' }, changes)).toMatchObject({
+      confirmedIngredients: null,
+      copiedMacros: null,
+      analysisRequestId: null,
+    });
+  });
+
+  it.each<Partial<EntryDraft>>([
+    { time: { occurredAt: 0, utcOffsetMinutes: 0 } },
+    { type: 'drink' },
+    { photoKey: 'first photo' },
+  ])('keeps corrections after the change %o', (changes) => {
+    expect(editEntry(CORRECTED_MEAL, changes).confirmedIngredients).toEqual(
+      CORRECTED_MEAL.confirmedIngredients,
+    );
+  });
+
+  it('keeps a gluten source that the user added', () => {
+    const entry = createMeal('rice', { confirmedIngredients: [RICE, resolveFoodName('barley')] });
+
+    expect(getRisk(editEntry(entry, { text: 'rice and peas' }))).toBe('high');
+  });
+
+  it.each([
+    ['possible', 'rice', 'possible'],
+    ['low', 'zorblax', 'unknown'],
+  ] as const)(
+    'turns the scan risk %s with the new text "%s" into %s',
+    (glutenRisk, text, expected) => {
+      const entry = createMeal('Snack', {
+        confirmedIngredients: [RICE],
+        copiedRisk: { glutenRisk, riskReasons: [] },
+      });
+
+      expect(getRisk(editEntry(entry, { text }))).toBe(expected);
+    },
+  );
+});
+
+describe('confirmIngredients', () => {
+  it('drops the low risk of a scan when an unrecognized food is added', () => {
+    const entry = createMeal('Snack', {
+      confirmedIngredients: [RICE],
+      copiedRisk: { glutenRisk: 'low', riskReasons: [] },
+    });
+
+    expect(getRisk({ ...entry, ...confirmIngredients(entry, [RICE, { name: 'zorblax' }]) })).toBe(
+      'unknown',
+    );
+  });
+
+  it('lists a food once', () => {
+    expect(
+      confirmIngredients(createMeal('rice'), [RICE, { ...RICE }]).confirmedIngredients,
+    ).toEqual([RICE]);
+  });
+});
