@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { ThemeProvider, useTheme } from '@/theme/ThemeProvider';
 import { Snackbar, type SnackbarContent, type SnackbarInsets } from './Snackbar';
@@ -9,6 +10,7 @@ const LONG_DURATION_MS = 7000;
 type ShowSnackbar = (content: SnackbarContent) => void;
 
 const ShowSnackbarContext = createContext<ShowSnackbar | null>(null);
+const DismissSnackbarContext = createContext(noop);
 const SetInsetsContext = createContext<((insets: SnackbarInsets) => void) | null>(null);
 
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
@@ -23,18 +25,21 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactNo
     return () => clearTimeout(timer);
   }, [current]);
 
-  // Callers list this function as an effect dependency, so its identity must never change.
+  // Callers list these functions as effect dependencies, so their identities must never change.
   const showSnackbar = useCallback((content: SnackbarContent) => {
     setCurrent((previous) => ({ ...content, id: (previous?.id ?? 0) + 1 }));
   }, []);
+  const dismissSnackbar = useCallback(() => setCurrent(null), []);
 
   return (
     <ShowSnackbarContext value={showSnackbar}>
-      <SetInsetsContext value={setInsets}>{children}</SetInsetsContext>
+      <DismissSnackbarContext value={dismissSnackbar}>
+        <SetInsetsContext value={setInsets}>{children}</SetInsetsContext>
+      </DismissSnackbarContext>
       {/* The opposite theme separates the snackbar from the cards that it covers. */}
       <ThemeProvider appearance={isDark ? 'light' : 'dark'}>
         {current && (
-          <Snackbar key={current.id} {...current} {...insets} onDismiss={() => setCurrent(null)} />
+          <Snackbar key={current.id} {...current} {...insets} onDismiss={dismissSnackbar} />
         )}
       </ThemeProvider>
     </ShowSnackbarContext>
@@ -46,6 +51,10 @@ export function useSnackbar(): ShowSnackbar {
   const showSnackbar = use(ShowSnackbarContext);
   if (!showSnackbar) throw new Error('useSnackbar requires a SnackbarProvider ancestor.');
   return showSnackbar;
+}
+
+export function useDismissSnackbar(): () => void {
+  return use(DismissSnackbarContext);
 }
 
 /** Positions snackbars above `bottomInset` and `footerHeight` while `isEnabled`. */

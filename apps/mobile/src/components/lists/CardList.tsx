@@ -1,11 +1,13 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, RefAttributes } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, spacing } from '@/theme/tokens';
 
 /** A virtualized list with the screen's gutter and card spacing. */
-export function CardList<Item>(listProps: FlashListProps<Item>): ReactNode {
+export function CardList<Item>(
+  listProps: FlashListProps<Item> & RefAttributes<FlashListRef<Item>>,
+): ReactNode {
   const insets = useSafeAreaInsets();
 
   return (

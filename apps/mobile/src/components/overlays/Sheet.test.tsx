@@ -1,5 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
+import { Button } from '@/components/buttons/Button';
+import { SnackbarProvider, useSnackbar } from '@/components/feedback/SnackbarProvider';
 import { Text } from '@/components/text/Text';
 import { Sheet } from './Sheet';
 
@@ -25,6 +27,27 @@ it('calls onClose from its close button', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('dismisses an earlier snackbar when it opens', () => {
+  function Example({ isOpen }: { isOpen: boolean }) {
+    const showSnackbar = useSnackbar();
+    return (
+      <>
+        <Button label="Save" onPress={() => showSnackbar({ message: 'Meal saved' })} />
+        <Sheet isOpen={isOpen} onClose={jest.fn()}>
+          <Text>Newest first</Text>
+        </Sheet>
+      </>
+    );
+  }
+  render(<Example isOpen={false} />, { wrapper: SnackbarProvider });
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  expect(screen.getByText('Meal saved')).toBeOnTheScreen();
+
+  screen.rerender(<Example isOpen />);
+
+  expect(screen.queryByText('Meal saved')).toBeNull();
 });
 
 it.each([

@@ -8,6 +8,7 @@ import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/buttons/IconButton';
+import { useDismissSnackbar } from '@/components/feedback/SnackbarProvider';
 import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
 import { Text } from '@/components/text/Text';
@@ -36,6 +37,10 @@ function OpenSheet({ onClose, title, isDismissible = true, children }: OpenSheet
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const modalRef = useRef<BottomSheetModal>(null);
+  const dismissSnackbar = useDismissSnackbar();
+
+  // An earlier snackbar would cover the sheet's buttons.
+  useEffect(() => dismissSnackbar(), [dismissSnackbar]);
 
   // The modal's portal outlives this component until the closing animation ends.
   useEffect(() => {
