@@ -24,7 +24,7 @@ export function continueFromIbsToConsent() {
 }
 
 export async function acceptConsents() {
-  await pressControl('checkbox', 'I understand and accept this');
+  await pressControl('checkbox', 'I accept the medical disclaimer');
   await pressControl('checkbox', 'You may store my health data');
   await continueToSteps('You’re all set');
 }

@@ -22,7 +22,7 @@ const STEP_ANSWERS: [role: 'radio' | 'checkbox', name: string | RegExp][][] = [
   ],
   [],
   [
-    ['checkbox', /I understand/],
+    ['checkbox', /medical disclaimer/],
     ['checkbox', /store my health data/],
   ],
   [],

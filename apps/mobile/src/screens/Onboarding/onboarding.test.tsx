@@ -46,7 +46,7 @@ it('does not ask about coeliac testing twice', async () => {
 
 it.each([
   ['You may store my health data', 'Please accept this to use Platesift.'],
-  ['I understand and accept this', 'We can’t keep your diary without this.'],
+  ['I accept the medical disclaimer', 'We can’t keep your diary without this.'],
 ])('does not continue with only "%s" checked', async (checkboxName, expectedError) => {
   await answerRequiredQuestions();
   await pressControl('checkbox', checkboxName);
@@ -60,7 +60,7 @@ it.each([
 it('stores the time of each consent', async () => {
   await answerRequiredQuestions();
   app.device.clock.setTime('2026-03-02T09:00:00Z');
-  await pressControl('checkbox', 'I understand and accept this');
+  await pressControl('checkbox', 'I accept the medical disclaimer');
   app.device.clock.setTime('2026-03-02T09:05:00Z');
   await pressControl('checkbox', 'You may store my health data');
   await continueToSteps('You’re all set');

@@ -17,20 +17,18 @@ export function ConsentStep(): ReactNode {
 
   return (
     <StepLayout title="Before you start" description="Two things need your agreement.">
-      <ConsentField
-        name="disclaimerAcceptedAt"
+      <StatementCard
         illustration="stethoscope"
         title="Medical disclaimer"
         text={MEDICAL_DISCLAIMER}
-        label="I understand and accept this"
       />
-      <ConsentField
-        name="healthDataConsentAt"
+      <StatementCard
         illustration="padlock"
         title="Your health data"
-        text="Your answers and diary are health data. We store them in your account so that they are backed up and reach your other devices. You can export or delete them at any time."
-        label="You may store my health data"
+        text="Your answers and diary are health data. We store them in your account so that they are backed up and reach your other devices. You can delete them at any time."
       />
+      <ConsentField name="disclaimerAcceptedAt" label="I accept the medical disclaimer" />
+      <ConsentField name="healthDataConsentAt" label="You may store my health data" />
       <InlineButton
         label="How we handle your data"
         onPress={() => navigation.navigate('Privacy')}
@@ -39,21 +37,15 @@ export function ConsentStep(): ReactNode {
   );
 }
 
-interface ConsentFieldProps {
-  /** The field that stores the time at which the box was checked. */
-  name: 'disclaimerAcceptedAt' | 'healthDataConsentAt';
+interface StatementCardProps {
   illustration: IllustrationName;
   title: string;
   text: string;
-  label: string;
 }
 
-function ConsentField({ name, illustration, title, text, label }: ConsentFieldProps): ReactNode {
-  const { clock } = useSession();
-  const { value: acceptedAt, setValue, error } = useAnswerField(name);
-
+function StatementCard({ illustration, title, text }: StatementCardProps): ReactNode {
   return (
-    <Card>
+    <Card gap="sm">
       <Row>
         <Illustration name={illustration} size={36} />
         <Text variant="bodyStrong" role="heading">
@@ -61,6 +53,22 @@ function ConsentField({ name, illustration, title, text, label }: ConsentFieldPr
         </Text>
       </Row>
       <Text variant="detail">{text}</Text>
+    </Card>
+  );
+}
+
+interface ConsentFieldProps {
+  /** The field that stores the time at which the box was checked. */
+  name: 'disclaimerAcceptedAt' | 'healthDataConsentAt';
+  label: string;
+}
+
+function ConsentField({ name, label }: ConsentFieldProps): ReactNode {
+  const { clock } = useSession();
+  const { value: acceptedAt, setValue, error } = useAnswerField(name);
+
+  return (
+    <>
       <OptionCard
         role="checkbox"
         title={label}
@@ -68,6 +76,6 @@ function ConsentField({ name, illustration, title, text, label }: ConsentFieldPr
         onPress={() => setValue(acceptedAt === null ? clock.getNowMs() : null)}
       />
       <FieldError message={error} />
-    </Card>
+    </>
   );
 }
