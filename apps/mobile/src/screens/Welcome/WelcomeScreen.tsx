@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Column } from '@/components/layout/Column';
 import { Screen } from '@/components/layout/Screen';
 import { PlateCollage } from '@/components/media/PlateCollage';
 import { Disclaimer } from '@/components/text/Disclaimer';
 import { Text } from '@/components/text/Text';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { EmailForm } from './EmailForm';
 import { SignOutNotice } from './SignOutNotice';
 
@@ -14,16 +15,13 @@ const COLLAGE_TILES = [
   { icon: 'chart-timeline-variant', tone: 'neutral' },
 ] as const;
 
-/** Below this window height, a smaller picture keeps the form visible without scrolling. */
-const COMPACT_WINDOW_HEIGHT = 720;
-
 export function WelcomeScreen(): ReactNode {
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
 
   return (
     <Screen>
-      <Column gap={isCompact ? 'lg' : 'xl'} justify="center" style={styles.content}>
-        <PlateCollage tiles={COLLAGE_TILES} size={isCompact ? 160 : 280} />
+      <Column gap={isShortWindow ? 'lg' : 'xl'} justify="center" style={styles.content}>
+        <PlateCollage tiles={COLLAGE_TILES} size={isShortWindow ? 160 : 280} />
         <Column gap="sm">
           <Text variant="display" align="center" role="heading">
             Platesift
