@@ -1,5 +1,5 @@
-import { Image, type ImageProps } from 'expo-image';
-import type { ReactNode } from 'react';
+import { Image, type ImageLoadEventData, type ImageProps } from 'expo-image';
+import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -12,14 +12,26 @@ interface ZoomableImageProps {
   source: ImageProps['source'];
   accessibilityLabel: string;
   aspectRatio?: number;
+  /** Starts a tall image zoomed to the viewport's width, centered at this ratio of its height. */
+  focusRatio?: number;
 }
 
 export function ZoomableImage({
   source,
   accessibilityLabel,
   aspectRatio,
+  focusRatio,
 }: ZoomableImageProps): ReactNode {
-  const { gesture, contentStyle, isZoomed, toggleZoom, measureViewport } = useZoom();
+  const { gesture, contentStyle, isZoomed, toggleZoom, setZoom, measureViewport } = useZoom();
+  const hasLoadedRef = useRef(false);
+  const viewportAspectRatio = aspectRatio ?? 4 / 3;
+
+  function applyInitialZoom({ source: { width, height } }: ImageLoadEventData): void {
+    // The image loads again when an upload moves its file, which must not reset the user's zoom.
+    if (focusRatio === undefined || hasLoadedRef.current) return;
+    hasLoadedRef.current = true;
+    setZoom(Math.max(1, (viewportAspectRatio * height) / width), focusRatio);
+  }
 
   return (
     <Card padding="none">
@@ -27,13 +39,14 @@ export function ZoomableImage({
         <View
           collapsable={false}
           onLayout={measureViewport}
-          style={{ aspectRatio: aspectRatio ?? 4 / 3 }}
+          style={{ aspectRatio: viewportAspectRatio }}
         >
           <Animated.View style={[StyleSheet.absoluteFill, contentStyle]}>
             <Image
               source={source}
               contentFit="contain"
               allowDownscaling={false}
+              onLoad={applyInitialZoom}
               accessible
               accessibilityLabel={accessibilityLabel}
               style={StyleSheet.absoluteFill}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { LayoutChangeEvent, ViewStyle } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import {
@@ -11,7 +11,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import { TRANSITION_DURATION_MS } from '@/theme/tokens';
 
-const MAX_SCALE = 6;
+const MAX_SCALE = 12;
 const TOGGLE_SCALE = 2.5;
 
 /** `x` and `y` translate the content's center from the viewport's center. */
@@ -23,6 +23,8 @@ interface Zoom {
   contentStyle: AnimatedStyle<ViewStyle>;
   isZoomed: boolean;
   toggleZoom: () => void;
+  /** Zooms without animation and centers the row at `focusRatio` of the content's height. */
+  setZoom: (scale: number, focusRatio: number) => void;
   measureViewport: (event: LayoutChangeEvent) => void;
 }
 
@@ -52,6 +54,17 @@ export function useZoom(): Zoom {
   const [isZoomed, setIsZoomed] = useState(false);
   const center = useSharedValue<Point>({ x: 0, y: 0 });
   const transform = useSharedValue<Transform>({ scale: 1, x: 0, y: 0 });
+  // A cached image can load before the first layout, which then applies the zoom again.
+  const requestedZoomRef = useRef<{ scale: number; focusRatio: number }>(null);
+
+  function applyRequestedZoom(viewportCenter: Point): void {
+    if (!requestedZoomRef.current) return;
+    const { scale, focusRatio } = requestedZoomRef.current;
+    const y = (1 - 2 * focusRatio) * viewportCenter.y * scale;
+    transform.set(clampTranslation({ scale, x: 0, y }, viewportCenter));
+    setIsZoomed(scale > 1);
+    if (viewportCenter.y > 0) requestedZoomRef.current = null;
+  }
 
   function toggleZoomAt(focus: Point): void {
     const target = scaleAroundPoint(
@@ -104,7 +117,14 @@ export function useZoom(): Zoom {
     contentStyle,
     isZoomed,
     toggleZoom: () => toggleZoomAt(center.get()),
-    measureViewport: ({ nativeEvent: { layout } }) =>
-      center.set({ x: layout.width / 2, y: layout.height / 2 }),
+    setZoom(scale, focusRatio) {
+      requestedZoomRef.current = { scale, focusRatio };
+      applyRequestedZoom(center.get());
+    },
+    measureViewport({ nativeEvent: { layout } }) {
+      const viewportCenter = { x: layout.width / 2, y: layout.height / 2 };
+      center.set(viewportCenter);
+      applyRequestedZoom(viewportCenter);
+    },
   };
 }

@@ -6,6 +6,8 @@ import { usePhotoSource } from '@/features/session/usePhotoSource';
 
 /** Wide enough to leave room for the text on the same screen. */
 const PHOTO_ASPECT_RATIO = 16 / 9;
+/** The scanner's frame is centered at about this ratio of the preview's height. */
+const FRAME_CENTER_RATIO = 0.42;
 
 export function LabelPhotos({ photoKeys }: { photoKeys: string[] }): ReactNode {
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -33,6 +35,7 @@ function LabelPhoto({ photoKey }: { photoKey: string }): ReactNode {
       source={usePhotoSource(photoKey)}
       accessibilityLabel="Your photo of the label"
       aspectRatio={PHOTO_ASPECT_RATIO}
+      focusRatio={FRAME_CENTER_RATIO}
     />
   );
 }

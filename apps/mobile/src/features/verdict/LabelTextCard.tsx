@@ -1,10 +1,10 @@
 import type { LabelAssessment } from '@platesift/domain/gluten';
 import type { DietSettings, UncertainRange } from '@platesift/domain/records';
 import { type ReactNode, useState } from 'react';
+import { Notice } from '@/components/feedback/Notice';
 import { Card } from '@/components/layout/Card';
 import { Sheet } from '@/components/overlays/Sheet';
 import { HighlightedText } from '@/components/text/HighlightedText';
-import { IconText } from '@/components/text/IconText';
 import { Text } from '@/components/text/Text';
 import {
   type Finding,
@@ -46,18 +46,19 @@ export function LabelTextCard({
       />
       {uncertainRanges.length > 0 && (
         <Text variant="caption" color="mutedText">
-          Grey marks a word we weren’t sure of, and “…” a gap.
+          Doubtful words and gaps (…) are marked in grey.
         </Text>
       )}
       <Sheet title={selected?.heading} isOpen={selected !== null} onClose={() => setSelected(null)}>
         {selected && (
-          <IconText
+          <Notice
             icon={selected.icon}
-            color={selected.tone}
+            tone={selected.tone}
             title={selected.title}
-            description={selected.description}
+            message={selected.description}
           />
         )}
+        {selected?.background ? <Text color="mutedText">{selected.background}</Text> : null}
       </Sheet>
     </Card>
   );

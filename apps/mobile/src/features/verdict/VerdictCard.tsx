@@ -12,6 +12,9 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { OUTCOME_DISPLAYS } from './outcomeDisplays';
 import { getVerdictSummary } from './verdictSummary';
 
+/** A longer headline would take three lines of the display size on a narrow phone. */
+const MAX_DISPLAY_HEADLINE_LENGTH = 20;
+
 interface VerdictCardProps {
   assessment: LabelAssessment;
   settings: DietSettings;
@@ -34,6 +37,7 @@ export function VerdictCard({
     ...(hasGeneralAdvice ? getVerdictAdvice(assessment, settings) : []),
     tip,
   ]);
+  const largeVariant = headline.length > MAX_DISPLAY_HEADLINE_LENGTH ? 'headline' : 'display';
   const Heading = isCompact ? Row : Column;
 
   return (
@@ -41,7 +45,7 @@ export function VerdictCard({
       <Column gap="xs">
         <Heading gap={isCompact ? 'sm' : 'xs'}>
           <Icon name={icon} size={isCompact ? 28 : 40} color={tone} />
-          <Text variant={isCompact ? 'title' : 'display'} color={tone} role="heading">
+          <Text variant={isCompact ? 'title' : largeVariant} color={tone} role="heading">
             {headline}
           </Text>
         </Heading>

@@ -1,4 +1,4 @@
-import type { LabelAssessment } from '@platesift/domain/gluten';
+import type { Grain, LabelAssessment } from '@platesift/domain/gluten';
 import type { DietSettings, UncertainRange } from '@platesift/domain/records';
 import { findExcludedLabelIngredients } from '@platesift/domain/sensitivities';
 import type { TextRange } from '@platesift/domain/text';
@@ -15,12 +15,21 @@ export interface Finding extends TextRange {
   heading: string;
   title: string;
   description: string;
+  /** Shown only when the user opens the explanation. */
+  background?: string;
 }
+
+const GRAIN_BACKGROUNDS: Record<Grain, string> = {
+  wheat: 'Wheat also appears on labels as spelt, durum, semolina, couscous and rusk.',
+  barley: 'Barley also appears on labels as malt, malt extract and brewer’s yeast.',
+  rye: 'Rye is common in crispbread, pumpernickel and some cereals.',
+  oats: 'If you eat oats that are labelled gluten-free, you can say so in your profile.',
+};
 
 /** Returns the flags, the most severe first. */
 export function getGlutenFindings({ flagged }: LabelAssessment): Finding[] {
   return sortBy(flagged, [({ severity }) => (severity === 'contains' ? 0 : 1)]).map(
-    ({ start, end, severity, ingredient, reason }) => {
+    ({ start, end, severity, ingredient, reason, grain }) => {
       const { tone, outlineIcon: icon, headline: heading } = OUTCOME_DISPLAYS[severity];
       return {
         start,
@@ -30,6 +39,7 @@ export function getGlutenFindings({ flagged }: LabelAssessment): Finding[] {
         heading,
         title: upperFirst(ingredient),
         description: reason,
+        background: grain ? GRAIN_BACKGROUNDS[grain] : undefined,
       };
     },
   );

@@ -19,7 +19,7 @@ export const INCOMPLETE_CAUSE_MESSAGES: Record<IncompleteCause, string> = {
   gap: 'Glare or a fold may be hiding some words.',
   device_ocr: 'Your phone read this by itself, and it can miss words.',
   not_read: 'We haven’t been able to check this yet.',
-  unknown_product: 'Nobody has scanned this product’s label yet.',
+  unknown_product: 'Nobody has added this product yet.',
   unconfirmed_record: 'This list hasn’t been confirmed by a second shopper.',
   outdated_record: 'This list is over a year old, and recipes change.',
 };
@@ -47,7 +47,7 @@ export function getVerdictSummary(assessment: LabelAssessment): string {
     case 'unreadable':
       return INCOMPLETE_CAUSE_MESSAGES[incompleteCause ?? 'no_ingredient_list'];
     case 'likely_free':
-      return 'It is labelled gluten-free, and nothing is flagged.';
+      return 'Labelled gluten-free, with nothing flagged.';
     case 'no_gluten_ingredients':
       return 'It is not labelled gluten-free, so cross-contamination is unknown.';
     default:

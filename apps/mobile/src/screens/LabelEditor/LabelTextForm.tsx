@@ -19,6 +19,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppNavigation } from '@/navigation/routes';
 import { useDiscardConfirmation } from '@/navigation/useDiscardConfirmation';
 import type { Scan } from '@/stores/scans/scanRecords';
+import { UncertainWords } from './UncertainWords';
 
 // The field has no `maxLength`, which would silently cut the end off a pasted list.
 const resolver = zodResolver(z.object({ text: labelTextSchema.trim().min(1) }), {
@@ -101,6 +102,7 @@ export function LabelTextForm({
         autoCorrect={false}
         scrollEnabled={false}
       />
+      {scan && <UncertainWords scan={scan} text={text} />}
       <FindingList assessment={assessment} />
     </Screen>
   );

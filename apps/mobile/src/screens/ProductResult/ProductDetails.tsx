@@ -19,7 +19,7 @@ interface ProductDetailsProps {
 /** The product's name and shared record, and the actions that are not pinned in the footer. */
 export function ProductDetails({ scan, nextAction }: ProductDetailsProps): ReactNode {
   const { clock } = useSession();
-  const { openCamera, typeLabel } = useScanNavigation(scan.id);
+  const { openScanner, openCamera, typeLabel } = useScanNavigation(scan.id);
   const addToDiary = useAddToDiary(scan);
   const [isNaming, setIsNaming] = useState(false);
 
@@ -66,6 +66,9 @@ export function ProductDetails({ scan, nextAction }: ProductDetailsProps): React
         {canType && <ListRow icon="keyboard-outline" title="Type the label" onPress={typeLabel} />}
         {nextAction !== null && (
           <ListRow icon="notebook-plus-outline" title="Add to diary" onPress={addToDiary} />
+        )}
+        {nextAction === 'confirm' && (
+          <ListRow icon="barcode-scan" title="Rescan" onPress={openScanner} />
         )}
       </ListGroup>
       <ProductNameSheet scan={scan} isOpen={isNaming} onClose={() => setIsNaming(false)} />

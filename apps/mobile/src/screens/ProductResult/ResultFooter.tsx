@@ -1,9 +1,12 @@
 import type { NextAction } from '@platesift/domain/scans';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { type Action, Button } from '@/components/buttons/Button';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { ProgressCard } from '@/features/scans/ProgressCard';
 import type { Scan } from '@/stores/scans/scanRecords';
+import { useTheme } from '@/theme/ThemeProvider';
+import { GUTTER, spacing } from '@/theme/tokens';
 import { ListConfirmation } from './ListConfirmation';
 import { useAddToDiary } from './useAddToDiary';
 import { useRepeatScan } from './useRepeatScan';
@@ -18,9 +21,16 @@ export function ResultFooter({ scan, nextAction }: ResultFooterProps): ReactNode
   const { openScanner, openCamera, editText, typeLabel } = useScanNavigation(scan.id);
   const { repeatScan, isRepeating, progress } = useRepeatScan(scan, typeLabel);
   const addToDiary = useAddToDiary(scan);
+  const { colors } = useTheme();
 
   if (progress) return <ProgressCard {...progress} />;
-  if (nextAction === 'confirm') return <ListConfirmation scan={scan} isPrimary />;
+  if (nextAction === 'confirm') {
+    return (
+      <View style={[styles.confirmation, { borderColor: colors.border }]}>
+        <ListConfirmation scan={scan} isPrimary />
+      </View>
+    );
+  }
 
   const actions: Record<Exclude<NextAction, 'confirm'>, Action> = {
     repeat_lookup: { label: 'Look up again', onPress: repeatScan },
@@ -39,3 +49,14 @@ export function ResultFooter({ scan, nextAction }: ResultFooterProps): ReactNode
     </ButtonRow>
   );
 }
+
+const styles = StyleSheet.create({
+  // Draws a rule along the footer's top edge, between the question and the scrolling text.
+  confirmation: {
+    marginTop: -spacing.md,
+    marginHorizontal: -GUTTER,
+    paddingTop: spacing.md,
+    paddingHorizontal: GUTTER,
+    borderTopWidth: 1,
+  },
+});

@@ -2,8 +2,8 @@ import { isReassuring, type LabelAssessment, type ScanInput } from '@platesift/d
 import type { IncompleteCause } from '@platesift/domain/records';
 import type { NextAction } from '@platesift/domain/scans';
 
-const PHOTOGRAPH_TIP = 'Photograph the label to check the packet in your hand.';
-const SHARPNESS_TIP = 'Move closer, hold still and use the torch if it is dark.';
+const PHOTOGRAPH_TIP = 'Photograph the label to check your packet.';
+const SHARPNESS_TIP = 'Move closer, hold still and try the torch.';
 
 const CAUSE_TIPS: Record<IncompleteCause, string> = {
   no_ingredient_list: 'Use the part of the packet that starts with “Ingredients”.',
@@ -14,7 +14,7 @@ const CAUSE_TIPS: Record<IncompleteCause, string> = {
   end_missing: 'Check the last ingredients and any advice below them.',
   cropped: 'Check both ends of each line, or add a photo of the rest.',
   low_confidence: 'Compare the marked words with the packet.',
-  gap: 'Tilt the packet and see what is printed at each “…”.',
+  gap: 'Tilt the packet to see each marked gap.',
   device_ocr: 'Compare every line with the packet.',
   not_read: 'It is saved in your history. Try again when you have a signal, or type the label.',
   unknown_product:

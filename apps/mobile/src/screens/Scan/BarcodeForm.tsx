@@ -12,7 +12,7 @@ const resolver = zodResolver(
     barcode: z
       .string()
       .transform((text) => parseBarcode(text))
-      .pipe(z.string('That number isn’t a barcode. Check all 8, 12 or 13 digits.')),
+      .pipe(z.string('That isn’t a barcode. Check each digit.')),
   }),
 );
 

@@ -1,18 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Button } from '@/components/buttons/Button';
 import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import type { TopBarProps } from '@/components/navigation/TopBar';
 import { Sheet } from '@/components/overlays/Sheet';
+import { RemainingCallsNotice } from '@/features/paywall/RemainingCallsNotice';
 import { ProgressCard } from '@/features/scans/ProgressCard';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { BarcodeForm } from './BarcodeForm';
 import { CameraBackdrop } from './CameraBackdrop';
 import { CameraToggles } from './CameraToggles';
 import { LabelControls } from './LabelControls';
-import { isCameraUnavailable, NoCameraPanel } from './NoCameraPanel';
+import { NoCameraPanel } from './NoCameraPanel';
 import { PhotoTray } from './PhotoTray';
 import type { ScanMode } from './scanMode';
 import { SHUTTER_SIZE } from './ShutterButton';
@@ -36,17 +38,37 @@ export function Scanner({
   leftAction,
   ...captureOptions
 }: ScannerProps): ReactNode {
+  const isFocused = useIsFocused();
   const camera = useCamera();
   const capture = useLabelCapture(captureOptions);
   const lookup = useBarcodeLookup(captureOptions.onScanSaved);
   const [isTypingBarcode, setIsTypingBarcode] = useState(false);
   const progress = capture.progress ?? lookup.progress;
-  useAndroidBack(() => progress?.onCancel(), progress !== null && camera.status === 'ready');
+  useAndroidBack(() => progress?.onCancel(), isFocused && progress !== null);
 
+  function submitTypedBarcode(barcode: string): void {
+    Keyboard.dismiss();
+    setIsTypingBarcode(false);
+    void lookup.lookUpBarcode(barcode);
+  }
+
+  const barcodeEntry = {
+    onOpenSheet: () => setIsTypingBarcode(true),
+    onSubmit: submitTypedBarcode,
+  };
+  const barcodeSheet = (
+    <Sheet
+      title="Type the barcode"
+      isOpen={isTypingBarcode}
+      onClose={() => setIsTypingBarcode(false)}
+    >
+      <BarcodeForm autoFocus onSubmit={submitTypedBarcode} />
+    </Sheet>
+  );
   const progressCard = progress && <ProgressCard {...progress} />;
   const photoTray = capture.isCollecting && <PhotoTray capture={capture} />;
 
-  if (isCameraUnavailable(camera.status)) {
+  if (!camera.isAvailable) {
     return (
       <Screen
         title={title}
@@ -58,15 +80,11 @@ export function Scanner({
           status={camera.status}
           capture={capture}
           onRestartCamera={camera.restartCamera}
-          onSubmitBarcode={captureOptions.previousScan ? undefined : lookup.lookUpBarcode}
+          barcodeEntry={captureOptions.previousScan ? undefined : barcodeEntry}
         />
+        {barcodeSheet}
       </Screen>
     );
-  }
-
-  function submitTypedBarcode(barcode: string): void {
-    setIsTypingBarcode(false);
-    void lookup.lookUpBarcode(barcode);
   }
 
   const isLabelMode = mode === 'label';
@@ -95,6 +113,7 @@ export function Scanner({
         </Column>
       ) : (
         <>
+          {isLabelMode && <RemainingCallsNotice />}
           <Viewfinder mode={mode} />
           {(isLabelMode && photoTray) || modeSelector}
           {isLabelMode ? (
@@ -105,19 +124,13 @@ export function Scanner({
                 label="Type the barcode"
                 icon="keyboard-outline"
                 variant="secondary"
-                onPress={() => setIsTypingBarcode(true)}
+                onPress={barcodeEntry.onOpenSheet}
               />
             </Row>
           )}
         </>
       )}
-      <Sheet
-        title="Type the barcode"
-        isOpen={isTypingBarcode}
-        onClose={() => setIsTypingBarcode(false)}
-      >
-        <BarcodeForm autoFocus onSubmit={submitTypedBarcode} />
-      </Sheet>
+      {barcodeSheet}
     </Screen>
   );
 }

@@ -30,7 +30,7 @@ export function Viewfinder({ mode }: { mode: ScanMode }): ReactNode {
 const styles = StyleSheet.create({
   container: { pointerEvents: 'none' },
   frame: { flex: 1, borderWidth: 3, borderRadius: radii.sheet, borderCurve: 'continuous' },
-  barcode: { width: '84%', maxHeight: 190 },
+  barcode: { width: '96%', maxHeight: 230 },
   label: { width: '96%', maxHeight: 380 },
   hint: {
     maxWidth: 270,

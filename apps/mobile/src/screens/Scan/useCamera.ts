@@ -9,6 +9,8 @@ export type CameraStatus =
 
 export interface CameraControl {
   status: CameraStatus;
+  /** False without the permission, and after a failure to start. */
+  isAvailable: boolean;
   /** Null while the camera must not be mounted. */
   cameraProps: CameraProps | null;
   isTorchOn: boolean;
@@ -40,6 +42,7 @@ export function useCamera(): CameraControl {
   }
 
   const status = getStatus();
+  const isRunning = status === 'starting' || status === 'ready';
   const { isTorchOn } = state;
   const cameraProps = {
     ref: cameraRef,
@@ -50,7 +53,8 @@ export function useCamera(): CameraControl {
 
   return {
     status,
-    cameraProps: status === 'starting' || status === 'ready' ? cameraProps : null,
+    isAvailable: isRunning || status === 'stopped',
+    cameraProps: isRunning ? cameraProps : null,
     isTorchOn,
     toggleTorch: () => setState({ ...state, isTorchOn: !isTorchOn }),
     restartCamera: () => setState(INITIAL_STATE),

@@ -5,6 +5,7 @@ import { ApiError, hasErrorCode } from '../../api/ApiError';
 import { requestLabelReading } from '../../api/labels';
 import type { Session } from '../../runtime/session';
 import type { TextRecognizer } from '../../services/textRecognition';
+import { getEntitlement } from '../subscription/entitlement';
 import { isServerUnavailable } from './serverErrors';
 
 /** The upload and the reading together get this long before the device reads the photos. */
@@ -67,11 +68,6 @@ async function readOnDevice(
   return { ingredientsText: text, incompleteCause: 'device_ocr', uncertainRanges: [] };
 }
 
-function hasKnownAllowance({ account, clock }: Session): boolean {
-  const { remainingCallCount, quotaResetsAt } = account.state.getState();
-  return remainingCallCount !== 0 || clock.getNowMs() >= quotaResetsAt;
-}
-
 /**
  * Reads the photos on the server, or else on the device. The cause is `not_read` if neither could.
  * Rejects with `ai_quota_exceeded` when no call is left, also offline.
@@ -91,7 +87,7 @@ export async function readLabelPhotos(
       return createEmptyReading(hasAllPhotos ? 'no_text' : 'not_read');
     }
     if (!isServerUnavailable(error)) throw error;
-    if (!hasKnownAllowance(session)) throw new ApiError('ai_quota_exceeded');
+    if (getEntitlement(session).remainingCallCount === 0) throw new ApiError('ai_quota_exceeded');
     return hasAllPhotos ? readOnDevice(photoUris, options) : createEmptyReading('not_read');
   }
 }
