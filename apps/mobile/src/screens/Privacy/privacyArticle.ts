@@ -53,6 +53,11 @@ export const PRIVACY_ARTICLE: Article = {
           title: 'Dictation and maps',
           text: 'Your phone’s speech service may send what you dictate to Apple or Google. They also supply the map that you look at.',
         },
+        {
+          icon: 'credit-card-outline',
+          title: 'Buying Premium',
+          text: 'Apple takes the payment and receives a random number that stands for your account. We never see your card details.',
+        },
       ],
     },
     {
