@@ -110,6 +110,17 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'pattern-detail-excluded',
+    account: PREMIUM_ACCOUNT,
+    async runSteps(page) {
+      await openPatterns(page);
+      await pressButton(page, /^Milk, a possible link/);
+      await pressButton(page, 'Add to foods I avoid');
+      await pressButton(page, 'On your avoid list');
+      await waitForText(page, 'point out ticked foods');
+    },
+  },
+  {
     name: 'pattern-summary-ready',
     account: PREMIUM_ACCOUNT,
     async runSteps(page) {

@@ -14,7 +14,7 @@ import {
 } from './diaryContent';
 
 export const HISTORY_DAY_COUNT = 92;
-const RANDOM_SEED = 6;
+const RANDOM_SEED = 13;
 /** Days before today without any entry. */
 const SKIPPED_DAYS = [23, 24, 47, 48, 72];
 const UNRELATED_REACTION_PROBABILITY = 0.25;
@@ -77,7 +77,7 @@ function createToday(nowMs: number): DiaryEntryFields[] {
   const plannedEntries = [
     ['meal', getEarlyTime(7.5, 50), 'Two poached eggs on gluten-free toast with spinach'],
     ['drink', getEarlyTime(9.25, 20), 'Black coffee'],
-    ['meal', addHours(dayStart, 12.75), 'Eight pieces of salmon sushi with soy sauce'],
+    ['meal', addHours(dayStart, 12.75), '12 pieces of salmon sushi with soy sauce'],
     ['meal', addHours(dayStart, 16), 'A handful of almonds'],
     ['meal', addHours(dayStart, 19.25), 'Roast chicken with potatoes, carrots and parsnips'],
   ] as const;

@@ -1,4 +1,4 @@
-import { intersection, median, orderBy } from 'es-toolkit';
+import { intersection, median, orderBy, uniqBy } from 'es-toolkit';
 import { getPhraseKey } from '../foods';
 import type { Association } from './associations';
 import { getDelaysMs, LONG_LAG_MS } from './exposures';
@@ -63,10 +63,12 @@ function groupAssociations(rankedAssociations: Association[]): AssociationGroup[
   return groups;
 }
 
-/** Omits the tags of the group's own ingredients, such as "dairy" beside "milk". */
+/** Omits repeated names, and tags of the group's own ingredients, such as "dairy" beside "milk". */
 function getMergedTriggers(group: AssociationGroup): Trigger[] {
   const triggers = group.map(({ trigger }) => trigger);
-  return triggers.slice(1).filter(({ id }) => !triggers.some((trigger) => hasTag(trigger, id)));
+  return uniqBy(triggers, ({ name }) => getPhraseKey(name))
+    .slice(1)
+    .filter(({ id }) => !triggers.some((trigger) => hasTag(trigger, id)));
 }
 
 /** Returns the results of one symptom in display order. */

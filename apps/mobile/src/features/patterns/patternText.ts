@@ -1,10 +1,11 @@
 import { toLocalDay } from '@platesift/domain/diary';
-import type {
-  Evidence,
-  FrequentTrigger,
-  PatternResult,
-  PatternWindow,
-  SymptomAnalysis,
+import {
+  type Evidence,
+  type FrequentTrigger,
+  getResultTriggers,
+  type PatternResult,
+  type PatternWindow,
+  type SymptomAnalysis,
 } from '@platesift/domain/patterns';
 import { millisecondsInHour } from 'date-fns/constants';
 import { groupBy, upperFirst } from 'es-toolkit';
@@ -14,6 +15,7 @@ import { formatCount, joinWords } from '@/format/words';
 import type { Tone } from '@/theme/colors';
 
 export const MAX_SEVERITY = 5;
+const MAX_TITLE_NAME_COUNT = 3;
 
 export const EVIDENCE_BADGES: Record<Evidence, { label: string; tone: Tone }> = {
   stronger: { label: 'Stronger evidence', tone: 'accent' },
@@ -36,11 +38,22 @@ export function formatMedianDelay({ medianDelayMs }: PatternResult): string {
   return hours < 1 ? '< 1 h' : `${formatNumber(hours)} h`;
 }
 
-/** Returns null when `result` has no merged triggers. */
-export function describeMergedTriggers({ mergedTriggers }: PatternResult): string | null {
-  if (mergedTriggers.length === 0) return null;
-  const names = mergedTriggers.map(({ name }) => name);
-  return `Could also be ${joinWords(names, 'or')}, from the same meals.`;
+function getTriggerNames(result: PatternResult): string[] {
+  return getResultTriggers(result).map(({ name }) => name);
+}
+
+/** Gives merged triggers equal weight, as in "Coffee or milk". */
+export function formatResultTitle(result: PatternResult): string {
+  return upperFirst(joinWords(getTriggerNames(result).slice(0, MAX_TITLE_NAME_COUNT), 'or'));
+}
+
+/** Returns null when `result` has one trigger. Names the triggers that the title omits. */
+export function describeMergedTriggers(result: PatternResult): string | null {
+  const names = getTriggerNames(result);
+  if (names.length === 1) return null;
+  const otherNames = names.slice(MAX_TITLE_NAME_COUNT);
+  const combination = otherNames.length > 0 ? `with ${joinWords(otherNames)}` : 'together';
+  return `You have these ${combination}, so they can’t be told apart.`;
 }
 
 /** Returns one row per value of `daysPerWeek`, in the order of `triggers`. */

@@ -31,7 +31,7 @@ export function BarRow({ label, ratio, valueLabel, color = 'accent' }: BarRowPro
 
   return (
     <Row gap="sm" accessible>
-      <Text variant="detail" color="mutedText" style={styles.label}>
+      <Text variant="detail" color="mutedText" numberOfLines={2} style={styles.label}>
         {label}
       </Text>
       <View aria-hidden style={styles.bar}>

@@ -1,13 +1,13 @@
-import { findResult, listOccurrences, type Trigger } from '@platesift/domain/patterns';
+import { findResult, listOccurrences } from '@platesift/domain/patterns';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/buttons/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { CardList } from '@/components/lists/CardList';
 import type { StackScreenProps } from '@/navigation/routes';
+import { ExclusionControl } from './ExclusionControl';
 import { OccurrenceCard } from './OccurrenceCard';
 import { ResultOverview } from './ResultOverview';
-import { useExclusionAction } from './useExclusionAction';
 import { usePatternAnalysis } from './usePatternAnalysis';
 
 const TITLE = 'Possible link';
@@ -38,7 +38,14 @@ export function PatternDetailScreen({
       title={TITLE}
       layout="bleed"
       onBack={navigation.goBack}
-      footer={result.evidence === 'stronger' && <ExclusionButton trigger={result.trigger} />}
+      footer={
+        result.evidence === 'stronger' && (
+          <ExclusionControl
+            result={result}
+            renderButton={(action) => <Button {...action} variant="secondary" />}
+          />
+        )
+      }
     >
       <CardList
         data={listOccurrences(result)}
@@ -48,8 +55,4 @@ export function PatternDetailScreen({
       />
     </Screen>
   );
-}
-
-function ExclusionButton({ trigger }: { trigger: Trigger }): ReactNode {
-  return <Button {...useExclusionAction(trigger)} variant="secondary" />;
 }

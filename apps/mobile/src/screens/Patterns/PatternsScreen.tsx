@@ -55,9 +55,7 @@ export function PatternsScreen({ navigation }: StackScreenProps<'Patterns'>): Re
         />
       }
       footer={
-        hasEnoughData && (
-          <Button label="AI summary" icon="creation" variant="secondary" onPress={openSummary} />
-        )
+        <Button label="AI summary" icon="creation" variant="secondary" onPress={openSummary} />
       }
     >
       <CardList
@@ -82,7 +80,7 @@ export function PatternsScreen({ navigation }: StackScreenProps<'Patterns'>): Re
             icon="chart-timeline-variant"
             tone="accent"
             title={`Log at least ${MIN_REACTION_COUNT} reactions to see patterns.`}
-            message={`You have ${formatCount(analysis.reactions.length, 'reaction')} in the last ${windowDays} days. Log your meals too, on good days as well as bad.`}
+            message={`The last ${windowDays} days have ${formatCount(analysis.reactions.length, 'reaction')}. Log your meals too, even on good days.`}
             action={{
               label: 'Add an entry',
               onPress: () => navigation.popTo('Tabs', { screen: 'Log' }),

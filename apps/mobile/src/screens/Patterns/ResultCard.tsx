@@ -1,5 +1,5 @@
-import { formatInlineSymptom, type PatternResult, type Trigger } from '@platesift/domain/patterns';
-import { compact, upperFirst } from 'es-toolkit';
+import { formatInlineSymptom, type PatternResult } from '@platesift/domain/patterns';
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { InlineButton } from '@/components/buttons/InlineButton';
@@ -15,10 +15,11 @@ import {
   EVIDENCE_BADGES,
   formatCoCount,
   formatLift,
+  formatResultTitle,
 } from '@/features/patterns/patternText';
 import { spacing } from '@/theme/tokens';
+import { ExclusionControl } from './ExclusionControl';
 import { LiftChart } from './LiftChart';
-import { useExclusionAction } from './useExclusionAction';
 
 interface ResultCardProps {
   result: PatternResult;
@@ -26,7 +27,7 @@ interface ResultCardProps {
 }
 
 export function ResultCard({ result, onPress }: ResultCardProps): ReactNode {
-  const title = upperFirst(result.trigger.name);
+  const title = formatResultTitle(result);
   const badge = EVIDENCE_BADGES[result.evidence];
   const counts = `Before ${formatCoCount(result)} reactions · lift ${formatLift(result.lift)}`;
   const mergedNote = describeMergedTriggers(result);
@@ -54,16 +55,15 @@ export function ResultCard({ result, onPress }: ResultCardProps): ReactNode {
         <LiftChart result={result} />
         {mergedNote && <Text variant="detail">{mergedNote}</Text>}
       </Touchable>
-      {result.evidence === 'stronger' && <ExclusionButton trigger={result.trigger} />}
+      {result.evidence === 'stronger' && (
+        <View style={styles.action}>
+          <ExclusionControl
+            result={result}
+            renderButton={(action) => <InlineButton {...action} />}
+          />
+        </View>
+      )}
     </ListGroup>
-  );
-}
-
-function ExclusionButton({ trigger }: { trigger: Trigger }): ReactNode {
-  return (
-    <View style={styles.action}>
-      <InlineButton {...useExclusionAction(trigger)} />
-    </View>
   );
 }
 

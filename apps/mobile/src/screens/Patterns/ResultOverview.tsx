@@ -5,7 +5,6 @@ import {
   isGlutenSource,
   type PatternResult,
 } from '@platesift/domain/patterns';
-import { upperFirst } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/layout/Card';
 import { Column } from '@/components/layout/Column';
@@ -19,6 +18,7 @@ import {
   formatCoCount,
   formatLift,
   formatMedianDelay,
+  formatResultTitle,
   PATTERN_DISCLAIMER,
 } from '@/features/patterns/patternText';
 import { formatNumber } from '@/format/numbers';
@@ -46,8 +46,9 @@ export function ResultOverview({ result }: { result: PatternResult }): ReactNode
     <Column>
       <Card tone={tone} gap="xs">
         <Text variant="headline" color={tone} role="heading">
-          {`${upperFirst(trigger.name)} and ${symptom}`}
+          {formatResultTitle(result)}
         </Text>
+        <Text variant="bodyStrong" color={tone}>{`Often before ${symptom}`}</Text>
         <Text variant="detail" color={tone}>
           {EVIDENCE_EXPLANATIONS[evidence]}
         </Text>

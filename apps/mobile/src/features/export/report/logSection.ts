@@ -76,7 +76,7 @@ export function renderLog(entries: ExportedEntry[]): Html {
       <p>Nothing was logged in this period.</p>`;
   const entriesByDay = groupBy(entries, ({ dayIndex }) => toLocalDay(dayIndex));
 
-  return html`<section class="log">
+  return html`<section>
     <h2>Day by day</h2>
     ${Object.entries(entriesByDay).map(([day, dayEntries]) => renderDay(day, dayEntries))}
   </section>`;

@@ -6,13 +6,13 @@ import {
   type PatternResult,
 } from '@platesift/domain/patterns';
 import type { DietSettings } from '@platesift/domain/records';
-import { upperFirst } from 'es-toolkit';
 import {
   describeMergedTriggers,
   EVIDENCE_BADGES,
   formatCoCount,
   formatLift,
   formatMedianDelay,
+  formatResultTitle,
   groupFrequentTriggers,
   PATTERN_DISCLAIMER,
 } from '@/features/patterns/patternText';
@@ -23,9 +23,7 @@ function renderResultRow(result: PatternResult): Html {
   const { label, tone } = EVIDENCE_BADGES[result.evidence];
   return html`<tr>
     <td>${result.symptom}</td>
-    <td>
-      <b>${upperFirst(result.trigger.name)}</b> <small>${describeMergedTriggers(result)}</small>
-    </td>
+    <td><b>${formatResultTitle(result)}</b> <small>${describeMergedTriggers(result)}</small></td>
     <td>${formatCoCount(result)} (${formatPercent(result.coCount / result.reactions.length)})</td>
     <td>${formatPercent(result.baselineProbability)}</td>
     <td>${formatLift(result.lift)}</td>

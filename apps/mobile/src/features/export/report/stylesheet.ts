@@ -33,7 +33,7 @@ export const STYLESHEET: Html = {
     .panel svg { display: block; margin: 6px 0 2px; }
     .total { font-size: 20px; font-weight: 600; }
     .badge { padding: 2px 7px; border-radius: 9px; font-size: 10px; font-weight: 600; white-space: nowrap; }
-    .log { break-before: page; }
+    section.columns { gap: 28px; }
     .day { margin-bottom: 12px; }
     .day .row { padding: 4px 8px; border-radius: 6px; background: var(--surface); }
     .day td { padding: 3px 0 3px 8px; border-color: var(--surface); }
