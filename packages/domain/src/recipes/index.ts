@@ -32,6 +32,7 @@ export { type UnitSystem, unitSystemSchema } from './quantities/units';
 export { createRecipeFields } from './recipeFields';
 export { scaleRecipe } from './scaling';
 export { getRecipeSensitivities } from './sensitivities';
+export { findStepIngredients } from './steps/stepIngredients';
 export { findStepTimers, formatCountdown, formatTimerDuration } from './steps/timers';
 export {
   addPantryItems,

@@ -31,7 +31,7 @@ export function GlutenCheck({ assessment, onSubstitute }: GlutenCheckProps): Rea
 
   return (
     <Card tone={tone} padding="none" gap="none">
-      <Notice tone={tone} icon={icon} message={assessment.note} />
+      <Notice tone={tone} icon={icon} message={assessment.note.replaceAll('. ', '.\n')} />
       {substitutionChips.length > 0 && (
         <Column style={styles.substitutions}>
           <ChipGroup>{substitutionChips}</ChipGroup>

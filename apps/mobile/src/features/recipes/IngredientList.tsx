@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native';
 import { CheckRow } from '@/components/lists/CheckRow';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { Text } from '@/components/text/Text';
+import { useErrorSnackbar } from '@/features/errors/useErrorSnackbar';
 import { useSession } from '@/features/session/sessionContext';
 import { toggleRecipeIngredient } from '@/stores/recipes/recipeActions';
 import type { ColorName } from '@/theme/colors';
 import { spacing } from '@/theme/tokens';
-import { useErrorSnackbar } from './useErrorSnackbar';
 import type { StoredRecipe } from './useRecipe';
 
 const COLOR_BY_FINDING_KIND: Record<RecipeFinding['kind'], ColorName> = {

@@ -12,7 +12,7 @@ export function RecipeNotFound(): ReactNode {
         icon="chef-hat"
         tone="neutral"
         title="This recipe is no longer here"
-        message="It may have been deleted on another device."
+        message="It was deleted on another device, or replaced by newer suggestions."
         action={{
           label: 'Go to Recipes',
           onPress: () => navigation.popTo('Tabs', { screen: 'Recipes' }),

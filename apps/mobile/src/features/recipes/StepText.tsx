@@ -11,5 +11,7 @@ export function StepText({ step, variant }: { step: string; variant?: TextVarian
     end,
     tone: 'primary',
   }));
-  return <HighlightedText text={step} highlights={highlights} variant={variant} />;
+  // A no-break space keeps each number on the same line as its unit.
+  const text = step.replace(/(?<=\d) /g, '\u00A0');
+  return <HighlightedText text={text} highlights={highlights} variant={variant} />;
 }

@@ -1,7 +1,7 @@
+import { useErrorSnackbar } from '@/features/errors/useErrorSnackbar';
 import { useSession } from '@/features/session/sessionContext';
 import { useStoredValue } from '@/features/session/useStoredValue';
 import type { StoredValueDefinition } from '@/stores/valueStore';
-import { useErrorSnackbar } from './useErrorSnackbar';
 
 /** Like `useState`, for a value that is stored on the device. */
 export function usePreference<Value>(

@@ -62,7 +62,7 @@ function CookMode({
       }
       footer={
         <>
-          <RunningTimers />
+          <RunningTimers openRecipeId={recipe.id} />
           <ButtonRow>
             <Button
               label="Previous"

@@ -1,6 +1,8 @@
-import { findStepTimers } from '@platesift/domain/recipes';
-import { uniq } from 'es-toolkit';
+import { findStepIngredients, findStepTimers } from '@platesift/domain/recipes';
+import { uniq, upperFirst } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { Chip } from '@/components/chips/Chip';
+import { ChipGroup } from '@/components/chips/ChipGroup';
 import { Column } from '@/components/layout/Column';
 import { Text } from '@/components/text/Text';
 import { StepText } from '@/features/recipes/StepText';
@@ -24,6 +26,7 @@ export function CookStep({ scaledRecipe, step, stepIndex }: CookStepProps): Reac
     stepIndex,
     durationSeconds,
   }));
+  const ingredients = findStepIngredients(scaledRecipe, step);
   useAnnouncement(step);
 
   return (
@@ -37,6 +40,13 @@ export function CookStep({ scaledRecipe, step, stepIndex }: CookStepProps): Reac
         </Text>
       </Column>
       <StepText step={step} variant="headline" />
+      {ingredients.length > 0 && (
+        <ChipGroup>
+          {ingredients.map(({ name, qty }, index) => (
+            <Chip key={index} tone="neutral" label={`${upperFirst(name)} · ${qty}`} />
+          ))}
+        </ChipGroup>
+      )}
       {timerSources.length > 0 && <TimerButtons sources={timerSources} />}
     </Column>
   );

@@ -35,7 +35,7 @@ export function NearestRecipesSheet({ onClose }: { onClose: () => void }): React
                 key={recipeId}
                 {...getCategoryIcon(draft)}
                 title={draft.title}
-                subtitle={summary}
+                subtitle={summary.replace('. ', '.\n')}
                 hasChevron
                 onPress={() => openSuggestion(recipeId)}
               />

@@ -7,7 +7,7 @@ import { Chip } from '@/components/chips/Chip';
 import { ChipGroup } from '@/components/chips/ChipGroup';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { SwitchRow } from '@/components/lists/SwitchRow';
-import { useErrorSnackbar } from '@/features/recipes/useErrorSnackbar';
+import { useErrorSnackbar } from '@/features/errors/useErrorSnackbar';
 import { useSession } from '@/features/session/sessionContext';
 import { toggleDraftItem, updateDraftItem } from '@/stores/pantry/pantryDraft';
 
@@ -23,6 +23,7 @@ export function PantryItems({ items }: { items: FoodReference[] }): ReactNode {
           <Chip
             key={getPantryItemKey(item)}
             label={upperFirst(item.name)}
+            tone={markableItems.includes(item) && !item.isGlutenFree ? 'warning' : 'neutral'}
             onRemove={() => toggleDraftItem(session, item).catch(showError)}
           />
         ))}

@@ -2,13 +2,13 @@ import { parsePantryText } from '@platesift/domain/recipes';
 import { type FoodReference, MAX_FOOD_NAME_LENGTH } from '@platesift/domain/records';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Button } from '@/components/buttons/Button';
+import { useSnackbar } from '@/components/feedback/SnackbarProvider';
 import { Screen } from '@/components/layout/Screen';
 import { SectionHeading } from '@/components/text/SectionHeading';
-import { useSnackbar } from '@/components/feedback/SnackbarProvider';
 import { useAsyncAction } from '@/features/errors/useAsyncAction';
+import { useErrorSnackbar } from '@/features/errors/useErrorSnackbar';
 import { FoodAutocomplete } from '@/features/foods/FoodAutocomplete';
 import { RecipeFilterChips } from '@/features/recipes/RecipeFilterChips';
-import { useErrorSnackbar } from '@/features/recipes/useErrorSnackbar';
 import { useSession } from '@/features/session/sessionContext';
 import { useProfile } from '@/features/session/useRecords';
 import { useStoredValue } from '@/features/session/useStoredValue';
@@ -31,6 +31,7 @@ export function PantryScreen({ navigation }: StackScreenProps<'Pantry'>): ReactN
   const showSnackbar = useSnackbar();
   const showError = useErrorSnackbar();
   const [typedText, setTypedText] = useState('');
+  const [autocompleteKey, setAutocompleteKey] = useState(0);
   const [isNearestSheetOpen, setIsNearestSheetOpen] = useState(false);
   const hasTypedItems = typedText.trim() !== '' && typedText.length <= MAX_FOOD_NAME_LENGTH;
 
@@ -45,8 +46,15 @@ export function PantryScreen({ navigation }: StackScreenProps<'Pantry'>): ReactN
     return addDraftItems(session, food.foodId ? [food] : parsePantryText(food.name));
   }
 
+  async function addTypedItems(): Promise<void> {
+    await addDraftItems(session, parsePantryText(typedText));
+    setTypedText('');
+    // A new key clears the autocomplete's text.
+    setAutocompleteKey(autocompleteKey + 1);
+  }
+
   const [suggestMeal, isSuggesting] = useAsyncAction(async () => {
-    if (hasTypedItems) await addDraftItems(session, parsePantryText(typedText));
+    if (hasTypedItems) await addTypedItems();
     const [suggestion] = await generateSuggestions(session, profile);
     if (!suggestion) showSnackbar({ status: 'error', message: NO_SUGGESTIONS_MESSAGE });
     else if (!suggestion.isCloseMatch) setIsNearestSheetOpen(true);
@@ -73,6 +81,7 @@ export function PantryScreen({ navigation }: StackScreenProps<'Pantry'>): ReactN
     >
       <PantryPhoto draft={draft} />
       <FoodAutocomplete
+        key={autocompleteKey}
         label="Add an ingredient"
         isLabelHidden
         placeholder="Type an ingredient, or a list"

@@ -4,6 +4,7 @@ import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { Card } from '@/components/layout/Card';
 import { RowContent } from '@/components/lists/RowContent';
 import { useAsyncAction } from '@/features/errors/useAsyncAction';
+import { RemainingCallsNotice } from '@/features/paywall/RemainingCallsNotice';
 import { usePickPhoto } from '@/features/photos/usePickPhoto';
 import type { PhotoSource } from '@/services/photoPicker';
 
@@ -21,7 +22,7 @@ export function PhotoPrompt({ onPhotoAdded, isDisabled }: PhotoPromptProps): Rea
   });
 
   return (
-    <Card gap="lg">
+    <Card>
       <RowContent
         icon="fridge-outline"
         tileSize={64}
@@ -46,6 +47,7 @@ export function PhotoPrompt({ onPhotoAdded, isDisabled }: PhotoPromptProps): Rea
           onPress={() => addPhoto('library')}
         />
       </ButtonRow>
+      <RemainingCallsNotice />
     </Card>
   );
 }

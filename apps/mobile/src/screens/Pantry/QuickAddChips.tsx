@@ -8,7 +8,7 @@ import { ChipGroup } from '@/components/chips/ChipGroup';
 import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
 import { SectionHeading } from '@/components/text/SectionHeading';
-import { useErrorSnackbar } from '@/features/recipes/useErrorSnackbar';
+import { useErrorSnackbar } from '@/features/errors/useErrorSnackbar';
 import { useSession } from '@/features/session/sessionContext';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import {

@@ -27,7 +27,7 @@ export function StaplesRow(): ReactNode {
     <>
       <ListGroup>
         <ListRow
-          icon="shaker-outline"
+          icon="cupboard-outline"
           title="Staples"
           subtitle={`${formatCount(staples.length, 'thing')} you always have`}
           onPress={() => setIsSheetOpen(true)}

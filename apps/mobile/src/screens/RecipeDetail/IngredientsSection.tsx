@@ -25,7 +25,7 @@ interface IngredientsSectionProps {
   servings: number;
 }
 
-/** The ingredients, preceded by their gluten check and sensitivity notes. */
+/** The ingredients with their gluten check and sensitivity notes. */
 export function IngredientsSection({ recipe, servings }: IngredientsSectionProps): ReactNode {
   const session = useSession();
   const profile = useProfile();
@@ -39,12 +39,13 @@ export function IngredientsSection({ recipe, servings }: IngredientsSectionProps
   });
 
   const assessment = assessRecipe(recipe, profile);
+  const { excludedIngredients, fodmapNotes } = getRecipeSensitivities(recipe, profile);
   const isMetric = unitSystem === 'metric';
 
   return (
     <>
       <GlutenCheck assessment={assessment} onSubstitute={substituteIngredient} />
-      <SensitivityNotes {...getRecipeSensitivities(recipe, profile)} />
+      <SensitivityNotes excludedIngredients={excludedIngredients} fodmapNotes={[]} />
       <SectionHeading
         title={`Ingredients · ${formatIngredientCount(recipe)}`}
         action={{
@@ -55,6 +56,7 @@ export function IngredientsSection({ recipe, servings }: IngredientsSectionProps
       />
       <IngredientList scaledRecipe={scaledRecipe} findings={assessment.findings} />
       <ShoppingListButton scaledRecipe={scaledRecipe} />
+      <SensitivityNotes excludedIngredients={[]} fodmapNotes={fodmapNotes} />
     </>
   );
 }

@@ -63,7 +63,7 @@ export function RecipeDetail({
       }
       footer={
         <>
-          <RunningTimers />
+          <RunningTimers openRecipeId={recipe.id} />
           <ButtonRow>
             {footerAction}
             <Button

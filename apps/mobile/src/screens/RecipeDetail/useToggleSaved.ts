@@ -2,7 +2,7 @@ import { hasUserContent } from '@platesift/domain/recipes';
 import { useEffect, useRef } from 'react';
 import { useSnackbar } from '@/components/feedback/SnackbarProvider';
 import { useAsyncAction } from '@/features/errors/useAsyncAction';
-import { useErrorSnackbar } from '@/features/recipes/useErrorSnackbar';
+import { useErrorSnackbar } from '@/features/errors/useErrorSnackbar';
 import type { StoredRecipe } from '@/features/recipes/useRecipe';
 import { useSaveWithinLimit } from '@/features/recipes/useSaveWithinLimit';
 import { useSession } from '@/features/session/sessionContext';

@@ -1,10 +1,10 @@
 import { FREE_SAVED_RECIPE_LIMIT } from '@platesift/domain/tiers';
 import type { ReactNode } from 'react';
+import { Column } from '@/components/layout/Column';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
-import { Column } from '@/components/layout/Column';
 import { Text } from '@/components/text/Text';
-import { useAccount } from '@/features/session/sessionContext';
+import { useEntitlement } from '@/features/subscription/useEntitlement';
 import { useAppNavigation } from '@/navigation/routes';
 
 interface RecipeListFooterProps {
@@ -14,7 +14,7 @@ interface RecipeListFooterProps {
 
 export function RecipeListFooter({ savedCount, unsavedCount }: RecipeListFooterProps): ReactNode {
   const navigation = useAppNavigation();
-  const { tier } = useAccount();
+  const { tier } = useEntitlement();
 
   return (
     <Column>

@@ -85,14 +85,14 @@ export function RecipesScreen(): ReactNode {
               icon="magnify"
               tone="neutral"
               title="No recipes match"
-              message="Try another title or ingredient, or fewer filters."
+              message="Try another word, or fewer filters."
               secondaryAction={{ label: 'Show all recipes', onPress: clearSearchAndFilters }}
             />
           ) : (
             <EmptyState
               icon="chef-hat"
               title="Saved recipes appear here."
-              message="Keep the ideas you like, or add your own. Each one is checked for gluten and works offline."
+              message="Each one is checked for gluten, and ready to cook without a connection."
               secondaryAction={{
                 label: 'Add your own recipe',
                 onPress: () => setIsAddSheetOpen(true),

@@ -12,7 +12,7 @@ import { ListGroup } from '@/components/lists/ListGroup';
 import { SwipeRow } from '@/components/lists/SwipeRow';
 import { SectionHeading } from '@/components/text/SectionHeading';
 import { useAsyncAction } from '@/features/errors/useAsyncAction';
-import { useErrorSnackbar } from '@/features/recipes/useErrorSnackbar';
+import { useErrorSnackbar } from '@/features/errors/useErrorSnackbar';
 import { useSession } from '@/features/session/sessionContext';
 import { useRecords } from '@/features/session/useRecords';
 import { formatCount } from '@/format/words';

@@ -14,6 +14,7 @@ import { FREE_SAVED_RECIPE_LIMIT } from '@platesift/domain/tiers';
 import { omit } from 'es-toolkit';
 import type { Session } from '../../runtime/session';
 import type { LocalRecord } from '../localRecord';
+import { getEntitlement } from '../subscription/entitlement';
 import { findSuggestionDraft, setSuggestionDraft, SUGGESTION_BATCH } from './suggestions';
 
 export interface RecipeEdit {
@@ -39,7 +40,7 @@ export function findRecipe(session: Session, recipeId: string): RecipeFields | u
 
 /** True when saving `recipeId`, or a new recipe without it, would pass the free tier's limit. */
 export function exceedsRecipeLimit(session: Session, recipeId?: string): boolean {
-  if (session.account.state.getState().tier === 'premium') return false;
+  if (getEntitlement(session).tier === 'premium') return false;
   const savedRecipes = [...getRecords(session).values()].filter(({ saved }) => saved);
   const isAlreadySaved = savedRecipes.some(({ id }) => id === recipeId);
   return !isAlreadySaved && savedRecipes.length >= FREE_SAVED_RECIPE_LIMIT;

@@ -15,20 +15,24 @@ import { useCurrentSecondMs } from './useCurrentSecondMs';
 import { useTimerActions } from './useTimerActions';
 
 /** Lists the timers of all recipes, two in a row. Pressing one opens its step. */
-export function RunningTimers(): ReactNode {
+export function RunningTimers({ openRecipeId }: { openRecipeId?: string }): ReactNode {
   const timers = useStoredValue(COOKING_TIMERS);
   if (timers.length === 0) return null;
 
   return (
     <Row gap="sm" isWrapping>
       {timers.map((timer) => (
-        <TimerCard key={`${getTimerId(timer)}:${timer.endsAt}`} timer={timer} />
+        <TimerCard
+          key={`${getTimerId(timer)}:${timer.endsAt}`}
+          timer={timer}
+          hasTitle={timer.recipeId !== openRecipeId}
+        />
       ))}
     </Row>
   );
 }
 
-function TimerCard({ timer }: { timer: CookingTimer }): ReactNode {
+function TimerCard({ timer, hasTitle }: { timer: CookingTimer; hasTitle: boolean }): ReactNode {
   const navigation = useAppNavigation();
   const { stopTimer } = useTimerActions();
   const remainingMs = timer.endsAt - useCurrentSecondMs();
@@ -46,7 +50,8 @@ function TimerCard({ timer }: { timer: CookingTimer }): ReactNode {
             {formatCountdown(remainingMs)}
           </Text>
           <Text variant="caption" color="primary" numberOfLines={1}>
-            Step {stepNumber} · {timer.recipeTitle}
+            Step {stepNumber}
+            {hasTitle && ` · ${timer.recipeTitle}`}
           </Text>
         </Touchable>
         <IconButton

@@ -1,8 +1,8 @@
+import { useErrorSnackbar } from '@/features/errors/useErrorSnackbar';
 import { useSession } from '@/features/session/sessionContext';
 import { playHaptic } from '@/hooks/haptics';
 import { useServices } from '@/services/servicesContext';
 import { deleteTimer, getTimerId, saveTimer, type TimerSource } from '@/stores/recipes/timers';
-import { useErrorSnackbar } from '../useErrorSnackbar';
 
 interface TimerActions {
   /** Restarts the timer of `source` if it exists. `TimerWatcher` schedules the notification. */

@@ -1,5 +1,5 @@
 import { useSnackbar } from '@/components/feedback/SnackbarProvider';
-import { getErrorMessage } from '@/features/errors/getErrorMessage';
+import { getErrorMessage } from './getErrorMessage';
 
 /** Returns a rejection handler for toggles, where `useAsyncAction` would ignore rapid presses. */
 export function useErrorSnackbar(): (error: unknown) => void {

@@ -1,0 +1,268 @@
+import type { ProfileFields } from '@platesift/domain/records';
+import { screen } from '@testing-library/react-native';
+import { getRecipeTitle, listRecipes, renderPantry, suggestMeal } from '../../../test/recipeSteps';
+import type { TestApp } from '../../../test/renderApp';
+import { respondWithError } from '../../../test/runtime/fakes/FakeNetwork';
+import { enterText, openTab, pressButton, pressControl, submitText } from '../../../test/userSteps';
+
+function listItemNames() {
+  return screen
+    .queryAllByLabelText(/^Remove /)
+    .map(({ props }) => props.accessibilityLabel.replace('Remove ', ''));
+}
+
+async function restartOnPantry(app: TestApp) {
+  await app.restartApp();
+  await openTab('Recipes');
+  await pressButton('Cook with what you have');
+}
+
+describe('the pantry photo', () => {
+  it('adds its ingredients to the typed ones', async () => {
+    await renderPantry();
+    await submitText('Add an ingredient', 'leek, eggs');
+
+    await pressButton('Take a photo');
+
+    await screen.findByText(/Spotted 3 ingredients/);
+    expect(listItemNames()).toEqual(['Leek', 'Egg', 'Spinach', 'Potato']);
+  });
+
+  it('prompts for typing when it has no food', async () => {
+    const app = await renderPantry();
+    app.device.network.handleNextRequest('/ai/pantry', async () => ({
+      status: 200,
+      data: { ingredients: [] },
+    }));
+
+    await pressButton('Choose from library');
+
+    expect(
+      await screen.findByText('No food spotted. Type or tap what you have.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('is kept with the items after a failed request and a restart, and can be retried', async () => {
+    const app = await renderPantry();
+    app.device.network.handleNextRequest('/ai/pantry', respondWithError(500, 'internal_error'));
+    await submitText('Add an ingredient', 'leek');
+    await pressButton('Take a photo');
+    await screen.findByText(/having trouble/);
+
+    await restartOnPantry(app);
+    await pressButton('Read the photo');
+
+    await screen.findByText(/Spotted 3 ingredients/);
+    expect(listItemNames()).toEqual(['Leek', 'Egg', 'Spinach', 'Potato']);
+  });
+
+  it('leaves typing available after the paywall is declined', async () => {
+    await renderPantry({ usedCallCount: 10 });
+    await pressButton('Take a photo');
+    await pressButton('Close');
+    await screen.findByText(/You can still add ingredients yourself/);
+
+    await suggestMeal();
+
+    expect(screen.getByText(/Uses 4 of your ingredients/)).toBeOnTheScreen();
+  });
+});
+
+describe('the pantry items', () => {
+  it('come from a typed list, the autocomplete and the common items', async () => {
+    await renderPantry();
+
+    await submitText('Add an ingredient', '2 Tomatoes, zorblax');
+    await enterText('Add an ingredient', 'courg');
+    await pressButton('Add courgette');
+    await pressControl('checkbox', 'Carrot');
+
+    expect(listItemNames()).toEqual(['Tomato', 'Zorblax', 'Courgette', 'Carrot']);
+  });
+
+  it('include text that was typed but not added', async () => {
+    await renderPantry();
+    await enterText('Add an ingredient', 'eggs, potatoes, spinach');
+
+    await pressButton('Suggest a meal');
+
+    expect(await screen.findByText(/Uses 3 of your ingredients/)).toBeOnTheScreen();
+  });
+
+  it('start empty after a suggestion, with the previous items one press away', async () => {
+    await renderPantry();
+    await suggestMeal('eggs, leek, feta');
+    await pressButton('Back');
+    await pressButton('Back');
+    await pressButton('Cook with what you have');
+    expect(listItemNames()).toEqual([]);
+
+    await pressButton('All from last time');
+
+    expect(listItemNames()).toEqual(['Egg', 'Leek', 'Feta']);
+  });
+});
+
+describe('a suggestion', () => {
+  it('uses a staple that was selected before a restart', async () => {
+    const app = await renderPantry();
+    await pressButton(/^Staples/);
+    await submitText('Add a staple', 'cheddar');
+    await restartOnPantry(app);
+
+    await suggestMeal('eggs, potatoes, spinach');
+
+    expect(screen.getByRole('checkbox', { name: /Cheddar/ })).toBeChecked();
+  });
+
+  it('is replaced by the nearest recipes when there are too few items', async () => {
+    await renderPantry();
+    await submitText('Add an ingredient', 'zorblax');
+
+    await pressButton('Suggest a meal');
+
+    await screen.findByText('Nearest recipes');
+    expect(screen.getAllByText(/To buy: /)).toHaveLength(3);
+  });
+
+  it('is a different dish after Regenerate, and the same dish after going back', async () => {
+    await renderPantry();
+    const firstTitle = await suggestMeal();
+
+    await pressButton('Regenerate');
+    expect(getRecipeTitle()).not.toBe(firstTitle);
+    await pressButton('Previous idea');
+
+    expect(getRecipeTitle()).toBe(firstTitle);
+  });
+
+  it('does not overwrite the saved previous suggestion', async () => {
+    const app = await renderPantry();
+    const firstTitle = await suggestMeal();
+    await pressButton('Save recipe');
+
+    await pressButton('Regenerate');
+    await pressButton('Save recipe');
+
+    expect(listRecipes(app.session)).toMatchObject([
+      { title: firstTitle },
+      { title: getRecipeTitle() },
+    ]);
+  });
+
+  it('supports the shopping list, logging and cook mode offline without creating a recipe record', async () => {
+    const app = await renderPantry();
+    app.setConnected(false);
+    await suggestMeal();
+
+    await pressControl('checkbox', /Eggs/);
+    await pressButton(/to shopping list/);
+    await screen.findByText('Added to your shopping list');
+    await pressButton('I cooked this');
+    await screen.findByText('Last cooked: Today');
+    await pressButton('Start cooking');
+
+    expect(screen.getByText(/^Step 1 of/)).toBeOnTheScreen();
+    expect(listRecipes(app.session)).toEqual([]);
+  });
+
+  it('is deleted on leaving if it was saved and then unsaved', async () => {
+    const app = await renderPantry();
+    await suggestMeal();
+    await pressButton('Save recipe');
+    await pressButton('Unsave recipe');
+
+    await pressButton('Back');
+
+    expect(listRecipes(app.session)).toEqual([]);
+  });
+
+  it('is kept after unsaving if the user added a note', async () => {
+    const app = await renderPantry();
+    await suggestMeal();
+    await pressButton('Add a note or photo');
+    await enterText('Notes', 'More pepper.');
+    await pressButton('Save recipe');
+    await pressButton('Unsave recipe');
+
+    await pressButton('Back');
+
+    expect(listRecipes(app.session)).toMatchObject([{ saved: false, notes: 'More pepper.' }]);
+  });
+
+  it('uses an item that is marked as gluten-free', async () => {
+    await renderPantry();
+    await submitText('Add an ingredient', 'pasta');
+    await pressControl('switch', /Mine is gluten-free/);
+
+    await suggestMeal('tomatoes, garlic, basil');
+
+    expect(screen.getByRole('checkbox', { name: /Gluten-free pasta/ })).toBeChecked();
+  });
+
+  it('respects the selected filters', async () => {
+    await renderPantry();
+    await pressControl('checkbox', 'Vegetarian');
+
+    await suggestMeal('chicken, rice, peas, carrots, eggs');
+
+    expect(screen.queryByText(/chicken/i)).toBeNull();
+  });
+
+  it('names the items that were left out because of gluten', async () => {
+    await renderPantry();
+
+    await suggestMeal('pasta, eggs, potatoes, spinach');
+
+    expect(screen.getByText(/Left out because of gluten: pasta\./)).toBeOnTheScreen();
+  });
+});
+
+describe.each([
+  {
+    setting: 'dietType',
+    list: 'pasta, tomatoes, garlic, basil, mozzarella',
+    name: /^Pasta/,
+    allowing: { dietType: 'none' },
+    excluding: { dietType: 'strict' },
+  },
+  {
+    setting: 'eatsGlutenFreeOats',
+    list: 'gluten-free oats, milk, banana, yoghurt',
+    name: /oats/i,
+    allowing: { eatsGlutenFreeOats: true },
+    excluding: { eatsGlutenFreeOats: false },
+  },
+  {
+    setting: 'hasIbs',
+    list: 'eggs, potatoes, onion, spinach',
+    name: /^Onion/,
+    allowing: { hasIbs: false },
+    excluding: { hasIbs: true, fodmapGroups: ['fructans'] },
+  },
+  {
+    setting: 'excludedIngredients',
+    list: 'eggs, potatoes, spinach, cheddar',
+    name: /^Cheddar/,
+    allowing: {},
+    excluding: { excludedIngredients: [{ foodId: 'milk', name: 'milk' }] },
+  },
+] satisfies {
+  allowing: Partial<ProfileFields>;
+  excluding: Partial<ProfileFields>;
+  [field: string]: unknown;
+}[])('the profile’s $setting', ({ list, name, allowing, excluding }) => {
+  it.each([
+    [allowing, 1],
+    [excluding, 0],
+  ])(
+    `as %j gives a suggestion with %i ingredients matching ${name}`,
+    async (profile, expectedCount) => {
+      await renderPantry({ profile });
+
+      await suggestMeal(list);
+
+      expect(screen.queryAllByRole('checkbox', { name })).toHaveLength(expectedCount);
+    },
+  );
+});
