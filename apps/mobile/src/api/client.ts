@@ -25,6 +25,7 @@ interface ApiSession {
   /** Aborted at sign-out, after which all responses are discarded. */
   signal: AbortSignal;
   onUnauthorized(error: ApiError): void;
+  onPaymentRequired(error: ApiError): void;
   onAiRequestSettled(): void;
 }
 
@@ -57,6 +58,7 @@ export function createApiClient(
       const code = errorResponseSchema.safeParse(data).data?.code ?? 'invalid_response';
       const error = new ApiError(code, status);
       if (status === 401 || code === 'account_deleted') session?.onUnauthorized(error);
+      if (status === 402) session?.onPaymentRequired(error);
       throw error;
     }
 

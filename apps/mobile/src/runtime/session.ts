@@ -1,3 +1,4 @@
+import { inferEntitlementFields } from '@platesift/domain/tiers';
 import { limitAsync } from 'es-toolkit';
 import { fetchUser } from '../api/account';
 import { ApiError } from '../api/ApiError';
@@ -6,7 +7,9 @@ import { type Account, type AccountStore, createAccountStore } from '../stores/a
 import { loadPhotoStore, type PhotoStore } from '../stores/photoStore';
 import { createRecordEditor, type RecordEditor } from '../stores/recordEditor';
 import type { RecordStore } from '../stores/recordStore';
+import { submitPendingScans } from '../stores/scans/submissions';
 import { StorageWriteError } from '../stores/storageNamespace';
+import { resumeRefusedAnalyses } from '../stores/subscription/refusedAnalyses';
 import type { ValueStore } from '../stores/valueStore';
 import { listDirtyChanges } from '../sync/localChanges';
 import {
@@ -57,6 +60,7 @@ export async function createSession(options: SessionOptions): Promise<Session> {
     token,
     signal,
     onUnauthorized,
+    onPaymentRequired: ({ code }) => account.state.setState(inferEntitlementFields(code)),
     onAiRequestSettled: () => void refreshAccount(),
   });
   const account = createAccountStore(values, options.initialAccount);
@@ -80,6 +84,11 @@ export async function createSession(options: SessionOptions): Promise<Session> {
     getServerTimeMs: () => clock.getNowMs() + syncValues.getValue(SYNC_CHECKPOINT).clockOffsetMs,
     onEdit: () => void sync.requestRun(),
   });
+  const editableRecords = { ...editor, state: records.state };
+  // Retries the analyses and recipes that the free tier's limits refused.
+  account.state.subscribe(({ tier }, previous) => {
+    if (tier === 'premium' && previous.tier === 'free') void sync.requestRun();
+  });
 
   async function runSyncSteps(): Promise<void> {
     try {
@@ -87,7 +96,9 @@ export async function createSession(options: SessionOptions): Promise<Session> {
     } finally {
       // A failed upload fails the run, but never blocks a record.
       await syncRecords({ api, records, syncValues, clock });
+      if (account.state.getState().tier === 'premium') await resumeRefusedAnalyses(records);
       await requestAnalyses({ api, records, photos });
+      await submitPendingScans({ api, values, clock, records: editableRecords });
     }
   }
 
@@ -99,7 +110,7 @@ export async function createSession(options: SessionOptions): Promise<Session> {
   return {
     api,
     account,
-    records: { ...editor, state: records.state },
+    records: editableRecords,
     values,
     photos,
     sync,
