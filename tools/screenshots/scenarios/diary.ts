@@ -51,10 +51,10 @@ async function logMealOffline(page: Page): Promise<void> {
   await waitForText(page, 'not backed up yet');
 }
 
-/** The first sync belongs to the preview's sign-in, which precedes the launch. */
+/** The first two syncs belong to the preview's sign-in, which precedes the launch. */
 async function stallLaunchSync(page: Page): Promise<void> {
   await stallRequests(page, '/sync');
-  await page.route('**/sync', (route) => route.continue(), { times: 1 });
+  await page.route('**/sync', (route) => route.continue(), { times: 2 });
 }
 
 async function openReactionForm(page: Page): Promise<void> {

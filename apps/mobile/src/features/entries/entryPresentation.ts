@@ -18,7 +18,7 @@ export const ENTRY_TYPES: Record<EntryType, Presentation> = {
 export const GLUTEN_RISKS: Record<GlutenRisk, Presentation> = {
   high: { label: 'High gluten risk', icon: 'alert-octagon-outline', tone: 'danger' },
   possible: { label: 'Possible gluten', icon: 'alert-outline', tone: 'warning' },
-  unknown: { label: 'Gluten risk unknown', icon: 'help-circle-outline', tone: 'neutral' },
+  unknown: { label: 'Gluten unknown', icon: 'help-circle-outline', tone: 'neutral' },
   low: { label: 'Low gluten risk', icon: 'check', tone: 'primary' },
 };
 

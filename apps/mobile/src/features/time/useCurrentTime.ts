@@ -11,14 +11,17 @@ function subscribeToMinutes(clock: Clock, listener: () => void): () => void {
 
   function scheduleTick(): void {
     const delayMs = millisecondsInMinute - (clock.getNowMs() % millisecondsInMinute);
-    timer = setTimeout(() => {
-      scheduleTick();
-      listener();
-    }, delayMs);
+    timer = setTimeout(handleTick, delayMs);
+  }
+
+  function handleTick(): void {
+    clearTimeout(timer);
+    scheduleTick();
+    listener();
   }
 
   scheduleTick();
-  const subscription = AppState.addEventListener('change', listener);
+  const subscription = AppState.addEventListener('change', handleTick);
   return () => {
     clearTimeout(timer);
     subscription.remove();

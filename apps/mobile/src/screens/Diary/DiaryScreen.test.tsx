@@ -1,4 +1,4 @@
-import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { lightTheme } from '@/theme/colors';
 import { enterMeal, listEntries, logMeal, seedEntries, setClock } from '../../../test/diarySteps';
@@ -27,8 +27,6 @@ function renderHistory() {
     ),
   });
 }
-
-afterEach(() => jest.useRealTimers());
 
 describe('browsing', () => {
   it.each([
@@ -125,14 +123,14 @@ describe('time zones', () => {
   });
 
   it('moves to the new day when left open past midnight', async () => {
-    jest.useFakeTimers({ advanceTimers: true });
-    await renderSignedInApp({
-      configureDevice: setClock('2026-02-04T23:58+08:00', 'Asia/Singapore'),
-    });
+    const { device } = await renderSignedInApp();
 
-    await act(async () => jest.advanceTimersByTime(120_000));
+    setClock('2026-02-04T23:59:59+08:00', 'Asia/Singapore')(device);
+    await setAppState('active');
 
-    expect(screen.getByRole('radio', { name: /February 5/ })).toBeChecked();
+    expect(
+      await screen.findByRole('radio', { name: /February 5/, checked: true }),
+    ).toBeOnTheScreen();
   });
 
   it('stores an entry backdated across a clock change with the offset of its own date', async () => {

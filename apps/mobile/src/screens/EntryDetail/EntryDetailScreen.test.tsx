@@ -66,7 +66,7 @@ describe('ingredients', () => {
 
     await submitText('Add an ingredient', 'zorblax');
 
-    expect(await screen.findByText('Gluten risk unknown')).toBeOnTheScreen();
+    expect(await screen.findByText('Gluten unknown')).toBeOnTheScreen();
     expect(screen.getByText('“zorblax” was not recognised.')).toBeOnTheScreen();
   });
 
@@ -92,7 +92,7 @@ describe('ingredients', () => {
     await pressButton('Add broccoli');
 
     expect(await screen.findByLabelText('Remove Broccoli')).toBeOnTheScreen();
-    expect(screen.getByText('Gluten risk unknown')).toBeOnTheScreen();
+    expect(screen.getByText('Gluten unknown')).toBeOnTheScreen();
   });
 });
 

@@ -271,6 +271,17 @@ describe('reaction', () => {
     ]);
   });
 
+  it('repeats the medical advice after severe pain is saved', async () => {
+    await renderSignedInApp();
+    await openLog('Reaction');
+
+    await pressControl('checkbox', 'Stomach pain');
+    await pressControl('radio', 'Stomach pain: 4, Severe');
+    await pressButton('Save reaction');
+
+    expect(await screen.findByText(/Reaction saved. Please see a doctor/)).toBeOnTheScreen();
+  });
+
   it('advises seeing a doctor about blood', async () => {
     await renderSignedInApp();
     await openLog('Reaction');

@@ -5,6 +5,7 @@ import {
   hasDraftContent,
   isFoodEntry,
   moveToDay,
+  needsMedicalAdvice,
 } from '@platesift/domain/diary';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -59,10 +60,21 @@ export function LogScreen({ navigation, route }: TabScreenProps<'Log'>): ReactNo
     navigation.navigate('Diary', { entryId });
   }
 
+  function confirmSave(draft: EntryDraft, entryId: string): void {
+    const message = `${ENTRY_TYPES[draft.type].label} saved`;
+    if (!needsMedicalAdvice(draft)) return showSnackbar({ message });
+    // On a small screen, the advice in the form can be out of view.
+    showSnackbar({
+      status: 'info',
+      message: `${message}. Please see a doctor about this.`,
+      action: { label: 'Why?', onPress: () => navigation.navigate('EntryDetail', { entryId }) },
+    });
+  }
+
   async function saveEntry(draft: EntryDraft): Promise<void> {
     const entryId = await createEntry(session, draft);
     clearForm();
-    showSnackbar({ message: `${ENTRY_TYPES[draft.type].label} saved` });
+    confirmSave(draft, entryId);
     openDiary(entryId);
   }
 
