@@ -27,20 +27,13 @@ export function hasExcludedIngredient(
   return excludedIngredients.map(getExclusionKey).includes(getExclusionKey(ingredient));
 }
 
-/** Appends each of `additions` unless an entry with the same meaning is already listed. */
-export function addExcludedIngredients(
-  excludedIngredients: FoodReference[],
-  additions: FoodReference[],
-): FoodReference[] {
-  return uniqBy([...excludedIngredients, ...additions], getExclusionKey);
-}
-
+/** Appends each food named in `text`, unless an entry with the same meaning is listed. */
 export function addTypedIngredients(
   excludedIngredients: FoodReference[],
   text: string,
 ): FoodReference[] {
   const additions = splitNames(text).flatMap(splitConjunction).map(toExcludedIngredient);
-  return addExcludedIngredients(excludedIngredients, additions);
+  return uniqBy([...excludedIngredients, ...additions], getExclusionKey);
 }
 
 export function toggleExcludedIngredient(

@@ -11,7 +11,6 @@ export {
 } from './answers';
 export { getCeliacTestingAdvice } from './celiacTesting';
 export {
-  addExcludedIngredients,
   addTypedIngredients,
   getCustomIngredients,
   hasExcludedIngredient,
