@@ -28,7 +28,6 @@ async function suggestMeal(page: Page, text: string): Promise<void> {
   await pressButton(page, 'Suggest a meal');
 }
 
-/** The sample photo is a drawing, in which the model recognizes nothing. */
 function stubRecognition(page: Page, text: string): Promise<unknown> {
   return page.route('**/ai/pantry', (route) =>
     route.fulfill({ json: { ingredients: parsePantryText(text) } }),
@@ -66,7 +65,7 @@ export const scenarios: Scenario[] = [
   createPhotoScenario('pantry-error', 'Read the photo', (page) => failRequests(page, '/ai/')),
   createPhotoScenario('pantry-no-food', 'No food spotted', (page) => stubRecognition(page, '')),
   createPhotoScenario('pantry-recognized', 'Spotted', (page) =>
-    stubRecognition(page, 'broccoli, bell pepper, lemon, milk, bread'),
+    stubRecognition(page, 'lettuce, tomato, milk, bread'),
   ),
   {
     name: 'pantry-autocomplete',

@@ -8,6 +8,7 @@ import { SectionHeading } from '@/components/text/SectionHeading';
 import { useAsyncAction } from '@/features/errors/useAsyncAction';
 import { useErrorSnackbar } from '@/features/errors/useErrorSnackbar';
 import { FoodAutocomplete } from '@/features/foods/FoodAutocomplete';
+import { RemainingCallsNotice } from '@/features/paywall/RemainingCallsNotice';
 import { RecipeFilterChips } from '@/features/recipes/RecipeFilterChips';
 import { useSession } from '@/features/session/sessionContext';
 import { useProfile } from '@/features/session/useRecords';
@@ -94,6 +95,7 @@ export function PantryScreen({ navigation }: StackScreenProps<'Pantry'>): ReactN
       <SectionHeading title="Kind of meal" />
       <RecipeFilterChips />
       <StaplesRow />
+      <RemainingCallsNotice />
       {isNearestSheetOpen && <NearestRecipesSheet onClose={() => setIsNearestSheetOpen(false)} />}
     </Screen>
   );

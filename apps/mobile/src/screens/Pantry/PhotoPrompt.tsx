@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/buttons/Button';
-import { ButtonRow } from '@/components/buttons/ButtonRow';
+import { IconButton } from '@/components/buttons/IconButton';
 import { Card } from '@/components/layout/Card';
+import { Column } from '@/components/layout/Column';
+import { Row } from '@/components/layout/Row';
 import { RowContent } from '@/components/lists/RowContent';
 import { useAsyncAction } from '@/features/errors/useAsyncAction';
-import { RemainingCallsNotice } from '@/features/paywall/RemainingCallsNotice';
 import { usePickPhoto } from '@/features/photos/usePickPhoto';
 import type { PhotoSource } from '@/services/photoPicker';
 
@@ -29,25 +30,23 @@ export function PhotoPrompt({ onPhotoAdded, isDisabled }: PhotoPromptProps): Rea
         title="Start with a photo"
         subtitle="We spot what we can, and you add the rest. Typing is always free."
       />
-      <ButtonRow>
-        <Button
-          label="Take a photo"
-          icon="camera-outline"
-          isCompact
-          isDisabled={isDisabled}
-          onPress={() => addPhoto('camera')}
-        />
-        <Button
-          label="Library"
-          accessibilityLabel="Choose from library"
+      <Row gap="sm">
+        <Column isFlexible>
+          <Button
+            label="Take a photo"
+            icon="camera-outline"
+            isCompact
+            isDisabled={isDisabled}
+            onPress={() => addPhoto('camera')}
+          />
+        </Column>
+        <IconButton
           icon="image-outline"
-          variant="secondary"
-          isCompact
+          accessibilityLabel="Choose from library"
           isDisabled={isDisabled}
           onPress={() => addPhoto('library')}
         />
-      </ButtonRow>
-      <RemainingCallsNotice />
+      </Row>
     </Card>
   );
 }

@@ -49,5 +49,5 @@ export function RecognitionStatus({
 function describeResult(recognizedCount: number): string {
   return recognizedCount === 0
     ? 'No food spotted. Type or tap what you have.'
-    : `Spotted ${formatCount(recognizedCount, 'ingredient')}. Add what we missed.`;
+    : `Spotted ${formatCount(recognizedCount, 'ingredient')}. Add the rest.`;
 }

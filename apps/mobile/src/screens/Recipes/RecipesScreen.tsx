@@ -92,7 +92,7 @@ export function RecipesScreen(): ReactNode {
             <EmptyState
               icon="chef-hat"
               title="Saved recipes appear here."
-              message="Each one is checked for gluten, and ready to cook without a connection."
+              message="Each is checked for gluten, and ready to cook even when you’re offline."
               secondaryAction={{
                 label: 'Add your own recipe',
                 onPress: () => setIsAddSheetOpen(true),
