@@ -90,7 +90,7 @@ export const DAILY_SLOTS: DailySlot[] = [
       'Yoga class this evening.',
       'Drank more water than usual.',
       'Ask the dietitian about calcium.',
-      'Bought a separate toaster.',
+      'Quiet day, early night.',
     ],
   },
 ];

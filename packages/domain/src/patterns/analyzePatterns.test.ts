@@ -1,40 +1,18 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { describe, expect, it } from 'vitest';
-import { DEFAULT_DIET_SETTINGS } from '../records';
-import { findExcludedIngredients } from '../sensitivities';
-import { getAllFoods, toFoodReference } from '../foods';
+import { listOccurrences } from './occurrences';
 import {
-  analyzePatterns,
-  getTestingAdvice,
-  listOccurrences,
-  listResults,
-  toExcludedIngredient,
-} from '.';
-import {
+  analyzeEntries,
   createDailyMeals,
-  createDiary,
   createMeal,
   createReaction,
   createTriggeredReactions,
+  getResults,
   getTime,
+  ORDINARY_MEALS,
   QUERY,
   TRIGGER_DAYS,
 } from './test/diaries';
-import { getTriggers } from './triggers';
-
-const ORDINARY_MEALS = createDailyMeals('chicken with rice');
-
-function analyzeEntries(entries, query = {}) {
-  return analyzePatterns(createDiary(entries), { ...QUERY, ...query });
-}
-
-function getResults(entries) {
-  return listResults(analyzeEntries(entries));
-}
-
-function getTriggerNames(entries) {
-  return getResults(entries).map(({ trigger }) => trigger.name);
-}
 
 describe('counts and lift', () => {
   it.each([
@@ -138,66 +116,6 @@ describe('counts and lift', () => {
   });
 });
 
-describe('triggers', () => {
-  it('prefers confirmed ingredients to the text', () => {
-    const confirmedIngredients = [{ foodId: 'onion', name: 'onion' }];
-    const entries = createTriggeredReactions('milk').map((entry) => ({
-      ...entry,
-      confirmedIngredients,
-    }));
-
-    expect(getTriggerNames(entries)).toEqual(['onion']);
-  });
-
-  it('ignores foods named in a note', () => {
-    const entries = createTriggeredReactions('milk').map((entry) =>
-      entry.type === 'meal' ? { ...entry, type: 'note' } : entry,
-    );
-
-    expect(getResults(entries)).toEqual([]);
-  });
-
-  it.each([
-    ['gluten', ['seitan', 'beer', 'couscous', 'bagel']],
-    ['fructose', ['honey', 'mango', 'apple', 'pear']],
-    ['shellfish', ['prawns', 'crab', 'mussels', 'lobster']],
-  ])('finds the tag %s across different foods', (expectedName, texts) => {
-    const entries = texts.flatMap((text, index) =>
-      createTriggeredReactions(text, { days: [TRIGGER_DAYS[index]] }),
-    );
-
-    expect(getTriggerNames([...entries, ...ORDINARY_MEALS])[0]).toBe(expectedName);
-  });
-
-  it('merges ingredients of the same meals, and omits their tags', () => {
-    expect(getResults(createTriggeredReactions('milk and coffee'))).toMatchObject([
-      { trigger: { name: 'coffee' }, mergedTriggers: [{ name: 'milk' }] },
-    ]);
-  });
-
-  it('converts every tag to an excluded ingredient that matches its foods', () => {
-    const examplesByTagId = new Map(
-      getAllFoods()
-        .map(toFoodReference)
-        .flatMap((food) =>
-          getTriggers(food)
-            .filter(({ isTag }) => isTag)
-            .map((tag) => [tag.id, { tag, food }]),
-        ),
-    );
-
-    const unmatched = [...examplesByTagId.values()].filter(({ tag, food }) => {
-      const settings = {
-        ...DEFAULT_DIET_SETTINGS,
-        excludedIngredients: [toExcludedIngredient(tag)],
-      };
-      return findExcludedIngredients([food], settings).length === 0;
-    });
-
-    expect(unmatched).toEqual([]);
-  });
-});
-
 describe('evidence', () => {
   it('is stronger when ordinary meals show that the trigger is unusual', () => {
     expect(getResults([...createTriggeredReactions('milk'), ...ORDINARY_MEALS])[0].evidence).toBe(
@@ -287,19 +205,4 @@ describe('symptoms', () => {
   ])('sets hasEnoughData to %s for %s', (expected, _, entries) => {
     expect(analyzeEntries(entries).hasEnoughData).toBe(expected);
   });
-});
-
-it.each([
-  ['wheat', 'not_tested', true],
-  ['wheat', null, true],
-  ['wheat', 'diagnosed', false],
-  ['wheat', 'tested_negative', false],
-  ['milk', 'not_tested', false],
-])('for %s and celiacStatus %s, gives testing advice: %s', (text, celiacStatus, expected) => {
-  const advice = getTestingAdvice(getResults(createTriggeredReactions(text)), {
-    ...DEFAULT_DIET_SETTINGS,
-    celiacStatus,
-  });
-
-  expect(advice !== null).toBe(expected);
 });

@@ -13,5 +13,5 @@ export type { FrequentTrigger } from './frequentTriggers';
 export { listOccurrences, type Occurrence } from './occurrences';
 export { type Evidence, getResultTriggers, type PatternResult } from './results';
 export { composeSummary, getSummaryStartTime } from './summary/composeSummary';
-export { isGlutenSource, toExcludedIngredient, type Trigger } from './triggers';
+export { isGlutenSource, toExcludedIngredient } from './triggers';
 export type { PatternWindow } from './window';

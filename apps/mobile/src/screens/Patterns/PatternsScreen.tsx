@@ -13,7 +13,6 @@ import { Disclaimer } from '@/components/text/Disclaimer';
 import { useAsyncAction } from '@/features/errors/useAsyncAction';
 import { PATTERN_DISCLAIMER } from '@/features/patterns/patternText';
 import { useRequestPremium } from '@/features/paywall/PaywallProvider';
-import { formatCount } from '@/format/words';
 import type { StackScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';
 import { FrequencyCard } from './FrequencyCard';
@@ -80,7 +79,7 @@ export function PatternsScreen({ navigation }: StackScreenProps<'Patterns'>): Re
             icon="chart-timeline-variant"
             tone="accent"
             title={`Log at least ${MIN_REACTION_COUNT} reactions to see patterns.`}
-            message={`The last ${windowDays} days have ${formatCount(analysis.reactions.length, 'reaction')}. Log your meals too, even on good days.`}
+            message={`You have ${analysis.reactions.length || 'none'} in the last ${windowDays} days. Log your meals too, even on good days.`}
             action={{
               label: 'Add an entry',
               onPress: () => navigation.popTo('Tabs', { screen: 'Log' }),

@@ -40,7 +40,7 @@ export function ResultCard({ result, onPress }: ResultCardProps): ReactNode {
         onPress={onPress}
         style={styles.body}
       >
-        <Column gap="none">
+        <Column gap="xs">
           <Row gap="xs">
             <Row gap="xs" justify="space-between" isWrapping isFlexible>
               <Text variant="bodyStrong">{title}</Text>

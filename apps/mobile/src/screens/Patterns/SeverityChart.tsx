@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Line } from 'react-native-svg';
@@ -11,6 +12,9 @@ const CHART_HEIGHT = 76;
 const MAX_BAR_WIDTH = 12;
 /** Leaves a gap between the bars on a screen 320 points wide. */
 const TOTAL_BAR_WIDTH = 190;
+const GRID_LINE_OFFSETS = range(MAX_SEVERITY).map(
+  (index) => (CHART_HEIGHT * index) / MAX_SEVERITY + 0.5,
+);
 
 interface BarShape {
   x1: string;
@@ -29,6 +33,9 @@ export function SeverityChart({ dailySeverities }: { dailySeverities: number[] }
 
   return (
     <Svg key={dayCount} width="100%" height={CHART_HEIGHT}>
+      {GRID_LINE_OFFSETS.map((y) => (
+        <Line key={y} x2="100%" y1={y} y2={y} stroke={colors.border} strokeDasharray="2 4" />
+      ))}
       {dailySeverities.map((severity, dayOffset) => {
         const x = `${(100 * (dayOffset + 0.5)) / dayCount}%`;
         const shape: BarShape = { x1: x, x2: x, y1, strokeWidth, strokeLinecap: 'round' };

@@ -22,8 +22,6 @@ export function usePatternSummary(windowDays: WindowDays): UseQueryResult<Patter
       return await requestSummary(session, query, idempotencyKey);
     } catch (error) {
       if (!hasErrorCode(error, 'premium_required')) throw error;
-      // The stored tier is out of date, and `requestPremium` would accept it.
-      await session.refreshAccount();
       if (!(await requestPremium('pattern_summary'))) throw error;
       return requestSummary(session, query, idempotencyKey);
     }

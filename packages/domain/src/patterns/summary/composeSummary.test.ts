@@ -1,4 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { range } from 'es-toolkit';
 import { expect, it } from 'vitest';
 import { DEFAULT_DIET_SETTINGS } from '../../records';
 import {
@@ -32,9 +33,20 @@ function getSection(entries, topic) {
 it('compares the reactions with the previous window', () => {
   expect(getSection([...ENTRIES, ...PREVIOUS_MEALS, ...PREVIOUS_REACTIONS], 'trend')).toMatchObject(
     {
-      title: 'Fewer reactions than before',
+      title: 'About the same as before',
       text: 'You logged 4 reactions in the last 30 days, against 5 in the 30 days before. Average severity was 3.0 out of 5, against 4.0.',
     },
+  );
+});
+
+it.each([
+  [0, 'More reactions than before'],
+  [10, 'Fewer reactions than before'],
+])('names the direction of a change from %i reactions to 4', (previousCount, expectedTitle) => {
+  const reactions = range(previousCount).map((index) => createReaction(getTime(-1 - index, 9)));
+
+  expect(getSection([...ENTRIES, ...PREVIOUS_MEALS, ...reactions], 'trend').title).toBe(
+    expectedTitle,
   );
 });
 

@@ -32,9 +32,14 @@ function describeSeverity(current: PatternAnalysis, previous: PatternAnalysis): 
   return ` Average severity was ${formatMeanSeverity(current)} out of 5${comparison}.`;
 }
 
-function getTrendTitle(countChange: number): string {
-  if (countChange === 0) return 'No change in reactions';
-  return countChange < 0 ? 'Fewer reactions than before' : 'More reactions than before';
+function getTrendTitle(currentCount: number, previousCount: number): string {
+  // The standard deviation of the difference between two Poisson counts.
+  const standardDeviation = Math.sqrt(currentCount + previousCount);
+  if (Math.abs(currentCount - previousCount) <= standardDeviation)
+    return 'About the same as before';
+  return currentCount < previousCount
+    ? 'Fewer reactions than before'
+    : 'More reactions than before';
 }
 
 export function describeTrend(current: PatternAnalysis, previous: PatternAnalysis): SectionText {
@@ -60,7 +65,7 @@ export function describeTrend(current: PatternAnalysis, previous: PatternAnalysi
     };
   }
   return {
-    title: getTrendTitle(current.reactions.length - previous.reactions.length),
+    title: getTrendTitle(current.reactions.length, previous.reactions.length),
     text: comparison + describeSeverity(current, previous),
   };
 }

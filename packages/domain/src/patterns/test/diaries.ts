@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import type { PatternQuery } from '../../contracts/patterns';
 import { createEntryFields } from '../../diary';
 import type { DiaryEntryFields } from '../../records';
+import { analyzePatterns, listResults } from '../analyzePatterns';
 
 const WINDOW_START = Date.parse('2026-06-01T00:00Z');
 
@@ -14,6 +15,7 @@ export const QUERY: PatternQuery = {
 };
 
 export const TRIGGER_DAYS = [3, 10, 17, 24];
+export const ORDINARY_MEALS = createDailyMeals('chicken with rice');
 
 export function getTime(day: number, hour: number) {
   return WINDOW_START + (24 * day + hour) * millisecondsInHour;
@@ -51,4 +53,12 @@ export function createDailyMeals(text: string, { dayCount = 30, hour = 19 } = {}
 /** The id of an entry is its index. */
 export function createDiary(entries: DiaryEntryFields[]) {
   return { entries: new Map(Object.entries(entries)), analyses: new Map() };
+}
+
+export function analyzeEntries(entries: DiaryEntryFields[], query: Partial<PatternQuery> = {}) {
+  return analyzePatterns(createDiary(entries), { ...QUERY, ...query });
+}
+
+export function getResults(entries: DiaryEntryFields[]) {
+  return listResults(analyzeEntries(entries));
 }
