@@ -30,7 +30,6 @@ export function ProductNameSheet({ scan, isOpen, onClose }: ProductNameSheetProp
     resolver,
     values: { name: scan.productName ?? '' },
   });
-  const isShared = scan.barcode !== null && scan.source !== 'product_record';
 
   const [saveName, isSaving] = useAsyncAction(
     async (name: string) => {
@@ -49,7 +48,7 @@ export function ProductNameSheet({ scan, isOpen, onClose }: ProductNameSheetProp
         name="name"
         label="Product name"
         placeholder="As it appears on the packet"
-        hint={isShared ? 'Other shoppers who scan this barcode can see the name.' : undefined}
+        hint={scan.barcode ? 'Other shoppers who scan this barcode may see the name.' : undefined}
         autoFocus
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}

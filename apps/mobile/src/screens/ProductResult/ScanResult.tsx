@@ -67,8 +67,6 @@ export function ScanResult({ scan, canRequestRetake }: ScanResultProps): ReactNo
         <Notice tone="warning" message="Reports differ: check the packet." />
       )}
       {canConfirmClaim(scan, profile) && <ClaimSwitch scan={scan} />}
-      {/* Without a warning, the user must compare the text with the photo, so it comes first. */}
-      {!isWarning(outcome) && photos}
       {text !== '' && (
         <LabelTextCard
           text={text}
@@ -77,6 +75,8 @@ export function ScanResult({ scan, canRequestRetake }: ScanResultProps): ReactNo
           uncertainRanges={scan.uncertainRanges}
         />
       )}
+      {/* The text precedes the photo, so that a short screen shows what the user is confirming. */}
+      {!isWarning(outcome) && photos}
       <FindingList assessment={assessment} />
       <SensitivityNotes
         fodmapNotes={getLabelFodmapNotes(text, profile)}

@@ -1,5 +1,5 @@
-import { useSnackbar } from '@/components/feedback/SnackbarProvider';
 import type { ProductScanFields } from '@platesift/domain/records';
+import { useSnackbar } from '@/components/feedback/SnackbarProvider';
 import { useAsyncAction } from '@/features/errors/useAsyncAction';
 import type { ScanProgress } from '@/features/scans/ProgressCard';
 import { useLabelReader } from '@/features/scans/useLabelReader';

@@ -15,9 +15,9 @@ import { CameraBackdrop } from './CameraBackdrop';
 import { CameraToggles } from './CameraToggles';
 import { LabelControls } from './LabelControls';
 import { NoCameraPanel } from './NoCameraPanel';
-import { PhotoTray } from './PhotoTray';
 import type { ScanMode } from './scanMode';
 import { SHUTTER_SIZE } from './ShutterButton';
+import { UnreadPhotosCard } from './UnreadPhotosCard';
 import { useBarcodeLookup } from './useBarcodeLookup';
 import { useCamera } from './useCamera';
 import { type LabelCaptureOptions, useLabelCapture } from './useLabelCapture';
@@ -66,7 +66,7 @@ export function Scanner({
     </Sheet>
   );
   const progressCard = progress && <ProgressCard {...progress} />;
-  const photoTray = capture.isCollecting && <PhotoTray capture={capture} />;
+  const unreadPhotos = capture.isCollecting && <UnreadPhotosCard capture={capture} />;
 
   if (!camera.isAvailable) {
     return (
@@ -74,7 +74,7 @@ export function Scanner({
         title={title}
         onBack={onBack}
         leftAction={leftAction}
-        footer={progressCard ?? photoTray}
+        footer={progressCard ?? unreadPhotos}
       >
         <NoCameraPanel
           status={camera.status}
@@ -115,7 +115,7 @@ export function Scanner({
         <>
           {isLabelMode && <RemainingCallsNotice />}
           <Viewfinder mode={mode} />
-          {(isLabelMode && photoTray) || modeSelector}
+          {(isLabelMode && unreadPhotos) || modeSelector}
           {isLabelMode ? (
             <LabelControls camera={camera} capture={capture} />
           ) : (

@@ -14,7 +14,7 @@ import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/tokens';
 import type { LabelCapture } from './useLabelCapture';
 
 /** The photos of one label before they are read, with a numbered slot for each further photo. */
-export function PhotoTray({ capture }: { capture: LabelCapture }): ReactNode {
+export function UnreadPhotosCard({ capture }: { capture: LabelCapture }): ReactNode {
   const { colors } = useTheme();
   const { photoKeys } = capture;
 
