@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Card } from '@/components/layout/Card';
 import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
 import { Icon } from '@/components/media/Icon';
 import { Text } from '@/components/text/Text';
 import { useAppNavigation } from '@/navigation/routes';
-import { spacing } from '@/theme/tokens';
 
 const TITLE = 'Cook with what you have';
 
@@ -17,12 +15,11 @@ export function PantryCard(): ReactNode {
     <Card
       tone="primary"
       isSolid
-      style={styles.card}
       accessibilityLabel={TITLE}
       onPress={() => navigation.navigate('Pantry')}
     >
-      <Row gap="sm">
-        <Icon name="fridge-outline" size={32} color="onTone" />
+      <Row>
+        <Icon name="fridge-outline" size={36} color="onTone" />
         <Column gap="none" isFlexible>
           <Text variant="bodyStrong" color="onTone">
             {TITLE}
@@ -36,8 +33,3 @@ export function PantryCard(): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  // Fits the title on one line in a window 320 points wide.
-  card: { paddingLeft: spacing.md, paddingRight: spacing.sm },
-});
