@@ -1,5 +1,4 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { debounce } from 'es-toolkit';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useAsyncAction } from '@/features/errors/useAsyncAction';
 import { playHaptic } from '@/hooks/haptics';
@@ -7,8 +6,7 @@ import { useServices } from '@/services/servicesContext';
 import type { SpeechEndReason } from '@/services/speech';
 import { useForegroundListener } from '@/services/useForegroundListener';
 import { usePermission } from '@/services/usePermission';
-
-const SILENCE_TIMEOUT_MS = 3000;
+import { recognizeUntilSilence } from './recognizeUntilSilence';
 
 export type VoiceStatus = 'listening' | SpeechEndReason;
 
@@ -19,7 +17,7 @@ interface VoiceCapture {
   stopCapture: () => void;
 }
 
-/** Stops after `SILENCE_TIMEOUT_MS` without new words, and when the screen or the app is left. */
+/** Stops on silence, and when the screen or the app is left. */
 export function useVoiceCapture(): VoiceCapture {
   const { speech } = useServices();
   const permission = usePermission('microphone');
@@ -41,21 +39,13 @@ export function useVoiceCapture(): VoiceCapture {
   const [startCapture] = useAsyncAction(async (onTranscript: (transcript: string) => void) => {
     if (!(await permission.requestPermission())) return setStatus('permission_denied');
 
-    const restartSilenceTimeout = debounce(stopCapture, SILENCE_TIMEOUT_MS);
-    let lastTranscript = '';
     setStatus('listening');
     playHaptic('impact');
-    restartSilenceTimeout();
-    speech.startRecognition({
+    recognizeUntilSilence(speech, {
       onTranscript(transcript) {
-        // Android repeats its last partial result during silence.
-        if (transcript === lastTranscript || !isMountedRef.current) return;
-        lastTranscript = transcript;
-        restartSilenceTimeout();
-        onTranscript(transcript);
+        if (isMountedRef.current) onTranscript(transcript);
       },
       onEnd(reason) {
-        restartSilenceTimeout.cancel();
         // The permission was just granted, so a denial now is a system restriction.
         setStatus(reason === 'permission_denied' ? 'unavailable' : reason);
       },
