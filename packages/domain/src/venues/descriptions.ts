@@ -63,8 +63,7 @@ export const VENUE_DISCLAIMER =
 
 export const HOLIDAY_HOURS_NOTE = 'Hours may differ on public holidays.';
 
-export const VENUE_DATA_CREDIT =
-  'Places © OpenStreetMap contributors (ODbL). City names from GeoNames (CC BY 4.0).';
+export const VENUE_DATA_CREDIT = '© OpenStreetMap contributors · GeoNames';
 
 /** States where the gluten-free information comes from and how old it is. */
 export function describeGlutenFreeSource({

@@ -48,11 +48,3 @@ export function getBoundingBox(center: Coordinates, radiusMeters: number): Bound
     east: wrapLongitude(center.lon + lonDelta),
   };
 }
-
-/** Returns text such as "350 m", "1.2 km" or "48 km". */
-export function formatDistance(distanceMeters: number): string {
-  const roundedMeters = Math.round(distanceMeters / 10) * 10;
-  if (roundedMeters < 1000) return `${roundedMeters} m`;
-  if (roundedMeters < 10_000) return `${Math.round(distanceMeters / 100) / 10} km`;
-  return `${Math.round(distanceMeters / 1000)} km`;
-}

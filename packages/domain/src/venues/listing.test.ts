@@ -1,6 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import type { SavedVenue } from '../records';
-import { deduplicateSavedVenues, filterVenues, rankVenues, type VenueFilters } from './listing';
+import {
+  deduplicateSavedVenues,
+  filterVenues,
+  omitOverlappingVenues,
+  rankVenues,
+  type VenueFilters,
+} from './listing';
 
 const NOW = Date.parse('2027-01-04T12:00Z');
 
@@ -90,5 +96,20 @@ describe('deduplicateSavedVenues', () => {
     ];
 
     expect(deduplicateSavedVenues(savedVenues).map(({ id }) => id)).toEqual(['c', 'b']);
+  });
+});
+
+describe('omitOverlappingVenues', () => {
+  it('omits only overlapping venues that have no gluten-free signal', () => {
+    const venues = [
+      createVenue({ name: 'Overlapping', glutenFreeStatus: 'unknown', lat: 0.0001 }),
+      createVenue({ name: 'First signal', glutenFreeStatus: 'yes' }),
+      createVenue({ name: 'Second signal', glutenFreeStatus: 'limited' }),
+      createVenue({ name: 'Distant', glutenFreeStatus: 'unknown', lat: 0.01 }),
+    ];
+
+    const names = omitOverlappingVenues(venues, 100).map(({ name }) => name);
+
+    expect(names).toEqual(['First signal', 'Second signal', 'Distant']);
   });
 });

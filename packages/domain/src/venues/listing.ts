@@ -1,4 +1,4 @@
-import { orderBy, uniqBy } from 'es-toolkit';
+import { orderBy, partition, uniqBy } from 'es-toolkit';
 import type { GlutenFreeStatus, SavedVenue, Venue, VenueCategory } from '../records';
 import { normalizeText } from '../text';
 import { type Coordinates, getDistanceMeters } from './distance';
@@ -54,6 +54,23 @@ export function rankVenues<Item extends Venue>(
     [hasGlutenFreeSignal, 'distanceMeters', 'providerId'],
     ['desc', 'asc', 'asc'],
   );
+}
+
+/**
+ * Keeps every venue with a gluten-free signal. Keeps each other venue, in order, if it is at least
+ * `spacingMeters` from all the venues kept so far.
+ */
+export function omitOverlappingVenues<Item extends Venue>(
+  venues: Item[],
+  spacingMeters: number,
+): Item[] {
+  const [keptVenues, otherVenues] = partition(venues, hasGlutenFreeSignal);
+  for (const venue of otherVenues) {
+    if (keptVenues.every((kept) => getDistanceMeters(kept, venue) >= spacingMeters)) {
+      keptVenues.push(venue);
+    }
+  }
+  return keptVenues;
 }
 
 /** Each device saves a venue under its own record id. Keeps the latest save, newest first. */

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import type { OpeningInterval } from '../records';
-import { getOpeningStatus, getTodayHours, getWeekTimetable } from './openingStatus';
+import { getOpeningStatus, getWeekTimetable } from './openingStatus';
 
 const LONDON_OFFSETS = [
   { offsetMinutes: 0, endsAt: Date.parse('2027-03-28T01:00Z') },
@@ -82,12 +82,18 @@ describe('getWeekTimetable', () => {
       'Closed',
     ]);
   });
-});
 
-describe('getTodayHours', () => {
-  it('uses the weekday at the venue', () => {
-    const venue = createVenue(WEEKLY_HOURS, AUCKLAND_OFFSETS);
+  it('marks the weekday at the venue as today', () => {
+    const timetable = getWeekTimetable(createVenue(WEEKLY_HOURS, AUCKLAND_OFFSETS), MONDAY_NOON);
 
-    expect(getTodayHours(venue, MONDAY_NOON)).toBe('09:00–17:00');
+    expect(timetable.find(({ isToday }) => isToday)?.weekday).toBe('Tuesday');
+  });
+
+  it('formats each time with formatTime', () => {
+    const venue = createVenue(WEEKLY_HOURS, LONDON_OFFSETS);
+
+    const [, tuesday] = getWeekTimetable(venue, MONDAY_NOON, (minute) => `${minute / 60} h`);
+
+    expect(tuesday?.hours).toBe('9 h–17 h');
   });
 });

@@ -10,6 +10,9 @@ import {
 
 type VenueHours = Pick<Venue, 'weeklyHours' | 'utcOffsets'>;
 
+/** `minute` counts from a midnight, and can exceed one day. */
+type TimeFormatter = (minute: number) => string;
+
 export interface OpeningStatus {
   state: 'open' | 'closed' | 'unknown';
   label: string;
@@ -25,10 +28,14 @@ export interface DayHours {
   isToday: boolean;
 }
 
-function formatUpcomingTime(minuteOfWeek: number, currentMinute: number): string {
+function formatUpcomingTime(
+  minuteOfWeek: number,
+  currentMinute: number,
+  formatTime: TimeFormatter,
+): string {
   const dayIndex = getDayIndex(minuteOfWeek);
   const dayOffset = dayIndex - getDayIndex(currentMinute);
-  const time = `at ${formatTimeOfDay(minuteOfWeek)}`;
+  const time = `at ${formatTime(minuteOfWeek)}`;
   if (dayOffset === 0) return time;
   if (dayOffset === 1) return `tomorrow ${time}`;
   return `${WEEKDAY_NAMES[dayIndex % WEEKDAY_NAMES.length]} ${time}`;
@@ -49,6 +56,7 @@ function addAdjacentWeeks(weeklyHours: OpeningInterval[]): OpeningInterval[] {
 export function getOpeningStatus(
   { weeklyHours, utcOffsets }: VenueHours,
   nowMs: number,
+  formatTime: TimeFormatter = formatTimeOfDay,
 ): OpeningStatus {
   const currentMinute = getMinuteOfWeek(utcOffsets, nowMs);
   if (weeklyHours === null || currentMinute === null) {
@@ -57,7 +65,9 @@ export function getOpeningStatus(
 
   const interval = addAdjacentWeeks(weeklyHours).find(({ end }) => end > currentMinute);
   if (!interval || interval.start > currentMinute) {
-    const detail = interval ? `Opens ${formatUpcomingTime(interval.start, currentMinute)}` : null;
+    const detail = interval
+      ? `Opens ${formatUpcomingTime(interval.start, currentMinute, formatTime)}`
+      : null;
     return { state: 'closed', label: 'Closed', detail };
   }
   if (interval.end - interval.start >= MINUTES_IN_WEEK) {
@@ -65,8 +75,8 @@ export function getOpeningStatus(
   }
   const closingTime =
     interval.end - currentMinute < minutesInDay
-      ? `at ${formatTimeOfDay(interval.end)}`
-      : formatUpcomingTime(interval.end, currentMinute);
+      ? `at ${formatTime(interval.end)}`
+      : formatUpcomingTime(interval.end, currentMinute, formatTime);
   return { state: 'open', label: 'Open', detail: `Closes ${closingTime}` };
 }
 
@@ -81,25 +91,25 @@ function getDayIntervals(weeklyHours: OpeningInterval[], dayIndex: number): Open
     .filter(({ start, end }) => getDayIndex(start) === 0 && start < end);
 }
 
-function formatInterval({ start, end }: OpeningInterval): string {
+function formatInterval({ start, end }: OpeningInterval, formatTime: TimeFormatter): string {
   if (end - start === minutesInDay) return 'Open 24 hours';
-  return `${formatTimeOfDay(start)}–${formatTimeOfDay(end)}`;
+  return `${formatTime(start)}–${formatTime(end)}`;
 }
 
 /** Returns seven rows from Monday to Sunday, or none when the venue has no weekly timetable. */
 export function getWeekTimetable(
   { weeklyHours, utcOffsets }: VenueHours,
   nowMs: number,
+  formatTime: TimeFormatter = formatTimeOfDay,
 ): DayHours[] {
   if (weeklyHours === null) return [];
   const currentMinute = getMinuteOfWeek(utcOffsets, nowMs);
   return WEEKDAY_NAMES.map((weekday, dayIndex) => ({
     weekday,
-    hours: getDayIntervals(weeklyHours, dayIndex).map(formatInterval).join(', ') || 'Closed',
+    hours:
+      getDayIntervals(weeklyHours, dayIndex)
+        .map((interval) => formatInterval(interval, formatTime))
+        .join(', ') || 'Closed',
     isToday: currentMinute !== null && getDayIndex(currentMinute) === dayIndex,
   }));
-}
-
-export function getTodayHours(venue: VenueHours, nowMs: number): string | null {
-  return getWeekTimetable(venue, nowMs).find(({ isToday }) => isToday)?.hours ?? null;
 }

@@ -1,0 +1,25 @@
+import { MAX_RADIUS_METERS } from '@platesift/domain/contracts/venues';
+import { clamp } from 'es-toolkit';
+
+const MIN_RADIUS_METERS = 100;
+/** A map region's radius spans its shorter side, and the search must also cover the longer one. */
+const MAP_ASPECT_RATIO = 1.6;
+
+export const RADIUS_OPTIONS_METERS = [500, 1000, 2000, 5000, MAX_RADIUS_METERS];
+
+/** Returns undefined at the maximum radius. */
+export function getWiderRadius(radiusMeters: number): number | undefined {
+  return RADIUS_OPTIONS_METERS.find((option) => option > radiusMeters);
+}
+
+export function toMapRadius(searchRadiusMeters: number): number {
+  return searchRadiusMeters / MAP_ASPECT_RATIO;
+}
+
+export function toSearchRadius(mapRadiusMeters: number): number {
+  return clamp(
+    Math.round(mapRadiusMeters * MAP_ASPECT_RATIO),
+    MIN_RADIUS_METERS,
+    MAX_RADIUS_METERS,
+  );
+}
