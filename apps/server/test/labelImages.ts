@@ -6,7 +6,7 @@ import type { Box } from '../src/services/ocr/types';
 
 export const LABEL_FONT_NAMES = ['DejaVuSans', 'DejaVuSansCondensed', 'DejaVuSerif'] as const;
 
-export interface LabelStyle {
+interface LabelStyle {
   fontName: (typeof LABEL_FONT_NAMES)[number];
   fontSize: number;
   /** The width of the image in pixels, including both margins. */

@@ -4,7 +4,7 @@ import type { GlutenLabel } from './glutenLabels';
 import { chooseSeeded, getSeededFraction } from './seededChoice';
 
 /** Returns null if the label has no place for this damage, such as a second line to crop. */
-export type Degradation = (label: GlutenLabel) => Promise<Buffer> | null;
+type Degradation = (label: GlutenLabel) => Promise<Buffer> | null;
 
 function chooseBetween({ text }: GlutenLabel, min: number, max: number): number {
   return min + getSeededFraction(`amount:${text}`) * (max - min);

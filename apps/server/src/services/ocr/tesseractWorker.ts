@@ -97,7 +97,7 @@ export async function startTesseractWorker(language: Language): Promise<Tesserac
     return extractLines(data);
   }
 
-  async function terminate(
+  async function terminateThread(
     reason: Error = new OcrUnavailableError(`The "${language}" OCR worker was terminated`),
   ): Promise<void> {
     markStopped(reason);
@@ -111,9 +111,11 @@ export async function startTesseractWorker(language: Language): Promise<Tesserac
         rejectRecognition = reject;
         // A failure inside WebAssembly can leave its heap corrupt, so the worker is not reused.
         runRecognition(image, layout).then(resolve, (message: unknown) =>
-          terminate(new OcrUnavailableError(`The "${language}" OCR worker failed: ${message}`)),
+          terminateThread(
+            new OcrUnavailableError(`The "${language}" OCR worker failed: ${message}`),
+          ),
         );
       }),
-    terminate,
+    terminate: terminateThread,
   };
 }

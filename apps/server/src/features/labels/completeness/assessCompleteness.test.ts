@@ -1,5 +1,12 @@
+import sharp from 'sharp';
 import { afterAll, describe, expect, it } from 'vitest';
-import { addGlare, cropPhoto, type PrintedLabel, printLabel } from '../../../../test/labelImages';
+import {
+  addGlare,
+  cropPhoto,
+  type PrintedLabel,
+  printLabel,
+  renderLabelPhoto,
+} from '../../../../test/labelImages';
 import { createOcrPool } from '../../../services/ocr/ocrPool';
 import { readLabel } from '../readLabel';
 
@@ -77,6 +84,23 @@ describe('a crop that removes the gluten term', () => {
       });
     },
   );
+});
+
+it('detects a crop through an advisory that is printed apart from a whole list', async () => {
+  const advisory = await printLabel('May contain milk, peanuts\nand wheat.');
+  const panels = [
+    await renderLabelPhoto('Ingredients: sugar, cocoa powder,\nsunflower oil, salt.'),
+    advisory.photo,
+  ];
+  const photo = await sharp(panels, { join: { across: 1 } })
+    .jpeg()
+    .toBuffer();
+  const bottom = advisory.height + findWords(advisory, 'peanuts')[0]!.box.bottom + 8;
+
+  expect(await readPhoto(await cropPhoto({ ...advisory, photo }, { bottom }))).toMatchObject({
+    outcome: 'unreadable',
+    incompleteCause: 'end_missing',
+  });
 });
 
 describe('glare that erases the gluten term', () => {

@@ -6,8 +6,8 @@ import type { Page } from '../imaging/page';
 import type { PageText } from '../layout/pageText';
 import { getWords, type LineReading } from '../recognition/lineReadings';
 import { isLegible, isText } from '../recognition/words';
-import { checkPassages } from './passageChecks';
-import { findListPassages, findStatementPassages } from './passages';
+import { checkPassages, checkSeparateStatements, type Surroundings } from './passageChecks';
+import { findListPassages, findStatementPassages, type Passage } from './passages';
 
 export interface Completeness {
   /** Why the photo does not prove that a whole ingredient list was read, or null if it does. */
@@ -27,6 +27,13 @@ function explainMissingList(
   return assessLabelText(text, { source: 'ocr' }).incompleteCause ?? 'start_missing';
 }
 
+/** Lists under the same heading word are parts of one product. Others are translations of them. */
+function checkLists(lists: Passage[], surroundings: Surroundings): IncompleteCause | null {
+  const translations = groupBy(lists, ({ text }) => tokenizeWords(text)[0]?.text ?? '');
+  const causes = Object.values(translations).map((parts) => checkPassages(parts, surroundings));
+  return causes.includes(null) ? null : (causes[0] ?? null);
+}
+
 export function assessCompleteness(
   page: Page,
   readings: LineReading[],
@@ -38,8 +45,8 @@ export function assessCompleteness(
   const surroundings = { page, unreadLines: printedLines.filter(({ words }) => !isText(words)) };
 
   const lists = findListPassages(pageText);
+  const statements = findStatementPassages(pageText);
   if (lists.length === 0) {
-    const statements = findStatementPassages(pageText);
     return {
       incompleteCause: explainMissingList(pageText, printedLines),
       isStatementPanel:
@@ -49,13 +56,13 @@ export function assessCompleteness(
     };
   }
 
-  // Lists under the same heading word are parts of one product. Others are translations of them.
-  const translations = Object.values(
-    groupBy(lists, ({ text }) => tokenizeWords(text)[0]?.text ?? ''),
+  const listRows = new Set(lists.flatMap(({ rows }) => rows));
+  const separateStatements = statements.filter(
+    ({ rows }) => !rows.some((row) => listRows.has(row)),
   );
-  const causes = translations.map((passages) => checkPassages(passages, surroundings));
   return {
-    incompleteCause: causes.includes(null) ? null : (causes[0] ?? null),
+    incompleteCause:
+      checkLists(lists, surroundings) ?? checkSeparateStatements(separateStatements, surroundings),
     isStatementPanel: false,
   };
 }

@@ -1,7 +1,7 @@
 import { compact, median, windowed } from 'es-toolkit';
 import { getCenterX, getCoveringInterval, getWidth, type Interval } from '../imaging/geometry';
 import type { GrayImage } from '../imaging/grayImage';
-import { getPitch, MAX_ROW_PITCH, type Row } from '../layout/rows';
+import { getPitch, MAX_ROW_PITCH, MIN_ROW_PITCH, type Row } from '../layout/rows';
 import { joinWords } from '../recognition/words';
 import { findGlare, getGlareLevel, type GlareSearch } from './glare';
 import { endsSentence, getCharacterWidth, getMinGapWidth, getPrintedInterval } from './typography';
@@ -80,7 +80,7 @@ function isInterrupted(context: RowContext): boolean {
   const nextWordWidth = (nextWord.text.length + 1) * getCharacterWidth(next);
   const unusedWidth = column.right - getPrintedInterval(row).right - nextWordWidth;
   return (
-    pitch < 0.5 ||
+    pitch < MIN_ROW_PITCH ||
     pitch > MAX_ROW_PITCH ||
     (unusedWidth >= getMinGapWidth(row) && !context.isCentered)
   );

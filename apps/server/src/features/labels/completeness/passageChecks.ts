@@ -2,7 +2,7 @@ import type { IncompleteCause } from '@platesift/domain/records';
 import { getCoveringInterval } from '../imaging/geometry';
 import type { Page } from '../imaging/page';
 import { areCollinear } from '../imaging/textBands';
-import { getPitch, MAX_ROW_PITCH, overlapsHorizontally } from '../layout/rows';
+import { getPitch, MAX_ROW_PITCH, MIN_ROW_PITCH, overlapsHorizontally } from '../layout/rows';
 import { getWords, type LineReading } from '../recognition/lineReadings';
 import { getMeanConfidence, isDoubtfulWord, isLegible, joinWords } from '../recognition/words';
 import { findGaps } from './gaps';
@@ -10,7 +10,7 @@ import type { Passage } from './passages';
 import { hasPrintBelow, isVisibleAtDepth, isNearSide } from './photoEdges';
 import { endsSentence } from './typography';
 
-interface Surroundings {
+export interface Surroundings {
   page: Page;
   /** The detected lines in which no text was recognized. */
   unreadLines: LineReading[];
@@ -18,6 +18,9 @@ interface Surroundings {
 
 interface Evidence extends Passage, Surroundings {}
 
+type Check = [cause: IncompleteCause, hasFault: (evidence: Evidence) => boolean];
+
+const MAX_SIZE_DIFFERENCE = 0.35;
 const MIN_RELIABLE_CONFIDENCE = 75;
 const MAX_DOUBTFUL_WORD_COUNT = 1;
 const MIN_FLUSH_ROW_COUNT = 3;
@@ -96,9 +99,12 @@ function hasUnreadLine({ rows, unreadLines }: Evidence): boolean {
   return unreadLines.some((line) =>
     rows.some((row) => {
       const pitch = getPitch(row, line);
-      const hasSimilarSize = Math.abs(line.textHeight / row.textHeight - 1) < 0.35;
+      const hasSimilarSize = Math.abs(line.textHeight / row.textHeight - 1) < MAX_SIZE_DIFFERENCE;
       return (
-        hasSimilarSize && overlapsHorizontally(row, line) && pitch > 0.5 && pitch <= MAX_ROW_PITCH
+        hasSimilarSize &&
+        overlapsHorizontally(row, line) &&
+        pitch > MIN_ROW_PITCH &&
+        pitch <= MAX_ROW_PITCH
       );
     }),
   );
@@ -120,7 +126,7 @@ function isSplitVertically({ rows, detachedRows }: Evidence): boolean {
 }
 
 /** In the order in which the user should correct them. */
-const CHECKS: [IncompleteCause, (evidence: Evidence) => boolean][] = [
+const CHECKS: Check[] = [
   ['illegible', isIllegible],
   ['cropped', isCroppedOnRight],
   ['cropped', isCroppedOnLeft],
@@ -134,13 +140,38 @@ const CHECKS: [IncompleteCause, (evidence: Evidence) => boolean][] = [
   ['low_confidence', hasSkippedLine],
 ];
 
+/** A statement in its own paragraph often has no full stop, so that is not required. */
+const STATEMENT_CHECKS: Check[] = [
+  ['cropped', isCroppedOnRight],
+  ['cropped', isCroppedOnLeft],
+  ['end_missing', mayContinueBelow],
+  ['gap', hasGap],
+  ['low_confidence', hasLowConfidence],
+];
+
+function runChecks(
+  checks: Check[],
+  passages: Passage[],
+  surroundings: Surroundings,
+): IncompleteCause | null {
+  const failedCheck = checks.find(([, hasFault]) =>
+    passages.some((passage) => hasFault({ ...passage, ...surroundings })),
+  );
+  return failedCheck?.[0] ?? null;
+}
+
 /** Returns the first fault of any of `passages`, or null if all are whole and legible. */
 export function checkPassages(
   passages: Passage[],
   surroundings: Surroundings,
 ): IncompleteCause | null {
-  const failedCheck = CHECKS.find(([, hasFault]) =>
-    passages.some((passage) => hasFault({ ...passage, ...surroundings })),
-  );
-  return failedCheck?.[0] ?? null;
+  return runChecks(CHECKS, passages, surroundings);
+}
+
+/** Checks the allergen statements that are printed apart from the list. */
+export function checkSeparateStatements(
+  statements: Passage[],
+  surroundings: Surroundings,
+): IncompleteCause | null {
+  return runChecks(STATEMENT_CHECKS, statements, surroundings);
 }

@@ -9,7 +9,8 @@ import { isText, joinWords } from '../recognition/words';
 /** The lines that are printed side by side in one column of text, joined. */
 export type Row = LineReading;
 
-/** The largest baseline distance between the rows of one paragraph, in text heights. */
+// The baseline distance between the rows of one paragraph, in text heights.
+export const MIN_ROW_PITCH = 0.5;
 export const MAX_ROW_PITCH = 2.6;
 const ILLEGIBLE_WORD_PATTERN = /\p{L}{5}/u;
 /** A few words without the punctuation of a list. */

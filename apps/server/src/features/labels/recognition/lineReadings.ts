@@ -6,7 +6,7 @@ import { type LineFormat, renderLineImage } from '../imaging/lineImage';
 import type { TextLine } from '../imaging/textLines';
 import { isLegible, removeStrayMarks, type Word } from './words';
 
-export interface PositionedWord extends Word, Interval {}
+interface PositionedWord extends Word, Interval {}
 
 export interface LineReading extends TextLine {
   words: PositionedWord[];
@@ -15,7 +15,7 @@ export interface LineReading extends TextLine {
   isSkipped: boolean;
 }
 
-export interface LinePass {
+interface LinePass {
   recognizeLines: RecognizeLines;
   image: GrayImage;
   language: Language;

@@ -14,7 +14,7 @@ import type { SampledPage } from './orientation';
 import {
   countKnownWords,
   getMeanConfidence,
-  isDoubtfulWord,
+  isReliable,
   isText,
   joinWords,
   removeStrayMarks,
@@ -23,7 +23,6 @@ import { difference, maxBy, minBy, zip } from 'es-toolkit';
 
 /** More lines than this are texture, on which Tesseract's line detection takes half a minute. */
 const MAX_WHOLE_PAGE_LINE_COUNT = 250;
-const MIN_SETTLED_CONFIDENCE = 85;
 const MIN_UNREAD_GLYPH_COUNT = 10;
 /** When two readings are compared, one known word counts as this much mean confidence. */
 const KNOWN_WORD_SCORE = 5;
@@ -45,7 +44,7 @@ export async function readAllLines(
 
 function needsRereading({ words, glyphs }: LineReading): boolean {
   if (countKnownWords(words) === 0 && glyphs.length < MIN_UNREAD_GLYPH_COUNT) return false;
-  return words.some(isDoubtfulWord) || getMeanConfidence(words) < MIN_SETTLED_CONFIDENCE;
+  return !isReliable(words);
 }
 
 function scoreReading({ words }: LineReading): number {

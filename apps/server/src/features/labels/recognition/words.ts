@@ -32,8 +32,12 @@ export function joinWords(words: Word[]): string {
   return words.map((word) => word.text).join(' ');
 }
 
-export function isDoubtfulWord({ text, confidence }: Word): boolean {
-  return confidence < MIN_CONFIDENCE && /\p{L}.*\p{L}/u.test(text) && !isKnownWord(text);
+function isUnknownWord({ text }: Word): boolean {
+  return /\p{L}.*\p{L}/u.test(text) && !isKnownWord(text);
+}
+
+export function isDoubtfulWord(word: Word): boolean {
+  return word.confidence < MIN_CONFIDENCE && isUnknownWord(word);
 }
 
 export function countKnownWords(words: Word[]): number {
@@ -50,6 +54,14 @@ export function countConfidentWords(words: Word[]): number {
 export function getMeanConfidence(words: Word[]): number {
   const characterCount = sumBy(words, ({ text }) => text.length);
   return sumBy(words, ({ text, confidence }) => confidence * text.length) / (characterCount || 1);
+}
+
+/** True if a second reading is unlikely to differ. */
+export function isReliable(words: Word[]): boolean {
+  return (
+    getMeanConfidence(words) >= HIGH_CONFIDENCE &&
+    !words.some((word) => word.confidence < HIGH_CONFIDENCE && isUnknownWord(word))
+  );
 }
 
 export function isLegible(words: Word[]): boolean {

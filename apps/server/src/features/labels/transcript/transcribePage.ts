@@ -10,7 +10,6 @@ import {
   resemblesTableRow,
   type PageText,
 } from '../layout/pageText';
-
 import { joinWords } from '../recognition/words';
 import { transcribeRows, type Transcript } from './transcripts';
 
