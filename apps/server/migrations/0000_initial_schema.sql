@@ -1,3 +1,10 @@
+CREATE TABLE `revision_ranges` (
+	`userId` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`firstRevision` bigint NOT NULL,
+	`lastRevision` bigint NOT NULL,
+	CONSTRAINT `revision_ranges_userId_lastRevision_pk` PRIMARY KEY(`userId`,`lastRevision`)
+);
+--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`tokenHash` varchar(64) character set ascii collate ascii_bin NOT NULL,
 	`userId` varchar(36) character set ascii collate ascii_bin,
@@ -25,6 +32,7 @@ CREATE TABLE `users` (
 	`authSubject` varchar(254) NOT NULL,
 	`createdAt` bigint NOT NULL,
 	`revision` bigint NOT NULL DEFAULT 0,
+	`storedByteCount` bigint NOT NULL DEFAULT 0,
 	CONSTRAINT `users_id` PRIMARY KEY(`id`),
 	CONSTRAINT `users_authSubject_unique` UNIQUE(`authSubject`)
 );
@@ -57,6 +65,7 @@ CREATE TABLE `media_purges` (
 CREATE TABLE `photos` (
 	`userId` varchar(36) character set ascii collate ascii_bin NOT NULL,
 	`photoKey` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`byteCount` int NOT NULL,
 	`referencedAt` bigint NOT NULL,
 	`checkedAt` bigint NOT NULL,
 	CONSTRAINT `photos_userId_photoKey_pk` PRIMARY KEY(`userId`,`photoKey`)
@@ -269,6 +278,7 @@ CREATE TABLE `venues` (
 	CONSTRAINT `venues_providerId` PRIMARY KEY(`providerId`)
 );
 --> statement-breakpoint
+ALTER TABLE `revision_ranges` ADD CONSTRAINT `revision_ranges_userId_users_id_fk` FOREIGN KEY (`userId`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `sessions` ADD CONSTRAINT `sessions_userId_users_id_fk` FOREIGN KEY (`userId`) REFERENCES `users`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `ai_operations` ADD CONSTRAINT `ai_operations_userId_users_id_fk` FOREIGN KEY (`userId`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `usage_counters` ADD CONSTRAINT `usage_counters_userId_users_id_fk` FOREIGN KEY (`userId`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
