@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Chip } from '@/components/chips/Chip';
 import { ChipGroup } from '@/components/chips/ChipGroup';
 import { RECIPE_FILTERS } from '@/stores/recipes/preferences';
-import { usePreference } from './usePreference';
+import { usePreference } from '@/features/session/usePreference';
 
 export function RecipeFilterChips(): ReactNode {
   const [filters, setFilters] = usePreference(RECIPE_FILTERS);

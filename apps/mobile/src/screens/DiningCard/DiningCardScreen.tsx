@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { Notice } from '@/components/feedback/Notice';
 import { Screen } from '@/components/layout/Screen';
 import { Disclaimer } from '@/components/text/Disclaimer';
-import { usePreference } from '@/features/recipes/usePreference';
+import { usePreference } from '@/features/session/usePreference';
 import { useProfile } from '@/features/session/useRecords';
 import { joinWords } from '@/format/words';
 import type { StackScreenProps } from '@/navigation/routes';

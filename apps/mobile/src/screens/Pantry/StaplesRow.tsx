@@ -13,7 +13,7 @@ import { ListRow } from '@/components/lists/ListRow';
 import { Sheet } from '@/components/overlays/Sheet';
 import { Text } from '@/components/text/Text';
 import { FoodAutocomplete } from '@/features/foods/FoodAutocomplete';
-import { usePreference } from '@/features/recipes/usePreference';
+import { usePreference } from '@/features/session/usePreference';
 import { formatCount } from '@/format/words';
 import { PANTRY_STAPLES } from '@/stores/pantry/pantryDraft';
 

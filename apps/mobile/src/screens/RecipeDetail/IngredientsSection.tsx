@@ -10,7 +10,7 @@ import { SectionHeading } from '@/components/text/SectionHeading';
 import { useAsyncAction } from '@/features/errors/useAsyncAction';
 import { GlutenCheck } from '@/features/recipes/GlutenCheck';
 import { IngredientList } from '@/features/recipes/IngredientList';
-import { usePreference } from '@/features/recipes/usePreference';
+import { usePreference } from '@/features/session/usePreference';
 import type { StoredRecipe } from '@/features/recipes/useRecipe';
 import { useScaledRecipe } from '@/features/recipes/useScaledRecipe';
 import { SensitivityNotes } from '@/features/sensitivities/SensitivityNotes';

@@ -8,7 +8,7 @@ import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { RecipeFilterChips } from '@/features/recipes/RecipeFilterChips';
 import { RunningTimers } from '@/features/recipes/timers/RunningTimers';
-import { usePreference } from '@/features/recipes/usePreference';
+import { usePreference } from '@/features/session/usePreference';
 import { useProfile, useRecords } from '@/features/session/useRecords';
 import { useStoredValue } from '@/features/session/useStoredValue';
 import { RECIPE_FILTERS, RECIPE_SORT_ORDER } from '@/stores/recipes/preferences';

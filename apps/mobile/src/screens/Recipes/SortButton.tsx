@@ -8,7 +8,7 @@ import { IconButton } from '@/components/buttons/IconButton';
 import { CheckRow } from '@/components/lists/CheckRow';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { Sheet } from '@/components/overlays/Sheet';
-import { usePreference } from '@/features/recipes/usePreference';
+import { usePreference } from '@/features/session/usePreference';
 import { RECIPE_SORT_ORDER } from '@/stores/recipes/preferences';
 
 export function SortButton(): ReactNode {

@@ -1,6 +1,6 @@
 import { useErrorSnackbar } from '@/features/errors/useErrorSnackbar';
-import { useSession } from '@/features/session/sessionContext';
-import { useStoredValue } from '@/features/session/useStoredValue';
+import { useSession } from './sessionContext';
+import { useStoredValue } from './useStoredValue';
 import type { StoredValueDefinition } from '@/stores/valueStore';
 
 /** Like `useState`, for a value that is stored on the device. */
