@@ -40,6 +40,6 @@ async function main(): Promise<void> {
 }
 
 main().catch((error: unknown) => {
-  console.error(`Import failed: ${describeError(error)}\nNo venue was changed.`);
+  console.error(`Import failed and changed no venue: ${describeError(error)}`);
   process.exitCode = 1;
 });

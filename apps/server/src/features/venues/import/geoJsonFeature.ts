@@ -49,11 +49,15 @@ export const geoJsonFeatureSchema = z
   .object({
     id: z.unknown().optional(),
     properties: z.record(z.string(), z.unknown()),
-    geometry: z.unknown().optional(),
+    geometry: z
+      .unknown()
+      .transform(getPoints)
+      .refine((points) => points.length > 0)
+      .nullish(),
   })
   .transform(({ id, properties, geometry }): OsmElement => {
     const tags = isPlainObject(properties.tags) ? properties.tags : properties;
-    const location = getCenter(getPoints(geometry));
+    const location = getCenter(geometry ?? []);
     const idCandidates = [
       id,
       properties['@id'],

@@ -54,7 +54,7 @@ export function getTagText(tags: OsmTags, ...keys: TagKey[]): string | undefined
   return keys
     .map((key) => tags[key])
     .filter((value) => typeof value === 'string' || typeof value === 'number')
-    .map((value) => collapseWhitespace(String(value)).normalize())
+    .map((value) => collapseWhitespace(String(value).replace(/\p{Cc}/gu, ' ')).normalize())
     .find((text) => text !== '');
 }
 

@@ -114,6 +114,13 @@ describe('counts', () => {
     expect(await readRows()).toHaveLength(1);
   });
 
+  it.each([
+    [null, 'no valid coordinates'],
+    [{ type: 'Point', coordinates: ['n/a', 51] }, 'malformed element'],
+  ])('reports the GeoJSON geometry %j as "%s"', async (geometry, reason) => {
+    await expect(importContent(encodeGeoJson({ geometry }))).rejects.toThrow(`${reason}: 1`);
+  });
+
   it('reports the reason for each skipped element', async () => {
     const elements = [
       createNode(1),

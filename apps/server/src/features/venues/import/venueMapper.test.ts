@@ -26,6 +26,10 @@ it.each([
   expect(mapTags(tags)).toMatchObject({ category });
 });
 
+it('removes control characters from a tag', () => {
+  expect(mapTags({ name: 'Green\tLoaf\0' })).toMatchObject({ name: 'Green Loaf' });
+});
+
 it.each([
   ['only', 'only'],
   [' Yes', 'yes'],
