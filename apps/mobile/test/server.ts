@@ -31,6 +31,15 @@ export async function expireTokens(email: string) {
   await httpClient.post('/test/expire-tokens', { email });
 }
 
+export async function backUpAccount(email: string) {
+  await httpClient.post('/test/backup', { email });
+}
+
+/** Discards the server's writes since the last `backUpAccount`. */
+export async function restoreAccount(email: string) {
+  await httpClient.post('/test/restore', { email });
+}
+
 /** Resolves to a JPEG of a label that shows `text`. */
 export async function fetchLabelJpeg(text: string) {
   const response = await httpClient.post(

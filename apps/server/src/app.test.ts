@@ -26,6 +26,14 @@ it('generates the OpenAPI document from the contracts', async () => {
   expect(Object.keys(paths['/media'].post.requestBody.content)).toEqual(['image/jpeg']);
 });
 
+it('accepts DELETE with a JSON Content-Type and no body', async () => {
+  const user = await server.signIn();
+
+  const response = await user.sendRequest({ method: 'DELETE', url: '/me', headers: JSON_HEADERS });
+
+  expect(getOutcome(response)).toBe('204');
+});
+
 describe('bad input', () => {
   it.each([
     ['/unknown', '404 not_found'],
@@ -47,6 +55,23 @@ describe('bad input', () => {
       code: 'invalid_request',
       message: expect.stringContaining(expectedText),
     });
+  });
+
+  it.each([
+    ['/venues?lat=91&lon=0', 'querystring.lat is 91:'],
+    ['/media/photo', "params.photoKey is 'photo':"],
+  ])('names the parameter and value of GET %s', async (url, expectedText) => {
+    const user = await server.signIn();
+
+    expect((await user.get(url)).json().message).toContain(expectedText);
+  });
+
+  it('refuses JSON that is sent as text/plain', async () => {
+    const user = await server.signIn();
+
+    const response = await user.post('/sync', '{}', { 'content-type': 'text/plain' });
+
+    expect(getOutcome(response)).toBe('415 unsupported_media_type');
   });
 
   it.each([

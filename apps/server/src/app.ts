@@ -1,13 +1,13 @@
 import rateLimit from '@fastify/rate-limit';
 import { fastify, LogController } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { Database } from './database/connection';
 import { MINUTE_MS } from './durations';
 import { registerAccountRoutes } from './features/account/routes';
 import { registerAuthRoutes } from './features/auth/routes';
 import { registerHealthRoutes } from './features/health/routes';
-import { registerMealRoutes } from './features/meals/routes';
 import { registerLabelRoutes } from './features/labels/routes';
+import { registerMealRoutes } from './features/meals/routes';
 import { registerMediaRoutes } from './features/media/routes';
 import { registerPatternRoutes } from './features/patterns/routes';
 import { registerProductRoutes } from './features/products/routes';
@@ -21,6 +21,7 @@ import { createLoggerOptions, type LogOptions, logResponse } from './http/loggin
 import { registerOpenApi } from './http/openApi';
 import { limitRequestRate, type RateLimits } from './http/rateLimits';
 import { setSecurityHeaders } from './http/securityHeaders';
+import { compileValidator } from './http/validation';
 import type { FoodPhotoRecognizer } from './services/foodPhoto/FoodPhotoRecognizer';
 import type { Mailer } from './services/mail/Mailer';
 import type { MediaStore } from './services/media/MediaStore';
@@ -87,7 +88,10 @@ export async function createApp(
     connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
     frameworkErrors: handleError,
   });
-  app.setValidatorCompiler(validatorCompiler);
+  // Many clients send a JSON Content-Type with every request, and Fastify rejects an empty JSON body.
+  app.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
+  app.removeContentTypeParser('text/plain');
+  app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);

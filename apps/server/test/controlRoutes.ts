@@ -3,12 +3,14 @@ import { z } from 'zod';
 import type { Database } from '../src/database/connection';
 import { findOrCreateUser } from '../src/features/account/users';
 import type { App } from '../src/http/App';
+import { backUpAccount } from './accountBackup';
 import { expireTokens, grantPremium, setUsedCallCount } from './accountState';
 import { renderLabelPhoto } from './labelImages';
 
 /** Lets tests in another process arrange state that no production route can. */
 export function registerControlRoutes(app: App, database: Database) {
   const getUserId = async (email: string) => (await findOrCreateUser(database, email)).id;
+  const restoreByEmail = new Map<string, () => Promise<void>>();
 
   app.post(
     '/test/ai-calls',
@@ -29,6 +31,16 @@ export function registerControlRoutes(app: App, database: Database) {
     '/test/expire-tokens',
     { schema: { hide: true, body: emailCodeRequestSchema } },
     async ({ body }) => expireTokens(database, await getUserId(body.email)),
+  );
+  app.post(
+    '/test/backup',
+    { schema: { hide: true, body: emailCodeRequestSchema } },
+    async ({ body }) => {
+      restoreByEmail.set(body.email, await backUpAccount(database, await getUserId(body.email)));
+    },
+  );
+  app.post('/test/restore', { schema: { hide: true, body: emailCodeRequestSchema } }, ({ body }) =>
+    restoreByEmail.get(body.email)!(),
   );
   app.post(
     '/test/label-photo',

@@ -29,3 +29,9 @@ export function fetchUser(api: ApiClient): Promise<User> {
 export async function deleteUser(api: ApiClient): Promise<void> {
   await api.sendRequest({ method: 'DELETE', url: '/me' }, z.unknown());
 }
+
+/** The request has its own signal, because sign-out aborts that of the session. */
+export async function revokeToken(api: ApiClient): Promise<void> {
+  const { signal } = new AbortController();
+  await api.sendRequest({ method: 'DELETE', url: '/me/session', signal }, z.unknown());
+}

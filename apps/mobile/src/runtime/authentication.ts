@@ -1,5 +1,6 @@
+import { noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { deleteUser, requestSignInCode, verifySignInCode } from '../api/account';
+import { deleteUser, requestSignInCode, revokeToken, verifySignInCode } from '../api/account';
 import type { ApiError } from '../api/ApiError';
 import { createApiClient } from '../api/client';
 import { type Account, STORED_ACCOUNT } from '../stores/accountStore';
@@ -61,8 +62,9 @@ export function createAuthentication(
     const { token, user } = await verifySignInCode(anonymousApi, email, code);
     const { profile, ...account } = user;
     const userStorage = await loadUserStorage(services, user.id);
-    if (profile)
+    if (profile) {
       await applyServerChanges(userStorage.records, [createSyncChange('profiles', profile)]);
+    }
     await userStorage.values.setValue(STORED_ACCOUNT, account);
     await writeCredentials(services.tokenStore, { userId: user.id, token });
     await startSession(userStorage, token, account);
@@ -117,6 +119,12 @@ export function createAuthentication(
     }
   }
 
+  async function signOut(options: { keepLocalData: boolean }): Promise<void> {
+    // Sign-out must work offline. A token that is not revoked is still deleted, and expires.
+    if (active) revokeToken(active.session.api).catch(noop);
+    await endSession(null, options);
+  }
+
   async function deleteAccount(): Promise<void> {
     if (active) await deleteUser(active.session.api);
     await endSession('account_deleted', { keepLocalData: false });
@@ -127,7 +135,7 @@ export function createAuthentication(
     restoreSession,
     requestCode: (email) => requestSignInCode(anonymousApi, email),
     signIn,
-    signOut: (options) => endSession(null, options),
+    signOut,
     deleteAccount,
     stopSession,
   };

@@ -13,7 +13,7 @@ import { resumeRefusedAnalyses } from '../stores/subscription/refusedAnalyses';
 import type { ValueStore } from '../stores/valueStore';
 import { listDirtyChanges } from '../sync/localChanges';
 import {
-  listPhotosToUpload,
+  listReferencedPhotos,
   releaseUnreferencedPhotos,
   uploadPendingPhotos,
 } from '../sync/pendingPhotos';
@@ -91,11 +91,11 @@ export async function createSession(options: SessionOptions): Promise<Session> {
   });
 
   async function runSyncSteps(): Promise<void> {
+    await syncRecords({ api, records, syncValues, clock });
     try {
       await uploadPendingPhotos(photos, records);
     } finally {
-      // A failed upload fails the run, but never blocks a record.
-      await syncRecords({ api, records, syncValues, clock });
+      // A failed upload fails the run, but does not block the other steps.
       if (account.state.getState().tier === 'premium') await resumeRefusedAnalyses(records);
       await requestAnalyses({ api, records, photos });
       await submitPendingScans({ api, values, clock, records: editableRecords });
@@ -119,6 +119,6 @@ export async function createSession(options: SessionOptions): Promise<Session> {
     refreshAccount,
     countUnsyncedItems: () =>
       listDirtyChanges(records.state.getState()).length +
-      listPhotosToUpload(photos, records).length,
+      listReferencedPhotos(photos, records).length,
   };
 }

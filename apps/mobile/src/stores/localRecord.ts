@@ -16,9 +16,13 @@ const analysisJobSchema = z.object({
 });
 export type AnalysisJob = z.infer<typeof analysisJobSchema>;
 
-const metadataSchema = recordVersionSchema.extend({
+export const localVersionSchema = recordVersionSchema.extend({
   /** True until the server acknowledges this version. */
   dirty: z.boolean(),
+});
+export type LocalVersion = z.infer<typeof localVersionSchema>;
+
+const metadataSchema = localVersionSchema.extend({
   /** Present when the server rejected this version. */
   syncErrorCode: errorCodeSchema.optional(),
   analysisJob: analysisJobSchema.optional(),

@@ -1,6 +1,11 @@
-import type { CollectionName, RecordFields, RecordVersion } from '@platesift/domain/records';
+import type { CollectionName, RecordFields } from '@platesift/domain/records';
 import { getNextUpdatedAt } from '@platesift/domain/sync';
-import { type AnalysisJob, type LocalRecord, localRecordSchemaByCollection } from './localRecord';
+import {
+  type AnalysisJob,
+  type LocalRecord,
+  localRecordSchemaByCollection,
+  type LocalVersion,
+} from './localRecord';
 import type { RecordStore, RecordWrite } from './recordStore';
 
 export type EditableFields<Name extends CollectionName> = RecordFields<Name> & {
@@ -42,9 +47,9 @@ export function createRecordEditor({
   getServerTimeMs,
   onEdit,
 }: RecordEditorOptions): RecordEditor {
-  function createVersion(id: string, previous: RecordVersion | undefined): RecordVersion {
+  function createVersion(id: string, previous: LocalVersion | undefined): LocalVersion {
     const updatedAt = getNextUpdatedAt(previous?.updatedAt ?? 0, getServerTimeMs());
-    return { id, updatedAt, mutationId: createId() };
+    return { id, updatedAt, mutationId: createId(), dirty: true };
   }
 
   return {
@@ -81,12 +86,11 @@ export function createRecordEditor({
 function createDirtyWrite<Name extends CollectionName>(
   name: Name,
   fields: EditableFields<Name>,
-  version: RecordVersion,
+  version: LocalVersion,
 ): RecordWrite<Name> {
   const record = localRecordSchemaByCollection[name].parse({
     ...fields,
     ...version,
-    dirty: true,
     syncErrorCode: undefined,
   });
   return { id: version.id, record };

@@ -1,20 +1,21 @@
-import {
-  type CollectionName,
-  type RecordVersion,
-  recordVersionSchema,
-} from '@platesift/domain/records';
+import type { CollectionName } from '@platesift/domain/records';
 import { z } from 'zod';
-import { type LocalRecord, localRecordSchemaByCollection } from './localRecord';
+import {
+  type LocalRecord,
+  localRecordSchemaByCollection,
+  type LocalVersion,
+  localVersionSchema,
+} from './localRecord';
 
 export interface Collection<Name extends CollectionName> {
   records: ReadonlyMap<string, LocalRecord<Name>>;
-  /** Deletions that the server has not acknowledged. The server keeps the permanent ones. */
-  tombstones: ReadonlyMap<string, RecordVersion>;
+  /** Kept after their acknowledgment, because a server restored from a backup can lose them. */
+  tombstones: ReadonlyMap<string, LocalVersion>;
 }
 
 interface Shard<Name extends CollectionName> {
   records: LocalRecord<Name>[];
-  tombstones: RecordVersion[];
+  tombstones: LocalVersion[];
 }
 
 /** Two hex digits give 256 shards, each far below Android's limit of 2 MB per storage row. */
@@ -22,7 +23,7 @@ function getShardKey(name: CollectionName, id: string): string {
   return `${name}/${id.slice(0, 2)}`;
 }
 
-function indexById<Item extends RecordVersion>(items: Item[]): Map<string, Item> {
+function indexById<Item extends LocalVersion>(items: Item[]): Map<string, Item> {
   return new Map(items.map((item) => [item.id, item]));
 }
 
@@ -33,7 +34,7 @@ export function parseCollection<Name extends CollectionName>(
   const recordSchema: z.ZodType<LocalRecord<Name>> = localRecordSchemaByCollection[name];
   const shardSchema = z.object({
     records: z.array(recordSchema),
-    tombstones: z.array(recordVersionSchema),
+    tombstones: z.array(localVersionSchema),
   });
   const shards = Object.entries(dataByShardKey)
     .filter(([shardKey]) => shardKey.startsWith(`${name}/`))

@@ -1,18 +1,15 @@
-import type { CollectionName, RecordVersion } from '@platesift/domain/records';
+import type { CollectionName } from '@platesift/domain/records';
 import { limitAsync } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { LocalRecord } from './localRecord';
+import type { LocalRecord, LocalVersion } from './localRecord';
 import { buildShards, type Collection, parseCollection } from './recordShards';
 import type { StorageNamespace } from './storageNamespace';
 
 export type RecordState = { [Name in CollectionName]: Collection<Name> };
 
-/** The new content for `id`. With neither `record` nor `tombstone`, the id is removed. */
-export interface RecordWrite<Name extends CollectionName> {
-  id: string;
-  record?: LocalRecord<Name>;
-  tombstone?: RecordVersion;
-}
+/** The new content for `id`. */
+export type RecordWrite<Name extends CollectionName> =
+  { id: string; record: LocalRecord<Name> } | { id: string; tombstone: LocalVersion };
 
 type GetWrites<Name extends CollectionName> = (collection: Collection<Name>) => RecordWrite<Name>[];
 
@@ -71,12 +68,14 @@ function applyWrites<Name extends CollectionName>(
 ): Collection<Name> {
   const records = new Map(collection.records);
   const tombstones = new Map(collection.tombstones);
-  for (const { id, record, tombstone } of writes) {
-    if (record) records.set(id, record);
-    else records.delete(id);
-
-    if (tombstone) tombstones.set(id, tombstone);
-    else tombstones.delete(id);
+  for (const write of writes) {
+    if ('record' in write) {
+      records.set(write.id, write.record);
+      tombstones.delete(write.id);
+    } else {
+      tombstones.set(write.id, write.tombstone);
+      records.delete(write.id);
+    }
   }
   return { records, tombstones };
 }

@@ -5,7 +5,8 @@ import {
   fieldsSchemaByCollection,
   type SyncedRecord,
 } from '@platesift/domain/records';
-import type { RecordState } from '../stores/recordStore';
+import { without } from 'es-toolkit';
+import type { RecordState, RecordStore } from '../stores/recordStore';
 
 /** Small enough to upload within the request timeout on a weak mobile connection. */
 const TARGET_BATCH_CHARACTER_COUNT = 200_000;
@@ -25,11 +26,26 @@ export function listDirtyChanges(state: RecordState): SyncChange[] {
   return COLLECTION_NAMES.flatMap((collection) => {
     const { records, tombstones } = state[collection];
     const dirtyRecords = [...records.values()].filter((record) => record.dirty);
+    const dirtyTombstones = [...tombstones.values()].filter((tombstone) => tombstone.dirty);
     return [
-      ...[...tombstones.values()].map((version) => ({ ...version, collection, deleted: true })),
+      ...dirtyTombstones.map(({ dirty, ...version }) => ({
+        ...version,
+        collection,
+        deleted: true,
+      })),
       ...dirtyRecords.map((record) => createSyncChange(collection, record)),
     ];
   });
+}
+
+/** Makes the next sync push every record and tombstone. Only the server writes analyses. */
+export async function markAllDirty(store: RecordStore): Promise<void> {
+  for (const name of without(COLLECTION_NAMES, 'analyses')) {
+    await store.runTransaction(name, ({ records, tombstones }) => [
+      ...[...records].map(([id, record]) => ({ id, record: { ...record, dirty: true } })),
+      ...[...tombstones].map(([id, version]) => ({ id, tombstone: { ...version, dirty: true } })),
+    ]);
+  }
 }
 
 export function splitIntoBatches(changes: SyncChange[]): SyncChange[][] {

@@ -1,23 +1,30 @@
-import { COLLECTION_NAMES, getPhotoKeys } from '@platesift/domain/records';
+import { COLLECTION_NAMES, type CollectionName, getPhotoKeys } from '@platesift/domain/records';
 import { difference, intersection } from 'es-toolkit';
+import type { LocalRecord } from '../stores/localRecord';
 import type { PhotoStore } from '../stores/photoStore';
 import type { RecordStore } from '../stores/recordStore';
 import type { ValueStore } from '../stores/valueStore';
 
-/** Returns the pending photos that a record references. A draft's photo is not uploaded. */
-export function listPhotosToUpload(photos: PhotoStore, records: RecordStore): string[] {
+/** Returns the pending photos that a record references. A draft's photo is not among them. */
+export function listReferencedPhotos(
+  photos: PhotoStore,
+  records: RecordStore,
+  isIncluded: (record: LocalRecord<CollectionName>) => boolean = () => true,
+): string[] {
   const { pendingKeys } = photos.state.getState();
   if (pendingKeys.length === 0) return [];
 
   const state = records.state.getState();
   const referencedKeys = COLLECTION_NAMES.flatMap((name) =>
-    [...state[name].records.values()].flatMap(getPhotoKeys),
+    [...state[name].records.values()].filter(isIncluded).flatMap(getPhotoKeys),
   );
   return intersection(pendingKeys, referencedKeys);
 }
 
+/** Skips the photos of dirty records: the server purges a photo whose record it does not hold. */
 export async function uploadPendingPhotos(photos: PhotoStore, records: RecordStore): Promise<void> {
-  for (const photoKey of listPhotosToUpload(photos, records)) await photos.uploadPhoto(photoKey);
+  const photoKeys = listReferencedPhotos(photos, records, (record) => !record.dirty);
+  for (const photoKey of photoKeys) await photos.uploadPhoto(photoKey);
 }
 
 /**
@@ -31,7 +38,7 @@ export async function releaseUnreferencedPhotos(
 ): Promise<void> {
   const { pendingKeys } = photos.state.getState();
   const serializedValues = JSON.stringify(values.state.getState());
-  for (const photoKey of difference(pendingKeys, listPhotosToUpload(photos, records))) {
+  for (const photoKey of difference(pendingKeys, listReferencedPhotos(photos, records))) {
     if (!serializedValues.includes(photoKey)) await photos.releasePhoto(photoKey);
   }
 }

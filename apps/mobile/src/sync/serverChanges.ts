@@ -27,8 +27,8 @@ export function markRejected(
 ): Promise<void> {
   return store.runTransaction(change.collection, ({ records }) => {
     const current = records.get(change.id);
-    if (current?.mutationId !== change.mutationId || current.syncErrorCode === syncErrorCode)
-      return [];
+    if (current?.mutationId !== change.mutationId) return [];
+    if (current.syncErrorCode === syncErrorCode) return [];
     return [{ id: change.id, record: { ...current, syncErrorCode } }];
   });
 }
@@ -56,14 +56,17 @@ function mergeChange<Name extends CollectionName>(
   change: SyncChange,
 ): RecordWrite<Name> | null {
   const { id, updatedAt, mutationId, fields } = change;
-  if (change.deleted) return records.has(id) || tombstones.has(id) ? { id } : null;
+  const version = { id, updatedAt, mutationId, dirty: false };
+  if (change.deleted) {
+    return records.has(id) || tombstones.get(id)?.dirty ? { id, tombstone: version } : null;
+  }
   if (tombstones.has(id)) return null;
 
   const current = records.get(id);
   if (current && supersedesVersion({ ...current, deleted: false }, change)) return null;
   if (current?.mutationId === mutationId && !current.dirty) return null;
 
-  const metadata = { id, updatedAt, mutationId, dirty: false, analysisJob: current?.analysisJob };
+  const metadata = { ...version, analysisJob: current?.analysisJob };
   return {
     id,
     record: localRecordSchemaByCollection[name].parse(Object.assign({}, fields, metadata)),

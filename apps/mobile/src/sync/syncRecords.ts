@@ -1,11 +1,12 @@
 import type { SyncChange, SyncResult } from '@platesift/domain/contracts/sync';
 import { z } from 'zod';
+import { hasErrorCode } from '../api/ApiError';
 import type { ApiClient } from '../api/client';
 import { postSync } from '../api/sync';
 import type { Clock } from '../runtime/services';
 import type { RecordStore } from '../stores/recordStore';
 import type { StoredValueDefinition, ValueStore } from '../stores/valueStore';
-import { listDirtyChanges, splitIntoBatches } from './localChanges';
+import { listDirtyChanges, markAllDirty, splitIntoBatches } from './localChanges';
 import { applyServerChanges, markRejected } from './serverChanges';
 
 const checkpointSchema = z.object({
@@ -28,7 +29,24 @@ interface SyncDependencies {
 }
 
 /** Pushes every dirty record and pulls every page of changes. */
-export async function syncRecords({
+export async function syncRecords(dependencies: SyncDependencies): Promise<void> {
+  const { records, syncValues } = dependencies;
+  try {
+    await exchangeChanges(dependencies);
+  } catch (error) {
+    if (!hasErrorCode(error, 'unknown_cursor')) throw error;
+    // The server was restored from a backup, so it may lack any version that it acknowledged.
+    // The cursor is reset second, so an interruption repeats both steps.
+    await markAllDirty(records);
+    await syncValues.setValue(SYNC_CHECKPOINT, {
+      ...syncValues.getValue(SYNC_CHECKPOINT),
+      cursor: 0,
+    });
+    await exchangeChanges(dependencies);
+  }
+}
+
+async function exchangeChanges({
   api,
   records,
   syncValues,

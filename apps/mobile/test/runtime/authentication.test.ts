@@ -1,4 +1,4 @@
-import { createEmail, expireTokens } from '../server';
+import { createEmail, expireTokens, testServerUrl } from '../server';
 import { createSignedInDevice, fetchServerEntryTexts } from './TestDevice';
 
 async function createDeviceWithUnsyncedEntry() {
@@ -47,6 +47,21 @@ it('does not give the entries kept at sign-out to another account', async () => 
   await device.signIn(createEmail());
 
   expect(device.listEntryTexts()).toEqual([]);
+});
+
+it('revokes the token at sign-out', async () => {
+  const device = await createSignedInDevice();
+  const headers = device.session.api.authorizationHeaders;
+  const revocation = new Promise<void>((resolve) => {
+    device.network.handleNextRequest('/me/session', (forwardRequest) =>
+      forwardRequest().finally(resolve),
+    );
+  });
+
+  await device.runtime.auth.signOut({ keepLocalData: false });
+  await revocation;
+
+  expect((await fetch(`${testServerUrl}/me`, { headers })).status).toBe(401);
 });
 
 it('discards a response that arrives after sign-out', async () => {

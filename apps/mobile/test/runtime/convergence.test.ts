@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { sortBy } from 'es-toolkit';
 import fc from 'fast-check';
-import { createEmail } from '../server';
+import { backUpAccount, createEmail, restoreAccount } from '../server';
 import { dropResponse } from './fakes/FakeNetwork';
 import { createSignedInDevice, type TestDevice } from './TestDevice';
 
@@ -93,6 +93,8 @@ const operationByName: Record<string, Operation> = {
     );
     return connectAndSync(device);
   },
+  backUpServer: (device) => backUpAccount(device.email),
+  restoreServer: (device) => restoreAccount(device.email),
   skewClock(device, _log, value) {
     device.services.clock.skewMs = (value - 50) * millisecondsInDay;
   },
@@ -114,6 +116,7 @@ it('converges three devices on the latest edits, without loss, duplicates or res
         await createSignedInDevice(email),
         await createSignedInDevice(email),
       ];
+      await backUpAccount(email);
       const log = new EditLog();
       for (const device of devices) {
         device.network.setConnected(false);

@@ -46,6 +46,20 @@ it('does not upload a photo that no record references', async () => {
   expect(await isPhotoOnServer(device, photoKey)).toBe(false);
 });
 
+it('keeps a photo pending while the server rejects its record', async () => {
+  const { device, photoKey } = await createDeviceWithPhoto();
+  device.network.handlerByUrl.set('/sync', async () => {
+    const results = [{ status: 'rejected', code: 'storage_limit_reached', message: '' }];
+    const data = { results, changes: [], cursor: 0, hasMore: false, serverTime: Date.now() };
+    return { status: 200, data };
+  });
+
+  await device.createEntry('lunch', { photoKey });
+  await device.runSync();
+
+  expect(listPendingKeys(device)).toEqual([photoKey]);
+});
+
 it('syncs an entry whose photo fails to upload', async () => {
   const { device, photoKey } = await createDeviceWithPhoto();
   device.network.handlerByUrl.set('/media', respondWithError(503, 'media_unavailable'));

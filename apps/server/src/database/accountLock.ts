@@ -3,6 +3,8 @@ import { ApiError } from '../http/ApiError';
 import type { Database, Executor } from './connection';
 import { users } from './schema/accounts';
 
+export type LockedUser = Pick<typeof users.$inferSelect, 'id' | 'revision' | 'storedByteCount'>;
+
 /**
  * Runs `operation` in a transaction that locks the user's row. This serializes one user's writes
  * across instances, and orders each of them before or after the account's deletion.
@@ -10,11 +12,11 @@ import { users } from './schema/accounts';
 export function withAccountLock<Result>(
   database: Database,
   userId: string,
-  operation: (transaction: Executor, user: { id: string; revision: number }) => Promise<Result>,
+  operation: (transaction: Executor, user: LockedUser) => Promise<Result>,
 ): Promise<Result> {
   return database.transaction(async (transaction) => {
     const [user] = await transaction
-      .select({ id: users.id, revision: users.revision })
+      .select({ id: users.id, revision: users.revision, storedByteCount: users.storedByteCount })
       .from(users)
       .where(eq(users.id, userId))
       .for('update');

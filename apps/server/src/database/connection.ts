@@ -1,10 +1,10 @@
 import { drizzle, type MySql2Database } from 'drizzle-orm/mysql2';
 import { type ConnectionOptions, createPool } from 'mysql2';
 import type { Pool } from 'mysql2/promise';
+import { isLoopbackUrl } from '../loopback';
 
 const MAX_CONNECTION_COUNT = 10;
 const CONNECT_TIMEOUT_MS = 5000;
-const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
 /** The database or one of its transactions. */
 export type Executor = MySql2Database;
@@ -19,7 +19,7 @@ export function createConnectionOptions(url: string): ConnectionOptions {
     trace: false,
     // MySQL's password authentication needs TLS or the server's public key. Fetching that key
     // without TLS is safe only when the connection does not leave the machine.
-    allowPublicKeyRetrieval: LOOPBACK_HOSTNAMES.includes(new URL(url).hostname),
+    allowPublicKeyRetrieval: isLoopbackUrl(url),
   };
 }
 

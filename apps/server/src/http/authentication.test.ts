@@ -24,6 +24,7 @@ const PUBLIC_ROUTES = [
 const AUTHENTICATED_ROUTES = {
   'GET /me': ['200', (user, owner) => user.get(`/me?userId=${owner.id}`)],
   'DELETE /me': ['204', (user, owner) => user.delete(`/me?userId=${owner.id}`)],
+  'DELETE /me/session': ['204', (user, owner) => user.delete(`/me/session?userId=${owner.id}`)],
   'POST /sync': [
     '200',
     (user, { entry }) => user.post('/sync', { cursor: 0, changes: [createTombstone(entry)] }),

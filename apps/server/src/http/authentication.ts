@@ -1,3 +1,4 @@
+import type { FastifyRequest } from 'fastify';
 import type { Database } from '../database/connection';
 import { prepareSessionLookup } from '../features/auth/sessions';
 import { isPremiumActive } from '../features/subscriptions/premium';
@@ -16,16 +17,19 @@ declare module 'fastify' {
   }
 }
 
+export function getBearerToken(request: Pick<FastifyRequest, 'headers'>): string {
+  const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+  if (!token) throw new ApiError('unauthorized', 'The Authorization header has no bearer token');
+  return token;
+}
+
 /** Makes every route of `scope` require a bearer token, before the request body is read. */
 export function requireAuthentication(scope: App, database: Database): void {
   const findSession = prepareSessionLookup(database);
 
   scope.decorateRequest('account');
   scope.addHook('onRequest', async (request) => {
-    const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-    if (!token) throw new ApiError('unauthorized', 'The Authorization header has no bearer token');
-
-    const session = await findSession(token);
+    const session = await findSession(getBearerToken(request));
     if (!session) throw new ApiError('unauthorized', 'The bearer token is unknown');
     if (session.userId === null) {
       throw new ApiError('account_deleted', 'The account of the bearer token was deleted');

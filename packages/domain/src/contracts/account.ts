@@ -4,7 +4,19 @@ import { idSchema, profileFieldsSchema, recordVersionSchema, timestampSchema } f
 export const SIGN_IN_CODE_LENGTH = 6;
 export const CODE_RESEND_INTERVAL_SECONDS = 30;
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+/** Removes the invisible format characters that surround an address copied from a contact card. */
+export const emailSchema = z
+  .string()
+  .overwrite((email) => email.replace(/\p{Cf}/gu, ''))
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(
+    // The default pattern rejects valid addresses, such as "tom&jo@example.com".
+    z
+      .email({ pattern: z.regexes.html5Email, abort: true })
+      .regex(/^[^.]+(\.[^.]+)*@.+\.[a-z][a-z\d-]+$/, 'Invalid email address'),
+  );
 
 /** Accepts the separators that users paste with a code, as in "123 456". */
 export const signInCodeSchema = z

@@ -13,6 +13,8 @@ export const errorCodeSchema = z.enum([
   'unsupported_media_type',
   'invalid_image',
   'invalid_record',
+  'unknown_cursor',
+  'storage_limit_reached',
   'idempotency_conflict',
   'operation_in_progress',
   'ai_quota_exceeded',

@@ -4,8 +4,8 @@ export const MAX_FOOD_NAME_LENGTH = 200;
 export const MAX_INGREDIENT_COUNT = 500;
 export const MAX_SYMPTOM_NAME_LENGTH = 40;
 
-/** Lowercase only, because MySQL compares ids case-insensitively and JavaScript does not. */
-export const idSchema = z.uuid().lowercase();
+/** A UUID of any version. It is converted to lowercase, because ids are compared as strings. */
+export const idSchema = z.guid('Invalid UUID').toLowerCase();
 
 /** Milliseconds since the Unix epoch, up to the year 2200. */
 export const timestampSchema = z.int().min(0).max(Date.UTC(2200, 0));

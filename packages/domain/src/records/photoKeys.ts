@@ -1,10 +1,12 @@
-import { compact } from 'es-toolkit';
-import type { CollectionName, RecordFields } from './collections';
+import type { RecordVersion } from './collections';
 
-/** Returns the keys of all photos that a record of any collection references. */
-export function getPhotoKeys(fields: RecordFields<CollectionName>): string[] {
-  if ('labelPhotoKeys' in fields) return fields.labelPhotoKeys;
-  if ('sourcePhotoKey' in fields) return compact([fields.photoKey, fields.sourcePhotoKey]);
-  if ('photoKey' in fields) return compact([fields.photoKey]);
-  return [];
+/** Every field of every collection that references photos. The server purges all other photos. */
+export const PHOTO_FIELD_NAMES = ['photoKey', 'sourcePhotoKey', 'labelPhotoKeys'] as const;
+
+type PhotoFields = Pick<RecordVersion, 'id'> & {
+  [Name in (typeof PHOTO_FIELD_NAMES)[number]]?: string | string[] | null;
+};
+
+export function getPhotoKeys(record: PhotoFields): string[] {
+  return PHOTO_FIELD_NAMES.flatMap((name) => record[name] ?? []);
 }

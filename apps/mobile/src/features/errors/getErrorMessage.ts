@@ -24,6 +24,9 @@ const MESSAGE_BY_ERROR_CODE: Record<ApiErrorCode, string> = {
   unsupported_media_type: INVALID_PHOTO_MESSAGE,
   invalid_image: INVALID_PHOTO_MESSAGE,
   invalid_record: 'This is saved on your phone but could not be backed up. Try editing it.',
+  unknown_cursor: SERVER_ERROR_MESSAGE,
+  storage_limit_reached:
+    'Your backup is full, so this is kept on this phone only. Delete older entries to make room.',
   idempotency_conflict: UNEXPECTED_ERROR_MESSAGE,
   operation_in_progress: 'We’re still working on that. Please try again in a moment.',
   ai_quota_exceeded: 'You have used this month’s free analyses.',

@@ -47,7 +47,7 @@ export function getUnsyncedEntries(
   pendingPhotoKeys: string[],
 ): UnsyncedEntries {
   const unsynced: UnsyncedEntries = {
-    changeCount: tombstones.size,
+    changeCount: [...tombstones.values()].filter((tombstone) => tombstone.dirty).length,
     photoCount: 0,
     rejectedEntries: [],
   };

@@ -1,5 +1,5 @@
 import type { NotNull } from 'drizzle-orm';
-import { bigint, index, int, mysqlTable, varchar } from 'drizzle-orm/mysql-core';
+import { bigint, index, int, mysqlTable, primaryKey, varchar } from 'drizzle-orm/mysql-core';
 import { asciiString, epochMs, uuidColumn } from '../columns';
 
 export const users = mysqlTable('users', {
@@ -8,6 +8,8 @@ export const users = mysqlTable('users', {
   createdAt: epochMs().notNull(),
   /** The revision of the user's latest change. Sync cursors are revisions. */
   revision: bigint({ mode: 'number' }).notNull().default(0),
+  /** The estimated size of the user's records, tombstones and revision ranges. */
+  storedByteCount: bigint({ mode: 'number' }).notNull().default(0),
 });
 
 /** The owner of a row that is deleted with the account. */
@@ -16,6 +18,17 @@ export function userIdColumn(): NotNull<ReturnType<typeof uuidColumn>> {
     .references(() => users.id, { onDelete: 'cascade' })
     .notNull();
 }
+
+/** The revisions that each write created. A cursor outside all ranges is from a lost write. */
+export const revisionRanges = mysqlTable(
+  'revision_ranges',
+  {
+    userId: userIdColumn(),
+    firstRevision: bigint({ mode: 'number' }).notNull(),
+    lastRevision: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.lastRevision] })],
+);
 
 export const sessions = mysqlTable(
   'sessions',

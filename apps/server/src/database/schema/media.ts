@@ -1,4 +1,4 @@
-import { index, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
+import { index, int, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
 import { epochMs, uuidColumn } from '../columns';
 import { userIdColumn } from './accounts';
 
@@ -7,6 +7,7 @@ export const photos = mysqlTable(
   {
     userId: userIdColumn(),
     photoKey: uuidColumn().notNull(),
+    byteCount: int().notNull(),
     /** When the photo was uploaded, or the purge last found a record that references it. */
     referencedAt: epochMs().notNull(),
     checkedAt: epochMs().notNull(),

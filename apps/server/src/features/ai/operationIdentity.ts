@@ -1,9 +1,10 @@
 import { hash } from 'node:crypto';
+import { idSchema } from '@platesift/domain/records';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Account } from '../../http/authentication';
 
-export const aiHeadersSchema = z.object({ 'idempotency-key': z.uuid().toLowerCase() });
+export const aiHeadersSchema = z.object({ 'idempotency-key': idSchema });
 
 type AiRequest = Pick<FastifyRequest, 'account' | 'body' | 'url'> & {
   headers: z.infer<typeof aiHeadersSchema>;

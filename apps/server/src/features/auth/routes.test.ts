@@ -138,6 +138,18 @@ describe('POST /auth/verify', () => {
   });
 });
 
+describe('DELETE /me/session', () => {
+  it('revokes only the token of the request', async () => {
+    const user = await server.signIn();
+    const otherDevice = await server.signIn(user.email);
+
+    await user.delete('/me/session');
+
+    expect(getOutcome(await user.get('/me'))).toBe('401 unauthorized');
+    expect(getOutcome(await otherDevice.get('/me'))).toBe('200');
+  });
+});
+
 describe('POST /auth/email', () => {
   const rateLimits = { ...DEFAULT_RATE_LIMITS, codesPerHourPerIp: 2 };
 

@@ -29,6 +29,10 @@ export async function createSession(executor: Executor, userId: string): Promise
   return token;
 }
 
+export async function deleteSession(executor: Executor, token: string): Promise<void> {
+  await executor.delete(sessions).where(eq(sessions.tokenHash, hashToken(token)));
+}
+
 /** Builds the SQL once, because every authenticated request runs it. */
 export function prepareSessionLookup(
   database: Database,

@@ -1,11 +1,13 @@
-import { COLLECTION_NAMES, getPhotoKeys } from '@platesift/domain/records';
-import { and, eq, inArray, lte } from 'drizzle-orm';
+import { COLLECTION_NAMES, getPhotoKeys, PHOTO_FIELD_NAMES } from '@platesift/domain/records';
+import { and, eq, getTableColumns, inArray, lte } from 'drizzle-orm';
+import type { MySqlTable } from 'drizzle-orm/mysql-core';
+import { pick } from 'es-toolkit';
 import type { FastifyBaseLogger } from 'fastify';
 import { withAccountLock } from '../../database/accountLock';
 import type { Executor } from '../../database/connection';
 import { photos } from '../../database/schema/media';
 import { DAY_MS } from '../../durations';
-import { readRecords } from '../sync/recordStore';
+import { syncTables } from '../sync/recordStore';
 import type { MediaDependencies } from './photos';
 
 const CHECK_INTERVAL_MS = DAY_MS;
@@ -13,7 +15,12 @@ const UNREFERENCED_LIFETIME_MS = 7 * DAY_MS;
 
 async function readReferencedKeys(executor: Executor, userId: string): Promise<string[]> {
   const records = await Promise.all(
-    COLLECTION_NAMES.map((collection) => readRecords(executor, userId, collection)),
+    COLLECTION_NAMES.map((collection) => syncTables[collection]).map((table) =>
+      executor
+        .select({ id: table.id, ...pick(getTableColumns<MySqlTable>(table), PHOTO_FIELD_NAMES) })
+        .from(table)
+        .where(eq(table.userId, userId)),
+    ),
   );
   return records.flat().flatMap(getPhotoKeys);
 }

@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { eq } from 'drizzle-orm';
+import { range } from 'es-toolkit';
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { createJpeg, createPlainImage } from '../../../test/images';
 import { countParallelOutcomes, getOutcome } from '../../../test/responses';
 import { useTestServer } from '../../../test/testServer';
+import { photos } from '../../database/schema/media';
 
 const server = useTestServer();
 
@@ -84,6 +87,29 @@ it('refuses a key that is not a UUID', async () => {
   const response = await sendPhoto(await server.signIn(), await createJpeg(), '../photo');
 
   expect(getOutcome(response)).toBe('400 invalid_request');
+});
+
+it('reads an upper-case key as the same key in a query, a path and a body', async () => {
+  const [user, photoKey] = [await server.signIn(), randomUUID().toUpperCase()];
+
+  await sendPhoto(user, await createJpeg(), photoKey);
+
+  expect(getOutcome(await user.get(`/media/${photoKey}`))).toBe('200');
+  expect(getOutcome(await user.callAi('/ai/pantry', { photoKey }))).toBe('200');
+});
+
+it.each([
+  ['a new key', '403 storage_limit_reached', () => randomUUID()],
+  ['a repeated key', '200', (photoKey) => photoKey],
+])('answers %s with %s when the account holds 10 GiB', async (_name, expected, getKey) => {
+  const [user, jpeg] = [await server.signIn(), await createJpeg()];
+  const [photoKey] = await Promise.all(range(10).map(() => user.uploadPhoto(jpeg)));
+  await server.database
+    .update(photos)
+    .set({ byteCount: 1024 ** 3 })
+    .where(eq(photos.userId, user.id));
+
+  expect(getOutcome(await sendPhoto(user, jpeg, getKey(photoKey)))).toBe(expected);
 });
 
 it('reports an unwritable directory, and stores the photo on a retry', async () => {

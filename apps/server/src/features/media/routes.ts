@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_PHOTO_BYTES, uploadPhotoResponseSchema } from '@platesift/domain/contracts/media';
+import { idSchema } from '@platesift/domain/records';
 import { z } from 'zod';
 import type { App } from '../../http/App';
 import { type MediaDependencies, readPhoto, storePhoto } from './photos';
@@ -9,7 +10,7 @@ const JPEG_CONTENT_TYPE = 'image/jpeg';
 const jpegSchema = z
   .custom<Buffer>(Buffer.isBuffer, 'Expected JPEG bytes')
   .meta({ type: 'string', format: 'binary' });
-const photoKeySchema = z.object({ photoKey: z.uuid().toLowerCase() });
+const photoKeySchema = z.object({ photoKey: idSchema });
 
 function registerUploadRoute(scope: App, dependencies: MediaDependencies): void {
   scope.removeAllContentTypeParsers();

@@ -3,11 +3,12 @@ import { COLLECTION_NAMES, type CollectionName } from '@platesift/domain/records
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { MySqlTable } from 'drizzle-orm/mysql-core';
 import { partition } from 'es-toolkit';
+import type { LockedUser } from '../../database/accountLock';
 import type { Executor } from '../../database/connection';
-import { users } from '../../database/schema/accounts';
 import { tombstones } from '../../database/schema/records';
 import { upsertRows } from '../../database/upsertRows';
 import { type SyncTable, syncTables } from './recordStore';
+import { allocateRevisions } from './revisions';
 
 /** A change whose `fields` match the schema of its collection. */
 export interface ValidChange extends SyncChange {
@@ -16,6 +17,10 @@ export interface ValidChange extends SyncChange {
 
 export interface StoredChange extends ValidChange {
   revision: number;
+}
+
+export function getRecordKey({ collection, id }: ValidChange): string {
+  return `${collection}/${id}`;
 }
 
 export function countFieldBytes({ fields = {} }: ValidChange): number {
@@ -59,22 +64,18 @@ export async function readChanges(
   ];
 }
 
-/**
- * Stores `changes`, at most one per record, and resolves to the user's new revision. The caller
- * holds the account lock, so revisions are committed in order and a cursor never skips one.
- */
+/** Stores `changes`, at most one per record, and resolves to the user's new revision. */
 export async function writeChanges(
   transaction: Executor,
-  user: { id: string; revision: number },
+  user: LockedUser,
   changes: ValidChange[],
 ): Promise<number> {
   if (changes.length === 0) return user.revision;
 
-  // Using the clock as a floor keeps new revisions above all cursors after a backup is restored.
-  const baseRevision = Math.max(user.revision, Date.now());
+  const revisions = await allocateRevisions(transaction, user, changes.length);
   const rows = changes.map((change, index) => ({
     userId: user.id,
-    revision: baseRevision + index + 1,
+    revision: revisions.first + index,
     byteCount: countFieldBytes(change),
     ...change,
     ...change.fields,
@@ -94,8 +95,5 @@ export async function writeChanges(
     }
   }
   await upsertRows(transaction, tombstones, deletedRows);
-
-  const revision = baseRevision + rows.length;
-  await transaction.update(users).set({ revision }).where(eq(users.id, user.id));
-  return revision;
+  return revisions.last;
 }

@@ -1,6 +1,6 @@
 import { syncChangeSchema, type SyncResult } from '@platesift/domain/contracts/sync';
 import { fieldsSchemaByCollection, PROFILE_ID } from '@platesift/domain/records';
-import type { ZodError } from 'zod';
+import { validateInput } from '../../http/validation';
 import { countFieldBytes, type ValidChange } from './changeStore';
 
 /** Bounds the memory of a push, which reads and may return the stored version of each item. */
@@ -12,19 +12,16 @@ function createRejection(message: string): Rejection {
   return { status: 'rejected', code: 'invalid_record', message };
 }
 
-function describeFirstIssue(rootName: string, { issues: [issue] }: ZodError): string {
-  return `${[rootName, ...(issue?.path ?? [])].join('.')}: ${issue?.message}`;
-}
-
 export function isValidChange(item: ValidChange | Rejection): item is ValidChange {
   return !('status' in item);
 }
 
 /** Validates one item of a sync request. */
 export function parseChange(item: unknown): ValidChange | Rejection {
-  const { data: change, error } = syncChangeSchema.safeParse(item);
-  if (error) return createRejection(describeFirstIssue('change', error));
+  const result = validateInput(syncChangeSchema, 'change', item);
+  if (result.error) return createRejection(result.error.message);
 
+  const change = result.value;
   if (change.collection === 'analyses') {
     return createRejection('Only the server writes collection "analyses"');
   }
@@ -34,10 +31,14 @@ export function parseChange(item: unknown): ValidChange | Rejection {
   }
   if (change.deleted) return { ...change, fields: undefined };
 
-  const fields = fieldsSchemaByCollection[change.collection].safeParse(change.fields);
-  if (fields.error) return createRejection(describeFirstIssue('fields', fields.error));
+  const fields = validateInput<Record<string, unknown>>(
+    fieldsSchemaByCollection[change.collection],
+    'fields',
+    change.fields,
+  );
+  if (fields.error) return createRejection(fields.error.message);
 
-  const validChange = { ...change, fields: fields.data };
+  const validChange = { ...change, fields: fields.value };
   return countFieldBytes(validChange) <= MAX_RECORD_BYTES
     ? validChange
     : createRejection(`fields exceeds ${MAX_RECORD_BYTES} bytes as JSON`);

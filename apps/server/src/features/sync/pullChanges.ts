@@ -6,14 +6,10 @@ import type { Database } from '../../database/connection';
 import { tombstones } from '../../database/schema/records';
 import { readChanges, type StoredChange } from './changeStore';
 import { type SyncTable, syncTables } from './recordStore';
+import type { RevisionRange } from './revisions';
 
 /** A page ends with the record that reaches this size. */
 const PAGE_BYTE_COUNT = 1024 * 1024;
-
-interface RevisionRange {
-  first: number;
-  last: number;
-}
 
 interface ChangeHeader {
   collection: CollectionName;

@@ -119,10 +119,10 @@ describe('conflicts', () => {
 
 describe('validation', () => {
   it.each([
-    ['null', null, 'change:'],
+    ['null', null, 'change is null'],
     ['an unknown collection', { ...createChange('entries'), collection: 'users' }, 'collection'],
     ['a malformed id', { ...createChange('entries'), id: '1' }, 'change.id'],
-    ['missing fields', { ...createChange('entries'), fields: undefined }, 'fields:'],
+    ['missing fields', { ...createChange('entries'), fields: undefined }, 'fields is undefined'],
     ['too much text', createChange('entries', { text: 'a'.repeat(2001) }), 'fields.text'],
     [
       'an oversized record',

@@ -16,12 +16,10 @@ async function syncRecords(
   account: Account,
   request: SyncRequest,
 ): Promise<SyncResponse> {
-  const push = await pushChanges(database, account, request.changes);
-  // A cursor exceeds the revision only after the database was restored from a backup.
-  const cursor = request.cursor > push.previousRevision ? 0 : request.cursor;
+  const push = await pushChanges(database, account, request);
   // The device already has the revisions that its own push created.
   const { changes, nextCursor } = await pullChanges(database, account.id, {
-    first: cursor + 1,
+    first: request.cursor + 1,
     last: push.previousRevision,
   });
   return {

@@ -75,7 +75,7 @@ describe('GET /venues', () => {
     const response = await user.get(`/venues?${query}`);
 
     expect(response.statusCode).toBe(400);
-    expect(response.json().message).toContain(`/${parameter}`);
+    expect(response.json().message).toContain(`querystring.${parameter}`);
   });
 
   describe('with more venues than the limit', () => {
