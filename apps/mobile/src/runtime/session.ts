@@ -3,6 +3,7 @@ import { limitAsync } from 'es-toolkit';
 import { fetchUser } from '../api/account';
 import { ApiError } from '../api/ApiError';
 import { type ApiClient, createApiClient } from '../api/client';
+import { createRequestRetrier, type RetryRequest } from '../api/retry';
 import { type Account, type AccountStore, createAccountStore } from '../stores/accountStore';
 import { loadPhotoStore, type PhotoStore } from '../stores/photoStore';
 import { createRecordEditor, type RecordEditor } from '../stores/recordEditor';
@@ -34,6 +35,8 @@ export interface Session {
   sync: SyncLoop;
   clock: Clock;
   createId(): string;
+  /** For idempotent requests outside the sync loop, which has its own backoff. */
+  retryRequest: RetryRequest;
   /** Fetches the tier and the quota. Never rejects: the last known values stay in use. */
   refreshAccount(): Promise<void>;
   /** Counts the edits, deletions and photos that exist only on this device. */
@@ -116,6 +119,7 @@ export async function createSession(options: SessionOptions): Promise<Session> {
     sync,
     clock,
     createId,
+    retryRequest: createRequestRetrier(options.initialRetryDelayMs, signal),
     refreshAccount,
     countUnsyncedItems: () =>
       listDirtyChanges(records.state.getState()).length +

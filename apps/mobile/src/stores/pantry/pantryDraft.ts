@@ -66,8 +66,10 @@ export function setDraftPhoto(session: Session, photoKey: string): Promise<void>
 }
 
 export async function recognizeDraftPhoto(session: Session, photoKey: string): Promise<void> {
-  await session.photos.uploadPhoto(photoKey);
-  const { ingredients } = await recognizePantry(session.api, photoKey);
+  const { ingredients } = await session.retryRequest(async () => {
+    await session.photos.uploadPhoto(photoKey);
+    return recognizePantry(session.api, photoKey);
+  });
   await updateDraft(session, (draft) =>
     draft.photoKey === photoKey
       ? { recognizedCount: ingredients.length, items: addPantryItems(draft.items, ingredients) }
