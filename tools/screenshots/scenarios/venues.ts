@@ -147,7 +147,7 @@ export const scenarios: Scenario[] = [
     account: {
       profile: {
         celiacStatus: 'diagnosed',
-        excludedIngredients: [{ foodId: null, name: 'Quorn' }],
+        excludedIngredients: [{ name: 'Quorn' }],
       },
     },
     async runSteps(page) {

@@ -1,3 +1,4 @@
+export * from './cityMatch';
 export * from './descriptions';
 export * from './diningCard/diningCard';
 export * from './distance';

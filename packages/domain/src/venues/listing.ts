@@ -57,15 +57,15 @@ export function rankVenues<Item extends Venue>(
 }
 
 /**
- * Keeps every venue with a gluten-free signal. Keeps each other venue, in order, if it is at least
- * `spacingMeters` from all the venues kept so far.
+ * Keeps each venue that is at least `spacingMeters` from all the venues kept before it. Venues with
+ * a gluten-free signal are considered first.
  */
 export function omitOverlappingVenues<Item extends Venue>(
   venues: Item[],
   spacingMeters: number,
 ): Item[] {
-  const [keptVenues, otherVenues] = partition(venues, hasGlutenFreeSignal);
-  for (const venue of otherVenues) {
+  const keptVenues: Item[] = [];
+  for (const venue of partition(venues, hasGlutenFreeSignal).flat()) {
     if (keptVenues.every((kept) => getDistanceMeters(kept, venue) >= spacingMeters)) {
       keptVenues.push(venue);
     }

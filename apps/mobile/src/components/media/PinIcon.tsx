@@ -9,12 +9,15 @@ import { Icon, type IconName } from './Icon';
 const FRAME_SIZE = 44;
 const PROMINENT_SIZE = 34;
 const REGULAR_SIZE = 26;
+const MINIMIZED_SIZE = 13;
 
 export interface PinAppearance {
   icon: IconName;
   tone: Tone;
   /** A prominent pin is larger, solid and drawn above the others. */
   isProminent: boolean;
+  /** A minimized pin is a dot below the others, until it is selected. */
+  isMinimized?: boolean;
 }
 
 /** A round map pin, centered on its coordinate. */
@@ -22,10 +25,12 @@ export function PinIcon({
   icon,
   tone,
   isProminent,
+  isMinimized,
   isSelected,
 }: PinAppearance & { isSelected: boolean }): ReactNode {
   const { colors, tints } = useTheme();
-  const unselectedSize = isProminent ? PROMINENT_SIZE : REGULAR_SIZE;
+  const fullSize = isProminent ? PROMINENT_SIZE : REGULAR_SIZE;
+  const unselectedSize = isMinimized ? MINIMIZED_SIZE : fullSize;
   const size = isSelected ? FRAME_SIZE : unselectedSize;
   const unselectedBorderColor = isProminent ? colors.background : colors[tone];
   const pinStyle = {
@@ -38,15 +43,21 @@ export function PinIcon({
   return (
     <View style={[styles.centered, styles.frame]} collapsable={false}>
       <View style={[styles.centered, styles.pin, pinStyle]}>
-        <Icon name={icon} size={Math.round(size * 0.55)} color={isProminent ? 'onTone' : tone} />
+        {size > MINIMIZED_SIZE && (
+          <Icon name={icon} size={Math.round(size * 0.55)} color={isProminent ? 'onTone' : tone} />
+        )}
       </View>
     </View>
   );
 }
 
-export function getPinZIndex({ isProminent }: PinAppearance, isSelected: boolean): number {
-  if (isSelected) return 2;
-  return isProminent ? 1 : 0;
+export function getPinZIndex(
+  { isProminent, isMinimized }: PinAppearance,
+  isSelected: boolean,
+): number {
+  if (isSelected) return 3;
+  if (isMinimized) return 0;
+  return isProminent ? 2 : 1;
 }
 
 const styles = StyleSheet.create({

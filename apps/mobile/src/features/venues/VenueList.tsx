@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from '@/components/layout/Column';
 import { CardList } from '@/components/lists/CardList';
-import { Disclaimer } from '@/components/text/Disclaimer';
 import { spacing } from '@/theme/tokens';
 import { DataCredit } from './DataCredit';
 import { useUserLocation } from './useUserLocation';
@@ -13,10 +12,11 @@ interface VenueListProps {
   venues: ListedVenue[];
   header?: ReactElement;
   emptyContent?: ReactElement;
-  footnote?: string;
+  /** Replaces the data credit. */
+  footer?: ReactNode;
 }
 
-export function VenueList({ venues, header, emptyContent, footnote }: VenueListProps): ReactNode {
+export function VenueList({ venues, header, emptyContent, footer }: VenueListProps): ReactNode {
   const { position } = useUserLocation();
 
   return (
@@ -27,12 +27,7 @@ export function VenueList({ venues, header, emptyContent, footnote }: VenueListP
       ListHeaderComponent={header}
       ListEmptyComponent={emptyContent}
       ListFooterComponent={
-        venues.length > 0 ? (
-          <Column style={styles.footer}>
-            {footnote ? <Disclaimer>{footnote}</Disclaimer> : null}
-            <DataCredit />
-          </Column>
-        ) : null
+        venues.length > 0 ? <Column style={styles.footer}>{footer ?? <DataCredit />}</Column> : null
       }
     />
   );

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@platesift/domain/venues';
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useServices } from '@/services/servicesContext';
@@ -15,10 +16,11 @@ interface UserLocation {
   refreshPosition: () => Promise<Coordinates | null>;
 }
 
-/** Never prompts for the permission. */
+/** Reads the position only while the screen is focused, and never prompts for the permission. */
 export function useUserLocation(): UserLocation {
   const { location } = useServices();
   const { status } = usePermission('location');
+  const isFocused = useIsFocused();
   const isGranted = status === 'granted';
   const {
     data = null,
@@ -27,7 +29,7 @@ export function useUserLocation(): UserLocation {
   } = useQuery({
     queryKey: ['userPosition'],
     queryFn: () => location.getCurrentPosition(),
-    enabled: isGranted,
+    enabled: isGranted && isFocused,
     staleTime: POSITION_MAX_AGE_MS,
     refetchOnMount: false,
   });

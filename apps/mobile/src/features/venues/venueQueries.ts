@@ -3,6 +3,7 @@ import type {
   NearbyVenuesQuery,
   NearbyVenuesResponse,
 } from '@platesift/domain/contracts/venues';
+import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { fetchCityVenues, fetchNearbyVenues } from '@/api/venues';
@@ -15,6 +16,7 @@ export function useNearbyVenues(
   query: NearbyVenuesQuery | null,
 ): UseQueryResult<NearbyVenuesResponse> {
   const session = useSession();
+  const isFocused = useIsFocused();
   const showError = useErrorSnackbar();
 
   return useQuery({
@@ -26,6 +28,7 @@ export function useNearbyVenues(
           return response;
         }
       : skipToken,
+    enabled: isFocused && query !== null,
     staleTime: millisecondsInMinute,
   });
 }

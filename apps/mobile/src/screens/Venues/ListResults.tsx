@@ -4,9 +4,12 @@ import { Button } from '@/components/buttons/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { SkeletonList } from '@/components/feedback/SkeletonList';
 import { Column } from '@/components/layout/Column';
+import { Disclaimer } from '@/components/text/Disclaimer';
+import { DataCredit } from '@/features/venues/DataCredit';
 import { VenueList } from '@/features/venues/VenueList';
 import { GUTTER } from '@/theme/tokens';
 import { getEmptyResult } from './getEmptyResult';
+import { LocateButton } from './LocateButton';
 import { SearchSummary } from './SearchSummary';
 import type { VenueSearch } from './useVenueSearch';
 
@@ -25,10 +28,20 @@ export function ListResults({ search, onShowMap }: ListResultsProps): ReactNode 
   return (
     <Column isFlexible>
       <VenueList
+        // A new key scrolls to the top.
+        key={JSON.stringify([search.center?.label, search.radiusMeters, search.filters])}
         venues={search.venues}
-        header={<SearchSummary search={search} />}
+        header={
+          <Column gap="xs">
+            <SearchSummary
+              search={search}
+              trailing={<LocateButton onLocated={() => search.setCenter(null)} />}
+            />
+            {!emptyResult && <DataCredit />}
+          </Column>
+        }
         emptyContent={emptyResult ? <EmptyState {...emptyResult} /> : <SkeletonList rowCount={5} />}
-        footnote={search.isTruncated ? TRUNCATION_NOTE : undefined}
+        footer={search.isTruncated && <Disclaimer>{TRUNCATION_NOTE}</Disclaimer>}
       />
       {onShowMap && (
         <View style={styles.toggle}>

@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { useAsyncAction } from '@/features/errors/useAsyncAction';
 import { useUserLocation } from '@/features/venues/useUserLocation';
 import { usePermission } from '@/services/usePermission';
+import { TAB_BUTTON_OVERLAP } from '@/theme/tokens';
 
 interface LocationPromptProps {
   onSearchCity: () => void;
@@ -42,8 +43,8 @@ function PromptContent({ onSearchCity }: LocationPromptProps): ReactNode {
     return (
       <EmptyState
         icon="map-marker-radius-outline"
-        title="Find gluten-free options near you"
-        message="Platesift uses your location only to look up nearby places and show how far away they are."
+        title="Find somewhere to eat"
+        message="Platesift uses your location only to look up nearby places with gluten-free options."
         action={{ label: 'Use my location', icon: 'crosshairs-gps', onPress: promptForPermission }}
         secondaryAction={searchAction}
       />
@@ -71,5 +72,5 @@ function PromptContent({ onSearchCity }: LocationPromptProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingBottom: TAB_BUTTON_OVERLAP },
 });

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/buttons/Button';
-import { IconButton } from '@/components/buttons/IconButton';
 import { Row } from '@/components/layout/Row';
 import { IsOnSurfaceContext } from '@/theme/fillColor';
 import { GUTTER, spacing } from '@/theme/tokens';
 import { LegendButton } from './LegendButton';
-import { useLocateUser } from './useLocateUser';
+import { LocateButton } from './LocateButton';
 
 interface MapControlsProps {
   /** Absent until the user moves the map. */
@@ -15,8 +14,6 @@ interface MapControlsProps {
 }
 
 export function MapControls({ onSearchArea, onLocated }: MapControlsProps): ReactNode {
-  const [locateUser, isLocating] = useLocateUser(onLocated);
-
   return (
     <IsOnSurfaceContext value>
       <Row gap="sm" justify="space-between" isWrapping style={styles.controls}>
@@ -24,13 +21,7 @@ export function MapControls({ onSearchArea, onLocated }: MapControlsProps): Reac
         {onSearchArea && (
           <Button icon="refresh" label="Search this area" isCompact onPress={onSearchArea} />
         )}
-        <IconButton
-          icon="crosshairs-gps"
-          tone="primary"
-          accessibilityLabel="Show places near me"
-          isDisabled={isLocating}
-          onPress={locateUser}
-        />
+        <LocateButton onLocated={onLocated} />
       </Row>
     </IsOnSurfaceContext>
   );

@@ -67,7 +67,7 @@ export function MapResults({ search, center, onShowList }: MapResultsProps): Rea
       <MapView
         ref={mapRef}
         region={region}
-        pins={createPins(search.venues, movedRegion ?? region, selectedVenue)}
+        pins={createPins(search.venues, (movedRegion ?? region).radiusMeters, selectedId)}
         selectedPinId={selectedId}
         userLocation={position}
         insets={{ top: 0, bottom: panelHeight }}
@@ -80,7 +80,6 @@ export function MapResults({ search, center, onShowList }: MapResultsProps): Rea
       />
       <MapPanel onHeightChange={setPanelHeight}>
         {selectedVenue && <VenueCard venue={selectedVenue} userPosition={position} />}
-        {emptyResult && <Notice {...emptyResult} isAlert />}
         {!(selectedVenue && isShortWindow) && (
           <SearchSummary
             search={search}
@@ -96,6 +95,7 @@ export function MapResults({ search, center, onShowList }: MapResultsProps): Rea
             }
           />
         )}
+        {emptyResult && <Notice {...emptyResult} isAlert />}
       </MapPanel>
     </Column>
   );

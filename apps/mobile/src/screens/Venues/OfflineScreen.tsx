@@ -35,7 +35,7 @@ export function OfflineScreen({ onRetry }: { onRetry?: () => void }): ReactNode 
         venues={venues}
         header={
           <Column>
-            <Notice {...messageProps} message="Your saved places and dining card still work." />
+            <Notice {...messageProps} message="Your saved places still open." />
             <DiningCardLink />
             <SectionHeading title="Saved places" />
           </Column>

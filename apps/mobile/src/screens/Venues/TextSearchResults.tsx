@@ -1,5 +1,5 @@
 import type { City } from '@platesift/domain/contracts/venues';
-import type { Coordinates } from '@platesift/domain/venues';
+import { type Coordinates, isCityBestMatch } from '@platesift/domain/venues';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Notice } from '@/components/feedback/Notice';
@@ -14,7 +14,7 @@ import { useTextSearch } from './useTextSearch';
 
 interface TextSearchResultsProps {
   text: string;
-  /** After the return key, a city is selected without a press unless a venue also matches. */
+  /** After the return key, a city that is the best match is selected without a press. */
   isSubmitted: boolean;
   center: Coordinates | null;
   onSelectCity: (city: City, matchingCities: City[]) => void;
@@ -35,7 +35,10 @@ export function TextSearchResults({
     onSelectCity(city, exactCity ? cities : []);
   }
 
-  const submittedCity = isSubmitted && isComplete && !hasVenues ? exactCity : null;
+  const submittedCity =
+    isSubmitted && isComplete && exactCity && isCityBestMatch(text, exactCity, venues)
+      ? exactCity
+      : null;
   const selectSubmittedCity = useEffectEvent(selectCity);
   useEffect(() => {
     if (submittedCity) selectSubmittedCity(submittedCity);

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { millisecondsInHour } from 'date-fns/constants';
 import { renderSignedInApp, type TestDevice } from '../../../test/renderApp';
 import { respondWithError } from '../../../test/runtime/fakes/FakeNetwork';
 import {
@@ -7,6 +8,7 @@ import {
   openTab,
   pressButton,
   pressControl,
+  setAppState,
   submitText,
 } from '../../../test/userSteps';
 
@@ -36,6 +38,19 @@ describe('location', () => {
     await pressButton('Use my location');
 
     expect(await findPinNames()).toContain('Green Loaf');
+  });
+
+  it('does not read the position when the app returns to another tab', async () => {
+    const app = await openVenuesTab();
+    await findPinNames();
+    await openTab('Diary');
+    const dateSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + millisecondsInHour);
+
+    await setAppState('background');
+    await setAppState('active');
+    dateSpy.mockRestore();
+
+    expect(app.device.location.getCurrentPosition).toHaveBeenCalledTimes(1);
   });
 
   it('offers a retry when the device finds no position', async () => {
@@ -151,6 +166,16 @@ describe('list', () => {
 
     const [firstCard] = await screen.findAllByLabelText(/ away, /);
     expect(firstCard).toHaveTextContent(/Green Loaf/);
+  });
+
+  it('returns from a city to the user’s position', async () => {
+    await openVenuesTab((device) => (device.isMapAvailable = false));
+    await submitText(SEARCH_LABEL, 'Munich');
+    await screen.findByText('Backstube Hirsekorn');
+
+    await pressButton('Show places near me');
+
+    expect(await screen.findByText('Green Loaf')).toBeOnTheScreen();
   });
 
   it('replaces the map when no map is available', async () => {

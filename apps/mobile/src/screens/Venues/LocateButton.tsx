@@ -1,17 +1,17 @@
+import type { ReactNode } from 'react';
+import { IconButton } from '@/components/buttons/IconButton';
 import { useSnackbar } from '@/components/feedback/SnackbarProvider';
 import { useAsyncAction } from '@/features/errors/useAsyncAction';
 import { useUserLocation } from '@/features/venues/useUserLocation';
 import { usePermission } from '@/services/usePermission';
 
-/** The action prompts for the permission if necessary, and reads a new position. */
-export function useLocateUser(
-  onLocated: () => void,
-): [locateUser: () => Promise<void>, isPending: boolean] {
+/** Prompts for the permission if necessary, and reads a new position. */
+export function LocateButton({ onLocated }: { onLocated: () => void }): ReactNode {
   const { requestPermission, openSettings } = usePermission('location');
   const { refreshPosition } = useUserLocation();
   const showSnackbar = useSnackbar();
 
-  return useAsyncAction(async () => {
+  const [locateUser, isLocating] = useAsyncAction(async () => {
     if (!(await requestPermission())) {
       showSnackbar({
         status: 'info',
@@ -27,4 +27,14 @@ export function useLocateUser(
       });
     }
   });
+
+  return (
+    <IconButton
+      icon="crosshairs-gps"
+      tone="primary"
+      accessibilityLabel="Show places near me"
+      isDisabled={isLocating}
+      onPress={locateUser}
+    />
+  );
 }
