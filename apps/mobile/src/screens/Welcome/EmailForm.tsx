@@ -1,10 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  CODE_RESEND_INTERVAL_SECONDS,
-  emailCodeRequestSchema,
-} from '@platesift/domain/contracts/account';
+import { CODE_RESEND_INTERVAL_SECONDS, emailSchema } from '@platesift/domain/contracts/account';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { z } from 'zod';
 import { Button } from '@/components/buttons/Button';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { Column } from '@/components/layout/Column';
@@ -15,9 +13,16 @@ import { type StackParams, useAppNavigation } from '@/navigation/routes';
 
 type SentCode = StackParams['SignInCode'];
 
-const resolver = zodResolver(emailCodeRequestSchema, {
-  error: () => 'Enter your email address, like name@example.com.',
-});
+/** The refinement replaces the contract's technical messages with one for the user. */
+const emailFieldSchema = z
+  .string()
+  .refine(
+    (text) => emailSchema.safeParse(text).success,
+    'Enter your email address, like name@example.com.',
+  )
+  .pipe(emailSchema);
+
+const resolver = zodResolver(z.object({ email: emailFieldSchema }));
 
 export function EmailForm(): ReactNode {
   const { auth } = useRuntime();
