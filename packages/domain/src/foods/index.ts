@@ -22,11 +22,18 @@ export {
 } from './parsing/terms';
 export { getPhraseKey, getStem } from './parsing/tokens';
 export { type FoodState, type FoodUnit, getGrams } from './portions';
+export {
+  findQualifier,
+  getReferenceQualifier,
+  type Qualifier,
+  qualifyReference,
+} from './qualifiers';
 export type { FoodFamily } from './schema';
 export { searchFoods } from './search';
 export {
   containsDairy,
   FAMILY_NAMES,
+  getFamilies,
   getFodmapGroups,
   getPatternTags,
   isVegetarianFood,

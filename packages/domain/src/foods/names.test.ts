@@ -32,6 +32,8 @@ it.each([
   'lemon slice',
   'baton',
   'popper',
+  'fried haddock',
+  'vegan chicken',
 ])('keeps "%s" without a foodId', (name) => {
   expect(resolveFoodName(name)).toEqual({ name });
 });
@@ -45,5 +47,5 @@ it('keeps a gluten-free food whose substitute lacks one of its families', () => 
 });
 
 it('truncates a long name between surrogate pairs', () => {
-  expect(resolveFoodName(`x${'🍕'.repeat(MAX_FOOD_NAME_LENGTH)}`).name).toBe(`x${'🍕'.repeat(99)}`);
+  expect(resolveFoodName(`x${'🍱'.repeat(MAX_FOOD_NAME_LENGTH)}`).name).toBe(`x${'🍱'.repeat(99)}`);
 });

@@ -5,6 +5,7 @@ import { type Food, getAllFoods, isKindOfFood, toFoodReference } from './catalog
 import { isGlutenFreeVariant, toGlutenFreeReference } from './glutenFreeVariants';
 import { getTermFoods, scanTerms, type Term } from './parsing/terms';
 import { getPhraseKey } from './parsing/tokens';
+import { findQualifier, qualifyReference } from './qualifiers';
 
 const getGlutenFreeVariantsByKey = once(
   () =>
@@ -29,6 +30,8 @@ export function findMostSpecificFood(foods: Food[]): Food | undefined {
 }
 
 function preventsMatch(term: Term): boolean {
+  // "Fried haddock" must not get the low risk of haddock.
+  if (term.kind === 'food') return term.food.glutenClass === 'none' && term.impliedFoods.length > 0;
   return term.kind === 'unknown' || (term.kind === 'connector' && term.connector === 'without');
 }
 
@@ -48,5 +51,7 @@ export function resolveFoodName(text: string): FoodReference {
   const isSingleItem = terms.every(
     (term) => term.kind !== 'connector' || term.connector === 'comma',
   );
-  return isGlutenFree && isSingleItem ? toGlutenFreeReference(food) : toFoodReference(food);
+  if (!isSingleItem) return toFoodReference(food);
+  const reference = isGlutenFree ? toGlutenFreeReference(food) : toFoodReference(food);
+  return qualifyReference(reference, findQualifier(terms));
 }

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { getFood } from './catalog';
 import { resolveFoodName } from './names';
-import { containsDairy, getPatternTags, isVegetarianFood } from './tags';
+import { containsDairy, getFamilies, getPatternTags, isVegetarianFood } from './tags';
 
 it.each([
   ['milk', ['family:milk', 'fodmap:lactose']],
@@ -11,6 +11,14 @@ it.each([
   ['zorblax', []],
 ])('tags %s', (name, expectedTagIds) => {
   expect(getPatternTags(resolveFoodName(name)).map(({ id }) => id)).toEqual(expectedTagIds);
+});
+
+it.each([
+  ['Dairy free yoghurt', []],
+  ['dairy-free or plain yoghurt', ['milk']],
+  ['yoghurt (dairy-free optional)', ['milk']],
+])('reads the families of the ingredient name "%s"', (name, expectedFamilies) => {
+  expect(getFamilies({ foodId: 'yoghurt', name })).toEqual(expectedFamilies);
 });
 
 it.each([

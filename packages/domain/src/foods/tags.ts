@@ -1,5 +1,7 @@
+import { difference } from 'es-toolkit';
 import type { FodmapGroup, FoodReference } from '../records';
 import { type Food, getFood } from './catalog';
+import { getReferenceQualifier } from './qualifiers';
 import type { FoodFamily } from './schema';
 
 export interface PatternTag {
@@ -27,21 +29,30 @@ export const FAMILY_NAMES: Record<FoodFamily, string> = {
 
 const NON_VEGETARIAN_FAMILIES: FoodFamily[] = ['meat', 'fish', 'shellfish'];
 
-export function isVegetarianFood(food: Food): boolean {
-  return !food.families.some((family) => NON_VEGETARIAN_FAMILIES.includes(family));
+export function getFamilies(reference: FoodReference): FoodFamily[] {
+  const families = getFood(reference.foodId)?.families ?? [];
+  return difference(families, getReferenceQualifier(reference)?.families ?? []);
 }
 
-export function containsDairy(food: Food): boolean {
-  return food.families.includes('milk');
+export function isVegetarianFood({ families }: Pick<Food, 'families'>): boolean {
+  return !families.some((family) => NON_VEGETARIAN_FAMILIES.includes(family));
+}
+
+export function containsDairy({ families }: Pick<Food, 'families'>): boolean {
+  return families.includes('milk');
 }
 
 /** A gluten-free variant loses the fructans of its grain, but keeps those of onion and garlic. */
-export function getFodmapGroups({ foodId, isGlutenFree }: FoodReference): FodmapGroup[] {
-  const food = getFood(foodId);
+export function getFodmapGroups(reference: FoodReference): FodmapGroup[] {
+  const food = getFood(reference.foodId);
   if (!food) return [];
-  return isGlutenFree && food.grain && !food.families.includes('alliums')
-    ? food.fodmapGroups.filter((group) => group !== 'fructans')
-    : food.fodmapGroups;
+  const groups = difference(
+    food.fodmapGroups,
+    getReferenceQualifier(reference)?.fodmapGroups ?? [],
+  );
+  return reference.isGlutenFree && food.grain && !food.families.includes('alliums')
+    ? groups.filter((group) => group !== 'fructans')
+    : groups;
 }
 
 export function getPatternTags(reference: FoodReference): PatternTag[] {
@@ -50,7 +61,10 @@ export function getPatternTags(reference: FoodReference): PatternTag[] {
   const hasGluten = food.glutenClass === 'contains' && !reference.isGlutenFree;
   return [
     ...(hasGluten ? [{ id: 'gluten', name: 'gluten' }] : []),
-    ...food.families.map((family) => ({ id: `family:${family}`, name: FAMILY_NAMES[family] })),
+    ...getFamilies(reference).map((family) => ({
+      id: `family:${family}`,
+      name: FAMILY_NAMES[family],
+    })),
     ...getFodmapGroups(reference).map((group) => ({
       id: `fodmap:${group}`,
       name: group === 'gos' ? 'GOS' : group,

@@ -27,6 +27,9 @@ describe('gluten risk of a text', () => {
     'two ginger nuts',
     'tuna and corn pasta',
     'spagetti',
+    '🥗🍕',
+    'cream of mushroom',
+    'toasted ham and cheese',
   ])('is high for the gluten food in "%s"', (text) => {
     expect(analyzeMealText(text).glutenRisk).toBe('high');
   });
@@ -37,6 +40,9 @@ describe('gluten risk of a text', () => {
     'pasta, not gluten free',
     'non-GF toast',
     'my gf made pasta',
+    'me and my gf had pasta',
+    'gf ordered pizza',
+    'cake from the gf',
     'wheat-free bread',
     'pizza, no gf option',
     'half gf half regular pasta',
@@ -69,6 +75,19 @@ describe('gluten risk of a text', () => {
     'jacket potato with chilli',
     'stuffed mushrooms',
     'burger, no bun',
+    'black bean beef',
+    'salt and pepper tofu',
+    'fried halloumi',
+    'chicken in white wine',
+    'chicken flavour rice',
+    'creamy mushrooms',
+    'braised steak',
+    'frozen roast potatoes',
+    'rotisserie chicken',
+    'corn tortillas',
+    'chilli with lime and sour cream',
+    'jacket potato with chilli and coriander',
+    'GF toast fried haddock',
   ])('is possible for "%s"', (text) => {
     expect(analyzeMealText(text).glutenRisk).toBe('possible');
   });
@@ -79,7 +98,12 @@ describe('gluten risk of a text', () => {
     'zorblax surprise',
     'salmon coulibiac',
     'lemon slice',
-    'salad and 🍕',
+    'salad and 🍱',
+    'tuna on brown',
+    "tea at mum's",
+    'ate at the pub, then a cider',
+    'plum crisp',
+    'an apple and a Starbucks',
     'rice и пельмени',
     'coffee and a snack',
     'tea and a slice',
@@ -107,6 +131,15 @@ describe('gluten risk of a text', () => {
     'chiken and brocolli',
     'For lunch, I had a jacket potato with cheddar',
     'ginger ale',
+    '🥚🥚🥑 and ☕️ 😋',
+    'um so I had a g&t',
+    'Costa latte on the train',
+    'Schär bread',
+    'GF creamy mushroom pasta',
+    'GF fried haddock',
+    'beef with black beans',
+    'fried eggs and tomatoes',
+    'tea at 4',
   ])('is low for "%s"', (text) => {
     expect(analyzeMealText(text).glutenRisk).toBe('low');
   });

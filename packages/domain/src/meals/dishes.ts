@@ -5,11 +5,13 @@ import {
   getFood,
   hasSameRoot,
   isKindOfFood,
+  type Qualifier,
 } from '../foods';
 
 export interface DishPart {
   food: Food;
   isGlutenFree: boolean;
+  qualifier?: Qualifier;
   /** True for a usual component that the text does not name. */
   isImplied: boolean;
 }
@@ -17,7 +19,7 @@ export interface DishPart {
 /** "Pizza without the crust" was still baked on its base. */
 const NON_REMOVABLE_FOOD_IDS = new Set(['pizza-base', 'pastry', 'batter']);
 
-const MILK_REPLACEMENT_IDS = ['milk', 'plant-milk', 'coconut-milk', 'water'];
+const MILK_IDS = ['milk', 'plant-milk', 'coconut-milk'];
 
 const PLANT_MILK_IDS_BY_FOOD_ID = new Map([
   ['oats', 'oat-milk'],
@@ -27,6 +29,10 @@ const PLANT_MILK_IDS_BY_FOOD_ID = new Map([
   // "Soy" alone is an alias of soy sauce.
   ['soy-sauce', 'soya-milk'],
 ]);
+
+export function isMilk(food: Food): boolean {
+  return MILK_IDS.some((id) => isKindOfFood(food.id, id));
+}
 
 /** Reads "oat" in "oat latte" as oat milk. */
 export function resolvePlantMilk(food: Food, mainFood: Food): Food {
@@ -51,7 +57,7 @@ export function removeComponent(parts: DishPart[], negatedFood: Food): DishPart[
 
 /** True when `food` takes the place of `component`: "latte with oat milk", "BLT on rye bread". */
 export function replacesComponent(food: Food, component: Food, connector: Connector): boolean {
-  if (component.id === 'milk') return MILK_REPLACEMENT_IDS.some((id) => isKindOfFood(food.id, id));
+  if (component.id === 'milk') return isMilk(food) || isKindOfFood(food.id, 'water');
   if (component.glutenClass === 'none') return false;
   if (component.glutenFreeSubstituteId === food.id) return true;
   // "Burger with GF toast" still has its bun.

@@ -14,7 +14,11 @@ it.each([
   ['oat latte', ['oat milk', 'coffee']],
   ['porridge made with almond milk', ['oats', 'almond milk']],
   ['porridge made with water', ['oats', 'water']],
-  ['egg-free mayo', ['mayonnaise']],
+  ['egg-free mayo', ['egg-free mayonnaise']],
+  ['dairy free ice cream and cream', ['dairy-free ice cream', 'cream']],
+  ['vegan pizza', ['pizza base', 'vegan mozzarella', 'tomato']],
+  ['rice for tea', ['rice']],
+  ['sugar-free cola', ['diet cola']],
 ])('parses "%s"', (text, expectedNames) => {
   expect(parseMealIngredients(text).map(({ name }) => name)).toEqual(expectedNames);
 });

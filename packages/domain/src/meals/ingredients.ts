@@ -1,11 +1,11 @@
 import { uniqBy } from 'es-toolkit';
 import {
   type Connector,
+  findQualifier,
   type Food,
-  type FoodCategory,
-  getFood,
   getTermFoods,
   isKindOfFood,
+  qualifyReference,
   type Term,
   toFoodReference,
   toGlutenFreeReference,
@@ -26,17 +26,6 @@ import type { Phrase } from './phrases';
 /** After these connectors, a phrase can change the components of the dish before it. */
 const MODIFYING_CONNECTORS = new Set<Connector>(['with', 'on', 'made_with']);
 
-/** These foods often gain gluten when they are fried, creamy or imitated. */
-const MEAT_AND_FISH_CATEGORIES = new Set<FoodCategory>(['meat', 'curedMeat', 'fish', 'shellfish']);
-
-function getPreparationParts(terms: Term[], dish: DishPart[]): DishPart[] {
-  if (!dish.some(({ food }) => MEAT_AND_FISH_CATEGORIES.has(food.category))) return [];
-  return terms.flatMap((term) => {
-    const food = term.kind === 'preparation' && getFood(term.impliedFoodId);
-    return food ? { food, isGlutenFree: false, isImplied: true } : [];
-  });
-}
-
 /** True for "cheese" in "cheddar cheese". */
 function repeatsPreviousFood(food: Food, previous: Term | undefined): boolean {
   return (
@@ -49,17 +38,24 @@ function repeatsPreviousFood(food: Food, previous: Term | undefined): boolean {
 function getPhraseParts({ terms }: Phrase, glutenFreeTerms: Set<Term>): DishPart[] {
   const mainFood = getTermFoods(terms).at(-1);
   if (!mainFood) return [];
+  const qualifier = findQualifier(terms);
   const parts = terms.flatMap((term, index) => {
     if (term.kind !== 'food' || repeatsPreviousFood(term.food, terms[index - 1])) return [];
     const food = resolvePlantMilk(term.food, mainFood);
-    return expandDish({ food, isGlutenFree: glutenFreeTerms.has(term), isImplied: false });
+    const isGlutenFree = glutenFreeTerms.has(term);
+    return [food, ...term.impliedFoods].flatMap((partFood) =>
+      expandDish({ food: partFood, isGlutenFree, qualifier, isImplied: partFood !== food }),
+    );
   });
-  return removeDuplicates([...parts, ...getPreparationParts(terms, parts)]);
+  return removeDuplicates(parts);
 }
 
 /** This bounds a dish's size by the catalog's, which keeps parsing linear in the text's length. */
 function removeDuplicates(parts: DishPart[]): DishPart[] {
-  return uniqBy(parts, (part) => `${part.food.id} ${part.isGlutenFree} ${part.isImplied}`);
+  return uniqBy(
+    parts,
+    (part) => `${part.food.id} ${part.isGlutenFree} ${part.qualifier?.label} ${part.isImplied}`,
+  );
 }
 
 function removeReplacedParts(
@@ -83,11 +79,7 @@ function getMealParts(phrases: Phrase[]): DishPart[] {
   for (const phrase of phrases) {
     if (phrase.negatedFood) dish = removeComponent(dish, phrase.negatedFood);
     const phraseParts = getPhraseParts(phrase, glutenFreeTerms);
-    if (phraseParts.length === 0) {
-      // The preparation follows its food in "cod, fried".
-      completedParts.push(...getPreparationParts(phrase.terms, dish));
-      continue;
-    }
+    if (phraseParts.length === 0) continue;
 
     const parts = removeReplacedParts(phraseParts, phraseParts, 'with');
     if (MODIFYING_CONNECTORS.has(phrase.connector)) {
@@ -113,14 +105,14 @@ function findUnknownRanges({ terms }: Phrase): TextRange[] {
 
 /** Returns the distinct foods of `phrases`, followed by the unrecognized parts of `text`. */
 export function getIngredients(phrases: Phrase[], text: string): FoodReference[] {
-  const foods = getMealParts(phrases).map(({ food, isGlutenFree }) =>
-    isGlutenFree ? toGlutenFreeReference(food) : toFoodReference(food),
+  const foods = getMealParts(phrases).map(({ food, isGlutenFree, qualifier }) =>
+    qualifyReference(isGlutenFree ? toGlutenFreeReference(food) : toFoodReference(food), qualifier),
   );
   const unrecognizedFoods = phrases
     .flatMap(findUnknownRanges)
     .map(({ start, end }) => toUnrecognizedReference(text.slice(start, end)));
   return [
-    ...uniqBy(foods, ({ foodId, isGlutenFree }) => `${foodId} ${isGlutenFree}`),
+    ...uniqBy(foods, ({ name, isGlutenFree }) => `${name} ${isGlutenFree}`),
     ...uniqBy(unrecognizedFoods, ({ name }) => name.toLowerCase()),
   ];
 }

@@ -24,6 +24,11 @@ it.each<[string, Record<string, number>]>([
   ['chicken curry with rice', { curry: 300, rice: 160 }],
   ['300g chicken and bean burrito', { burrito: 300 }],
   ['a slice of pizza with ham and olives, and a cola', { pizza: 110, cola: 350 }],
+  ['tea with milk', { tea: 250, milk: 30 }],
+  ['latte with oat milk', { latte: 300 }],
+  ['tea with a glass of milk', { tea: 250, milk: 250 }],
+  ['3 egg omelette', { omelette: 180 }],
+  ['a bar of chocolate', { chocolate: 40 }],
   ['soup with bread', { soup: 300, bread: 60 }],
 ])('weighs "%s"', (text, gramsByFoodId) => {
   const items = Object.entries(gramsByFoodId).map(([id, grams]) => getMacros(getFood(id)!, grams));

@@ -1,5 +1,6 @@
 import { findMostSpecificFood, type Food, getMacros, sumMacros, type Term } from '../foods';
 import { type Macros, macrosSchema } from '../records';
+import { isMilk } from './dishes';
 import { isFilledDish, type Phrase } from './phrases';
 import {
   getQuantityGrams,
@@ -13,6 +14,9 @@ interface Portion {
   food: Food;
   quantity: Quantity;
 }
+
+const EGGS_PER_OMELET = 2;
+const HOT_DRINK_MILK_TBSP = 2;
 
 /** Omits "cheese" in "cheese-flavoured popcorn". */
 function getNamedFoods(terms: Term[]): Food[] {
@@ -33,6 +37,14 @@ function getPhrasePortions(terms: Term[], quantity: Quantity): Portion[] {
   const foods = getNamedFoods(terms);
   const mainFood = findMainFood(foods);
   if (!mainFood) return [];
+  if (
+    quantity.amount &&
+    !quantity.unit &&
+    terms.some(({ text }) => text.startsWith('egg omelet'))
+  ) {
+    const amount = quantity.amount / EGGS_PER_OMELET;
+    return [{ food: mainFood, quantity: { ...quantity, amount, unit: 'serving' } }];
+  }
   const isList = mainFood.isIngredient && !isSpecified(quantity) && !findMostSpecificFood(foods);
   return (isList ? foods : [mainFood]).map((food) => ({ food, quantity }));
 }
@@ -40,7 +52,8 @@ function getPhrasePortions(terms: Term[], quantity: Quantity): Portion[] {
 /** True when the foods after `phrase`'s connector are already in the weight of `previous`. */
 function startsContents({ connector }: Phrase, previous: Portion): boolean {
   if (connector === 'made_with' || connector === 'or') return true;
-  return (connector === 'with' || connector === 'on') && isFilledDish(previous.food);
+  const isMixture = isFilledDish(previous.food) || previous.food.id === 'smoothie';
+  return (connector === 'with' || connector === 'on') && isMixture;
 }
 
 /** True for "burger with fries" and "soup with bread", but not for "sandwich on white bread". */
@@ -71,6 +84,16 @@ function isTrailingAmount(previous: Portion, quantity: Quantity, previousPhrase?
   return quantity.amount !== undefined && !isSpecified(previous.quantity) && !followsPreposition;
 }
 
+/** Milk without an amount is a splash in tea, and is already part of a latte or porridge. */
+function adjustAddedMilk(portion: Portion, { food: dish }: Portion): Portion[] {
+  if (!isMilk(portion.food) || isSpecified(portion.quantity)) return [portion];
+  if (dish.componentIds.includes('milk')) return [];
+  if (dish.category !== 'hotDrinks') return [portion];
+  return [
+    { ...portion, quantity: { ...portion.quantity, amount: HOT_DRINK_MILK_TBSP, unit: 'tbsp' } },
+  ];
+}
+
 function getPortions(phrases: Phrase[]): Portion[] {
   const portions: Portion[] = [];
   let isInContents = false;
@@ -93,7 +116,10 @@ function getPortions(phrases: Phrase[]): Portion[] {
     } else if (previous && isFirstFilling(previous, phrase, portion)) {
       previous.food = portion.food;
     } else if (!isInContents || isSideDish(portion.food, phrase)) {
-      portions.push(...phrasePortions);
+      const isAddition = previous && phrase.connector === 'with';
+      portions.push(
+        ...phrasePortions.flatMap((item) => (isAddition ? adjustAddedMilk(item, previous) : item)),
+      );
     }
   }
   return portions;

@@ -1,5 +1,5 @@
 import { type Connector, type Food, getTermFoods, scanTerms, type Term } from '../foods';
-import { disambiguateChili, markUnnamedFoods } from './ambiguities';
+import { disambiguateChili, markUnnamedFoods, resolveDietDrinks } from './ambiguities';
 
 /** The terms between two connectors, such as "two slices of GF toast". */
 export interface Phrase {
@@ -28,17 +28,17 @@ function splitTerms(terms: Term[]): Phrase[] {
 }
 
 /** In "tea no sugar cookie", the negation may cover only "sugar", so the cookie is kept. */
-function isNegationAmbiguous(term: Term, text: string): boolean {
+function isNegationAmbiguous(term: Term): boolean {
   if (term.kind !== 'food' || term.food.glutenClass !== 'contains') return false;
-  const [firstWord = '', ...otherWords] = text.slice(term.start, term.end).split(/[\s-]+/);
+  const [firstWord = '', ...otherWords] = term.text.split(' ');
   return otherWords.length > 0 && getTermFoods(scanTerms(firstWord)).length > 0;
 }
 
 /** A negation covers one term only: "no-egg pancakes" are still pancakes. */
-function applyNegation(phrase: Phrase, text: string): Phrase {
+function applyNegation(phrase: Phrase): Phrase {
   const index = phrase.terms.findIndex(({ kind }) => kind !== 'determiner' && kind !== 'article');
   const term = phrase.terms[index];
-  if (!term || isNegationAmbiguous(term, text)) return phrase;
+  if (!term || isNegationAmbiguous(term)) return phrase;
   return {
     connector: 'without',
     terms: phrase.terms.slice(term.kind === 'unknown' ? index : index + 1),
@@ -48,15 +48,15 @@ function applyNegation(phrase: Phrase, text: string): Phrase {
 
 export function parsePhrases(text: string): Phrase[] {
   const phrases: Phrase[] = [];
-  for (const phrase of splitTerms(disambiguateChili(scanTerms(text), text))) {
+  for (const phrase of splitTerms(disambiguateChili(scanTerms(text)))) {
     const previous = phrases.at(-1);
     const continuesNegation =
       phrase.connector === 'or' && previous?.negatedFood && previous.terms.length === 0;
     phrases.push(
-      phrase.connector === 'without' || continuesNegation ? applyNegation(phrase, text) : phrase,
+      phrase.connector === 'without' || continuesNegation ? applyNegation(phrase) : phrase,
     );
   }
-  return phrases.map(markUnnamedFoods);
+  return phrases.map(resolveDietDrinks).map(markUnnamedFoods);
 }
 
 /** Dishes that are named after their contents: "ham sandwich", "pizza with olives". */

@@ -15,6 +15,7 @@ describe('findExcludedIngredients', () => {
     ['milk', 'cheddar'],
     ['milk', 'butter'],
     ['Dairy', 'pizza'],
+    ['milk', 'lactose-free ice cream'],
     ['milk', 'casein concentrate'],
     ['soya', 'tofu'],
     ['nuts', 'pesto'],
@@ -36,6 +37,10 @@ describe('findExcludedIngredients', () => {
   it.each([
     ['milk', 'coconut milk'],
     ['milk', 'peanut butter'],
+    ['milk', 'dairy-free ice cream'],
+    ['milk', 'gluten and dairy free brownie'],
+    ['egg', 'vegan mayo'],
+    ['lactose', 'lactose free ice cream'],
     ['butter', 'butter beans'],
     ['egg', 'eggplant'],
     ['nuts', 'nutmeg'],

@@ -1,4 +1,4 @@
-import { type Food, type FoodFamily, getFodmapGroups, getFood } from '../foods';
+import { type Food, type FoodFamily, getFamilies, getFodmapGroups, getFood } from '../foods';
 import type { FodmapGroup, FoodReference } from '../records';
 
 /** What is known about one ingredient of a meal, a recipe or a label. */
@@ -11,12 +11,11 @@ export interface IngredientTraits {
 }
 
 export function getIngredientTraits(reference: FoodReference): IngredientTraits {
-  const food = getFood(reference.foodId);
   return {
     name: reference.name,
-    food,
+    food: getFood(reference.foodId),
     isGlutenFree: reference.isGlutenFree ?? false,
-    families: food?.families ?? [],
+    families: getFamilies(reference),
     fodmapGroups: getFodmapGroups(reference),
   };
 }

@@ -205,7 +205,7 @@ export const BAKING: FoodDefinition[] = [
   {
     id: 'cocoa-powder',
     name: 'cocoa powder',
-    aliases: ['cacao', 'cacao powder', 'cocoa'],
+    aliases: ['cacao', 'cacao powder', 'cocoa', 'cocoa solids'],
     families: ['caffeine'],
     per100g: { usdaId: 'fndds:11830150', kcal: 228, proteinG: 19.6, carbsG: 57.9, fatG: 13.7 },
     portions: { serving: 5, cup: 86 },

@@ -12,6 +12,8 @@ export const BISCUITS: FoodDefinition[] = [
       'biscoff',
       'bickie',
       'marie biscuit cookie',
+      'party rings',
+      'iced gems',
     ],
     gluten: 'wheat',
     families: ['milk'],
@@ -42,7 +44,7 @@ export const BISCUITS: FoodDefinition[] = [
   {
     id: 'chocolate-chip-cookie',
     name: 'chocolate chip cookie',
-    aliases: ['choc chip cookie'],
+    aliases: ['choc chip cookie', 'chips ahoy'],
     parentId: 'cookie',
     gluten: 'wheat',
     families: ['milk', 'egg'],

@@ -169,6 +169,7 @@ export const BREADS: FoodDefinition[] = [
   {
     id: 'bagel',
     name: 'bagel',
+    aliases: ['bagle'],
     parentId: 'bread',
     gluten: 'wheat',
     fodmapGroups: ['fructans'],
@@ -255,7 +256,7 @@ export const BREADS: FoodDefinition[] = [
     aliases: ['tortilla', 'flour tortilla', 'wheat tortilla'],
     parentId: 'bread',
     gluten: 'wheat',
-    glutenFreeSubstituteId: 'corn-tortilla',
+    glutenFreeSubstituteId: 'gluten-free-wrap',
     fodmapGroups: ['fructans'],
     per100g: { usdaId: 'fndds:52215200', kcal: 306, proteinG: 8.2, carbsG: 49.4, fatG: 8 },
     portions: { serving: 56, piece: 56 },
@@ -269,6 +270,7 @@ export const BREADS: FoodDefinition[] = [
   {
     id: 'corn-tortilla',
     name: 'corn tortilla',
+    gluten: 'check_label',
     families: ['corn'],
     per100g: { usdaId: 'fndds:52215100', kcal: 218, proteinG: 5.7, carbsG: 44.6, fatG: 2.9 },
     portions: { serving: 56, piece: 28 },
@@ -363,7 +365,7 @@ export const BREADS: FoodDefinition[] = [
   {
     id: 'stuffing',
     name: 'stuffing',
-    aliases: ['sage and onion stuffing'],
+    aliases: ['sage and onion stuffing', 'paxo', 'stove top stuffing'],
     gluten: 'wheat',
     families: ['alliums'],
     fodmapGroups: ['fructans'],

@@ -22,7 +22,7 @@ export const BREAKFASTS: FoodDefinition[] = [
     name: 'Spanish omelette',
     aliases: ['spanish tortilla', 'tortilla espanola'],
     componentIds: ['egg', 'potato', 'onion', 'olive-oil'],
-    per100g: { usdaId: 'fndds:32131210', kcal: 134, proteinG: 11, carbsG: 3.1, fatG: 8.7 },
+    per100g: { usdaId: 'fndds:32105190', kcal: 175, proteinG: 11.4, carbsG: 10.2, fatG: 9.8 },
     portions: { serving: 200 },
   },
   {
@@ -72,8 +72,8 @@ export const BREAKFASTS: FoodDefinition[] = [
       'full scottish',
     ],
     componentIds: ['sausage', 'bacon', 'egg', 'baked-beans', 'toast'],
-    per100g: { usdaId: 'fndds:32130210', kcal: 199, proteinG: 12.7, carbsG: 1, fatG: 16.1 },
-    portions: { serving: 400 },
+    per100g: { usdaId: 'fndds:32105190', kcal: 175, proteinG: 11.4, carbsG: 10.2, fatG: 9.8 },
+    portions: { serving: 480 },
   },
   {
     id: 'pancake',

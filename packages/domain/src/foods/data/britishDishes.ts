@@ -144,6 +144,8 @@ export const BRITISH_DISHES: FoodDefinition[] = [
       'hot pocket',
       'turnover',
       'jamaican patty',
+      'chicken and mushroom slice',
+      'cheese and onion slice',
     ],
     componentIds: ['pastry'],
     per100g: { usdaId: 'fndds:58126100', kcal: 260, proteinG: 10.3, carbsG: 27.9, fatG: 11.9 },

@@ -125,6 +125,7 @@ export const CONDIMENTS: FoodDefinition[] = [
     id: 'wholegrain-mustard',
     name: 'wholegrain mustard',
     parentId: 'mustard',
+    gluten: 'check_label',
     per100g: { usdaId: 'fndds:75506010', kcal: 69, proteinG: 4.2, carbsG: 5.3, fatG: 3.4 },
     portions: { serving: 5 },
   },

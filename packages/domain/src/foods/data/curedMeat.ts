@@ -25,6 +25,7 @@ export const CURED_MEAT: FoodDefinition[] = [
   {
     id: 'turkey-bacon',
     name: 'turkey bacon',
+    gluten: 'check_label',
     families: ['meat'],
     per100g: { usdaId: 'fndds:24208500', kcal: 368, proteinG: 29.5, carbsG: 4.2, fatG: 25.9 },
     portions: { serving: 22, piece: 11, slice: 11 },
@@ -59,6 +60,7 @@ export const CURED_MEAT: FoodDefinition[] = [
   {
     id: 'salami',
     name: 'salami',
+    aliases: ['peperami'],
     sourceId: 'pork',
     gluten: 'check_label',
     families: ['meat'],
@@ -203,7 +205,14 @@ export const CURED_MEAT: FoodDefinition[] = [
   {
     id: 'pate',
     name: 'pâté',
-    aliases: ['liver pate', 'liverwurst'],
+    aliases: [
+      'liver pate',
+      'liverwurst',
+      'meat paste',
+      'beef spread',
+      'chicken spread',
+      'salmon spread',
+    ],
     gluten: 'check_label',
     families: ['meat'],
     per100g: { usdaId: 'fndds:25112200', kcal: 201, proteinG: 13.4, carbsG: 6.5, fatG: 13.1 },

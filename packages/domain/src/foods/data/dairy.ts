@@ -102,7 +102,7 @@ export const DAIRY: FoodDefinition[] = [
   {
     id: 'yoghurt',
     name: 'yoghurt',
-    aliases: ['yogurt', 'yogourt', 'natural yoghurt', 'curd', 'dahi'],
+    aliases: ['yogurt', 'yogourt', 'natural yoghurt', 'curd', 'dahi', 'yog'],
     families: ['milk'],
     fodmapGroups: ['lactose'],
     per100g: { usdaId: 'fndds:11411010', kcal: 63, proteinG: 5.2, carbsG: 7, fatG: 1.6 },
@@ -111,7 +111,7 @@ export const DAIRY: FoodDefinition[] = [
   {
     id: 'greek-yoghurt',
     name: 'Greek yoghurt',
-    aliases: ['greek yogurt', 'greek style yoghurt', 'greek style yogurt', 'skyr'],
+    aliases: ['greek yogurt', 'greek style yoghurt', 'greek style yogurt', 'skyr', 'greek yog'],
     parentId: 'yoghurt',
     families: ['milk'],
     fodmapGroups: ['lactose'],

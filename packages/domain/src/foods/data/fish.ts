@@ -139,6 +139,7 @@ export const FISH: FoodDefinition[] = [
   {
     id: 'snapper',
     name: 'snapper',
+    aliases: ['mahi mahi'],
     parentId: 'white-fish',
     families: ['fish'],
     per100g: { usdaId: 'fndds:26133110', kcal: 185, proteinG: 22.8, carbsG: 7.8, fatG: 6.3 },

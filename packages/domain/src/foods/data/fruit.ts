@@ -11,7 +11,15 @@ export const FRUIT: FoodDefinition[] = [
   {
     id: 'apple',
     name: 'apple',
-    aliases: ['granny smith', 'bramley', 'apple slice'],
+    aliases: [
+      'granny smith',
+      'bramley',
+      'apple slice',
+      'pink lady',
+      'gala apple',
+      'honeycrisp',
+      'braeburn',
+    ],
     fodmapGroups: ['fructose', 'sorbitol'],
     per100g: { usdaId: 'fndds:63101000', kcal: 61, proteinG: 0.2, carbsG: 14.8, fatG: 0.1 },
     portions: { serving: 180, piece: 180, slice: 20, cup: 125 },
@@ -19,6 +27,7 @@ export const FRUIT: FoodDefinition[] = [
   {
     id: 'pear',
     name: 'pear',
+    aliases: ['pear slice'],
     fodmapGroups: ['fructose', 'sorbitol'],
     per100g: { usdaId: 'fndds:63137010', kcal: 59, proteinG: 0.4, carbsG: 15.2, fatG: 0.1 },
     portions: { serving: 180, piece: 180, slice: 20 },
@@ -34,7 +43,7 @@ export const FRUIT: FoodDefinition[] = [
   {
     id: 'orange',
     name: 'orange',
-    aliases: ['orange slice', 'blood orange'],
+    aliases: ['orange slice', 'blood orange', 'orange wedge'],
     per100g: { usdaId: 'fndds:61119010', kcal: 50, proteinG: 0.9, carbsG: 11.8, fatG: 0.1 },
     portions: { serving: 154, piece: 150, slice: 18, cup: 180 },
   },
@@ -141,6 +150,7 @@ export const FRUIT: FoodDefinition[] = [
   {
     id: 'peach',
     name: 'peach',
+    aliases: ['peach slice'],
     fodmapGroups: ['sorbitol', 'mannitol'],
     per100g: { usdaId: 'fndds:63135010', kcal: 46, proteinG: 0.9, carbsG: 10.1, fatG: 0.3 },
     portions: { serving: 150, piece: 150, slice: 15 },
@@ -170,6 +180,7 @@ export const FRUIT: FoodDefinition[] = [
   {
     id: 'mango',
     name: 'mango',
+    aliases: ['mango slice'],
     fodmapGroups: ['fructose'],
     per100g: { usdaId: 'fndds:63129010', kcal: 60, proteinG: 0.8, carbsG: 15, fatG: 0.4 },
     portions: { serving: 83, piece: 210, slice: 25, cup: 165 },
@@ -198,6 +209,7 @@ export const FRUIT: FoodDefinition[] = [
   {
     id: 'watermelon',
     name: 'watermelon',
+    aliases: ['watermelon slice'],
     fodmapGroups: ['fructans', 'fructose', 'mannitol'],
     per100g: { usdaId: 'fndds:63149010', kcal: 30, proteinG: 0.6, carbsG: 7.5, fatG: 0.1 },
     portions: { serving: 150, piece: 3000, slice: 280 },

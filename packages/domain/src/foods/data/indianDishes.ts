@@ -24,7 +24,7 @@ export const INDIAN_DISHES: FoodDefinition[] = [
   {
     id: 'vegetable-curry',
     name: 'vegetable curry',
-    aliases: ['veg curry', 'veggie curry', 'sabzi'],
+    aliases: ['veg curry', 'veggie curry', 'sabzi', 'saag', 'aloo chana', 'aloo palak'],
     componentIds: ['curry', 'vegetables'],
     per100g: { usdaId: 'fndds:75440600', kcal: 86, proteinG: 1.6, carbsG: 8.8, fatG: 5.3 },
     portions: { serving: 300 },

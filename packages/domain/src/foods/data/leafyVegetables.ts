@@ -25,7 +25,7 @@ export const LEAFY_VEGETABLES: FoodDefinition[] = [
   {
     id: 'spinach',
     name: 'spinach',
-    aliases: ['palak', 'saag'],
+    aliases: ['palak'],
     per100g: { usdaId: 'fndds:72125100', kcal: 27, proteinG: 2.9, carbsG: 2.4, fatG: 0.6 },
     portions: { serving: 50 },
   },

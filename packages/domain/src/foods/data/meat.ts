@@ -12,12 +12,21 @@ export const MEAT: FoodDefinition[] = [
   {
     id: 'chicken',
     name: 'chicken',
-    aliases: ['roast chicken', 'rotisserie chicken', 'poultry'],
+    aliases: ['roast chicken', 'poultry'],
     families: ['meat'],
     per100g: { usdaId: 'fndds:99992405', kcal: 182, proteinG: 28.1, carbsG: 0, fatG: 7.3 },
     portions: { serving: 120 },
     uncookedPer100g: { usdaId: 'sr28:05006', kcal: 215, proteinG: 18.6, carbsG: 0, fatG: 15.1 },
     uncookedPortions: { piece: 1400 },
+  },
+  {
+    id: 'rotisserie-chicken',
+    name: 'rotisserie chicken',
+    parentId: 'chicken',
+    gluten: 'check_label',
+    families: ['meat'],
+    per100g: { usdaId: 'fndds:24102060', kcal: 196, proteinG: 25.1, carbsG: 0.1, fatG: 10.7 },
+    portions: { serving: 120 },
   },
   {
     id: 'chicken-breast',

@@ -44,6 +44,7 @@ export const MEXICAN_DISHES: FoodDefinition[] = [
   {
     id: 'quesadilla',
     name: 'quesadilla',
+    aliases: ['crunchwrap'],
     componentIds: ['tortilla-wrap', 'cheese'],
     per100g: { usdaId: 'fndds:58104700', kcal: 316, proteinG: 13.4, carbsG: 28.6, fatG: 16.2 },
     portions: { serving: 140, slice: 40 },

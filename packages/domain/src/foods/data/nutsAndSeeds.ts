@@ -105,6 +105,7 @@ export const NUTS_AND_SEEDS: FoodDefinition[] = [
   {
     id: 'dry-roasted-peanut',
     name: 'dry-roasted peanut',
+    aliases: ['honey roasted peanut', 'dry roasted nuts'],
     parentId: 'peanut',
     gluten: 'check_label',
     families: ['peanuts'],

@@ -61,7 +61,7 @@ export const PLANT_ALTERNATIVES: FoodDefinition[] = [
   {
     id: 'coconut-cream',
     name: 'coconut cream',
-    aliases: ['creamed coconut'],
+    aliases: ['creamed coconut', 'cream of coconut'],
     per100g: { usdaId: 'sr28:12115', kcal: 330, proteinG: 3.6, carbsG: 6.7, fatG: 34.7 },
     portions: { serving: 40, can: 160 },
   },
@@ -109,6 +109,7 @@ export const PLANT_ALTERNATIVES: FoodDefinition[] = [
   {
     id: 'tempeh',
     name: 'tempeh',
+    gluten: 'check_label',
     families: ['soy'],
     per100g: { usdaId: 'sr28:16114', kcal: 192, proteinG: 20.3, carbsG: 7.6, fatG: 10.8 },
     portions: { serving: 100, cup: 166 },
@@ -132,6 +133,7 @@ export const PLANT_ALTERNATIVES: FoodDefinition[] = [
       'veggie chicken',
       'veggie bacon',
       'textured vegetable protein',
+      'vegetable mince',
     ],
     gluten: 'check_label',
     families: ['soy'],
@@ -151,7 +153,7 @@ export const PLANT_ALTERNATIVES: FoodDefinition[] = [
   {
     id: 'vegan-cheese',
     name: 'vegan cheese',
-    aliases: ['dairy free cheese'],
+    aliases: ['dairy free cheese', 'plant based cheese'],
     gluten: 'check_label',
     per100g: { usdaId: 'fndds:14502000', kcal: 390, proteinG: 25, carbsG: 1, fatG: 32 },
     portions: { serving: 21, cup: 113 },

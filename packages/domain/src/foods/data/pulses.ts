@@ -130,7 +130,7 @@ export const PULSES: FoodDefinition[] = [
   {
     id: 'red-lentils',
     name: 'red lentils',
-    aliases: ['split red lentils', 'masoor'],
+    aliases: ['split red lentils', 'masoor', 'red split lentils'],
     parentId: 'lentils',
     families: ['legumes'],
     fodmapGroups: ['gos'],

@@ -4,7 +4,16 @@ export const ROOT_VEGETABLES: FoodDefinition[] = [
   {
     id: 'potato',
     name: 'potato',
-    aliases: ['spud', 'tattie', 'aloo', 'white potato', 'russet', 'maris piper'],
+    aliases: [
+      'spud',
+      'tattie',
+      'aloo',
+      'white potato',
+      'russet',
+      'maris piper',
+      'yukon gold',
+      'king edward',
+    ],
     per100g: { usdaId: 'fndds:71103125', kcal: 93, proteinG: 2.5, carbsG: 21.1, fatG: 0.1 },
     portions: { serving: 170, piece: 170, cup: 155 },
     uncookedPer100g: { usdaId: 'sr28:11352', kcal: 77, proteinG: 2, carbsG: 17.5, fatG: 0.1 },
@@ -140,7 +149,7 @@ export const ROOT_VEGETABLES: FoodDefinition[] = [
   {
     id: 'onion',
     name: 'onion',
-    aliases: ['brown onion', 'white onion', 'yellow onion'],
+    aliases: ['brown onion', 'white onion', 'yellow onion', 'vidalia'],
     families: ['alliums'],
     fodmapGroups: ['fructans'],
     per100g: { usdaId: 'fndds:75117020', kcal: 38, proteinG: 0.9, carbsG: 8.5, fatG: 0.1 },

@@ -148,9 +148,17 @@ export const SALADS: FoodDefinition[] = [
     portions: { serving: 380 },
   },
   {
+    id: 'seaweed-salad',
+    name: 'seaweed salad',
+    aliases: ['wakame salad'],
+    componentIds: ['seaweed', 'soy-sauce', 'sesame-seeds'],
+    per100g: { usdaId: 'fndds:75232120', kcal: 63, proteinG: 3.4, carbsG: 7.7, fatG: 3.1 },
+    portions: { serving: 80 },
+  },
+  {
     id: 'grain-bowl',
     name: 'grain bowl',
-    aliases: ['buddha bowl'],
+    aliases: ['buddha bowl', 'chicken bowl', 'beef bowl', 'steak bowl'],
     componentIds: ['mixed-grains', 'vegetables', 'salad-dressing'],
     per100g: { usdaId: 'fndds:58150100', kcal: 76, proteinG: 5.5, carbsG: 8.1, fatG: 2.4 },
     portions: { serving: 400 },

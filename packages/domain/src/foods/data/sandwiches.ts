@@ -12,7 +12,15 @@ export const SANDWICHES: FoodDefinition[] = [
   {
     id: 'sub',
     name: 'sub',
-    aliases: ['submarine sandwich', 'hoagie', 'subway', 'sub sandwich', 'footlong', 'banh mi'],
+    aliases: [
+      'submarine sandwich',
+      'hoagie',
+      'subway',
+      'sub sandwich',
+      'footlong',
+      'banh mi',
+      'po boy',
+    ],
     parentId: 'sandwich',
     componentIds: ['bread-roll'],
     per100g: { usdaId: 'fndds:27580060', kcal: 208, proteinG: 14.2, carbsG: 17.2, fatG: 9.1 },
@@ -45,7 +53,7 @@ export const SANDWICHES: FoodDefinition[] = [
   {
     id: 'croque-monsieur',
     name: 'croque monsieur',
-    aliases: ['croque madame'],
+    aliases: ['croque madame', 'grilled ham and cheese'],
     componentIds: ['bread', 'ham', 'cheese', 'white-sauce'],
     per100g: { usdaId: 'fndds:27520220', kcal: 213, proteinG: 14.1, carbsG: 22.4, fatG: 7.5 },
     portions: { serving: 190 },
@@ -61,6 +69,7 @@ export const SANDWICHES: FoodDefinition[] = [
   {
     id: 'ham-sandwich',
     name: 'ham sandwich',
+    aliases: ['toasted ham'],
     parentId: 'sandwich',
     componentIds: ['bread', 'ham'],
     per100g: { usdaId: 'fndds:27520210', kcal: 187, proteinG: 12.9, carbsG: 25.6, fatG: 3.7 },
@@ -164,13 +173,7 @@ export const SANDWICHES: FoodDefinition[] = [
   {
     id: 'peanut-butter-and-jam-sandwich',
     name: 'peanut butter and jam sandwich',
-    aliases: [
-      'peanut butter and jelly sandwich',
-      'pbj',
-      'pb and j',
-      'peanut butter and jelly',
-      'pb&j',
-    ],
+    aliases: ['peanut butter and jelly sandwich', 'pbj', 'pb and j', 'peanut butter and jelly'],
     parentId: 'sandwich',
     componentIds: ['bread', 'peanut-butter', 'jam'],
     per100g: { usdaId: 'fndds:42302010', kcal: 361, proteinG: 11.4, carbsG: 45.2, fatG: 16.6 },

@@ -87,7 +87,7 @@ export const SAUCES: FoodDefinition[] = [
   {
     id: 'gravy',
     name: 'gravy',
-    aliases: ['gravy granules', 'jus'],
+    aliases: ['gravy granules', 'jus', 'bisto'],
     gluten: 'check_label',
     per100g: { usdaId: 'fndds:28520010', kcal: 53, proteinG: 3.8, carbsG: 4.8, fatG: 2.4 },
     portions: { serving: 60 },

@@ -12,6 +12,7 @@ export const SNACKS: FoodDefinition[] = [
       'walkers',
       'lays',
       'ruffles',
+      'ready salted',
     ],
     sourceId: 'potato',
     gluten: 'check_label',

@@ -108,7 +108,7 @@ export const SOFT_DRINKS: FoodDefinition[] = [
       'fruit shoot',
     ],
     fodmapGroups: ['fructose'],
-    per100g: { usdaId: 'fndds:92510610', kcal: 10, proteinG: 0, carbsG: 2.5, fatG: 0 },
+    per100g: { usdaId: 'fndds:92530610', kcal: 46, proteinG: 0.1, carbsG: 11.3, fatG: 0.1 },
     portions: { serving: 248 },
   },
   {
@@ -121,7 +121,16 @@ export const SOFT_DRINKS: FoodDefinition[] = [
   {
     id: 'fruit-squash',
     name: 'fruit squash',
-    aliases: ['orange squash', 'cordial', 'blackcurrant squash', 'lemon squash', 'glass of squash'],
+    aliases: [
+      'orange squash',
+      'cordial',
+      'blackcurrant squash',
+      'lemon squash',
+      'glass of squash',
+      'pint of squash',
+      'cup of squash',
+      'bottle of squash',
+    ],
     gluten: 'check_label',
     per100g: { usdaId: 'fndds:92550035', kcal: 39, proteinG: 0, carbsG: 10, fatG: 0.1 },
     portions: { serving: 240 },

@@ -4,6 +4,7 @@ export const SOUPS: FoodDefinition[] = [
   {
     id: 'soup',
     name: 'soup',
+    aliases: ['cream of'],
     gluten: 'check_label',
     per100g: { usdaId: 'fndds:58400000', kcal: 49, proteinG: 3.5, carbsG: 6.1, fatG: 1.3 },
     portions: { serving: 300 },
@@ -25,7 +26,7 @@ export const SOUPS: FoodDefinition[] = [
     parentId: 'soup',
     componentIds: ['tomato', 'onion'],
     gluten: 'check_label',
-    per100g: { usdaId: 'fndds:74601000', kcal: 19, proteinG: 0.7, carbsG: 3.6, fatG: 0.4 },
+    per100g: { usdaId: 'fndds:74602010', kcal: 34, proteinG: 0.6, carbsG: 7.7, fatG: 0.3 },
     portions: { serving: 300 },
   },
   {
@@ -57,6 +58,7 @@ export const SOUPS: FoodDefinition[] = [
   {
     id: 'cream-of-mushroom-soup',
     name: 'cream of mushroom soup',
+    aliases: ['cream of mushroom'],
     parentId: 'soup',
     componentIds: ['mushroom'],
     gluten: 'wheat',
@@ -68,6 +70,7 @@ export const SOUPS: FoodDefinition[] = [
   {
     id: 'cream-of-chicken-soup',
     name: 'cream of chicken soup',
+    aliases: ['cream of chicken'],
     parentId: 'soup',
     componentIds: ['chicken'],
     gluten: 'wheat',
@@ -225,6 +228,7 @@ export const SOUPS: FoodDefinition[] = [
   {
     id: 'stew',
     name: 'stew',
+    aliases: ['mince and tatties', 'tinned steak'],
     componentIds: ['onion', 'carrot'],
     gluten: 'check_label',
     per100g: { usdaId: 'fndds:27360000', kcal: 99, proteinG: 8.9, carbsG: 6.3, fatG: 4.1 },

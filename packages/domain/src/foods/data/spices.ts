@@ -316,6 +316,8 @@ export const SPICES: FoodDefinition[] = [
       'peri peri',
       'piri piri',
       'blackened',
+      'salt and vinegar',
+      'dry rub',
     ],
     gluten: 'check_label',
     families: ['alliums'],

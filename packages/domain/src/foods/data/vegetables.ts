@@ -157,6 +157,7 @@ export const VEGETABLES: FoodDefinition[] = [
       'cremini',
       'porcini',
       'shiitake',
+      'baby bella',
     ],
     fodmapGroups: ['mannitol'],
     per100g: { usdaId: 'fndds:75115000', kcal: 31, proteinG: 2.9, carbsG: 4.1, fatG: 0.3 },
@@ -244,7 +245,7 @@ export const VEGETABLES: FoodDefinition[] = [
   {
     id: 'celery',
     name: 'celery',
-    aliases: ['celery stick'],
+    aliases: ['celery stick', 'celery rib', 'rib of celery', 'ribs celery'],
     fodmapGroups: ['mannitol'],
     per100g: { usdaId: 'fndds:75109000', kcal: 17, proteinG: 0.5, carbsG: 3.3, fatG: 0.2 },
     portions: { serving: 40, piece: 40, cup: 100 },
@@ -322,7 +323,7 @@ export const VEGETABLES: FoodDefinition[] = [
   {
     id: 'avocado',
     name: 'avocado',
-    aliases: ['avo', 'avocado slice'],
+    aliases: ['avo', 'avocado slice', 'hass avocado'],
     fodmapGroups: ['sorbitol'],
     per100g: { usdaId: 'fndds:63105010', kcal: 160, proteinG: 2, carbsG: 8.5, fatG: 14.7 },
     portions: { serving: 75, piece: 150, slice: 15 },

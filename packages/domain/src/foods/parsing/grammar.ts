@@ -12,12 +12,10 @@ export type Lexeme =
   | { kind: 'unit'; unit: FoodUnit; isShape?: boolean }
   | { kind: 'size'; factor: number }
   | { kind: 'connector'; connector: Connector }
-  /** Adds the food `impliedFoodId` to meat or fish, and nothing to eggs or vegetables. */
-  | { kind: 'preparation'; impliedFoodId: string }
   | { kind: 'article' | 'determiner' | 'preposition' }
   /** Describes a named food, or stands for an unnamed one: "roast lamb", "a roast". */
   | { kind: 'generic' }
-  | { kind: 'gluten_free' | 'uncooked' | 'flavor' | 'descriptor' | 'unknown' };
+  | { kind: 'gluten_free' | 'uncooked' | 'flavor' | 'descriptor' | 'stop_word' | 'unknown' };
 
 type GrammarEntry = [phrases: string, lexeme: Lexeme];
 
@@ -55,8 +53,8 @@ const UNITS: [string, FoodUnit][] = [
   ['lb, lbs, pound', 'lb'],
   ['ml, millilitre, milliliter', 'ml'],
   ['l, litre, liter', 'l'],
-  ['tsp, teaspoon, drizzle, squeeze', 'tsp'],
-  ['tbsp, tablespoon, spoon, spoonful, dollop', 'tbsp'],
+  ['tsp, teaspoon, drizzle, squeeze, dash', 'tsp'],
+  ['tbsp, tablespoon, spoon, spoonful, dollop, glug', 'tbsp'],
   ['fl oz, floz, fluid ounce', 'fl_oz'],
   ['cup, mug', 'cup'],
   ['pint', 'pint'],
@@ -69,7 +67,7 @@ const UNITS: [string, FoodUnit][] = [
   ['bowl', 'bowl'],
   ['packet, pack, package, bag, pouch, sachet, pot, tub, jar, carton, container, box', 'packet'],
   ['handful', 'handful'],
-  ['pinch, dash, sprinkle of, sprinkling', 'pinch'],
+  ['pinch, sprinkle of, sprinkling', 'pinch'],
   ['bunch', 'bunch'],
   ['sprig', 'sprig'],
   ['knob', 'knob'],
@@ -81,13 +79,14 @@ const UNITS: [string, FoodUnit][] = [
 
 const SHAPES: [string, FoodUnit][] = [
   ['slice', 'slice'],
-  ['bar, stick, square, ball, finger, ring, strip, wedge', 'piece'],
+  ['bar', 'packet'],
+  ['stick, square, ball, finger, ring, strip, wedge', 'piece'],
   ['bite', 'bite'],
 ];
 
 const SIZES: [string, number][] = [
   ['mini, miniature, tiny, fun size, bite size', 0.4],
-  ['small, little, bit of, snack size', 0.7],
+  ['small, little, bit of, snack size, personal', 0.7],
   ['large, big, generous, heaped, heaping', 1.3],
   ['extra large, huge, massive, giant, jumbo, king size, double', 1.7],
 ];
@@ -95,13 +94,13 @@ const SIZES: [string, number][] = [
 const CONNECTORS: [string, Connector][] = [
   ['., ;, !, •, …, then, followed by', 'sentence'],
   [',, (, ), [, ], /, –, —,  - ', 'comma'],
-  ['and, n, &, +, plus, as well as, alongside, along with, together with', 'and'],
+  ['and, n, +, plus, as well as, alongside, along with, together with', 'and'],
   ['accompanied by, complemented by, paired with, down with', 'and'],
-  ['or, nor', 'or'],
+  ['or, nor, such as', 'or'],
   ['with, w/, w', 'with'],
   ['on, in, into, over, onto, inside', 'on'],
   ['made with, made of, made from, prepared with, using, including, containing', 'made_with'],
-  ['filled with, packed with, loaded with', 'made_with'],
+  ['filled with, packed with, loaded with, which included', 'made_with'],
   ['no, without, w/o, minus, hold the, instead of, but no, but without', 'without'],
 ];
 
@@ -112,23 +111,24 @@ const FREE_FROM_SUBJECTS =
 const OTHER_ENTRIES: GrammarEntry[] = [
   ['gluten free, glutenfree, gf, g/f, free from gluten', { kind: 'gluten_free' }],
   ['gluten free version, gluten free option, gf version, gf option', { kind: 'gluten_free' }],
-  ['gluten and dairy free, gluten & dairy free, gluten and wheat free', { kind: 'gluten_free' }],
+  ['gluten and dairy free, gluten and wheat free', { kind: 'gluten_free' }],
   ['dairy and gluten free, wheat and gluten free', { kind: 'gluten_free' }],
+  // Schär makes only gluten-free products.
+  ['schar', { kind: 'gluten_free' }],
   ['a, an, another', { kind: 'article' }],
   ['the, any, some, added, extra', { kind: 'determiner' }],
-  ['for, at, during, as, after, before, to', { kind: 'preposition' }],
+  ['for, at, during, as, after, before, to, from, by', { kind: 'preposition' }],
   ['breakfast, brunch, lunch, dinner, supper, snack, meal, treat, drink', { kind: 'generic' }],
-  ['roast, regular', { kind: 'generic' }],
-  // Here "gf" means girlfriend.
-  ['gf made, gf cooked', { kind: 'descriptor' }],
+  ['roast, regular, crisp, ate at, eating at, starbucks, costa, dunkin', { kind: 'generic' }],
+  ['tesco, sainsburys, asda, aldi, lidl, morrisons, waitrose, trader joes', { kind: 'generic' }],
+  // Here "gf" can mean girlfriend, and "tea" is the evening meal.
+  ['my gf, his gf, her gf, gf cooked, gf baked, for tea, had like', { kind: 'stop_word' }],
   ['raw, uncooked, dry, dried', { kind: 'uncooked' }],
   ['flavour, flavor, flavoured, flavored', { kind: 'flavor' }],
-  ['fried, crunchy, crisp', { kind: 'preparation', impliedFoodId: 'crispy-coating' }],
   [
-    'vegan, vegetarian, meatless, meat free, plant based',
-    { kind: 'preparation', impliedFoodId: 'meat-substitute' },
+    'meat free, plant based, non dairy, zero sugar, home made, at least, see note',
+    { kind: 'descriptor' },
   ],
-  ['creamy', { kind: 'preparation', impliedFoodId: 'sauce' }],
   [
     'pan fried, air fried, free range, corn fed, grass fed, low fat, low carb',
     { kind: 'descriptor' },
@@ -138,7 +138,7 @@ const OTHER_ENTRIES: GrammarEntry[] = [
     { kind: 'descriptor' },
   ],
   [
-    'on top, at home, ready to eat, ready to drink, room temperature, bone in',
+    'on top, at home, ready to eat, ready to drink, room temperature, bone in, on the bone',
     { kind: 'descriptor' },
   ],
 ];

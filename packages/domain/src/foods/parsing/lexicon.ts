@@ -1,7 +1,8 @@
 import { once } from 'es-toolkit';
 import { getAllFoods } from '../catalog';
 import { isGlutenFreeVariant } from '../glutenFreeVariants';
-import { getDescriptorWords } from './descriptors';
+import { getDescriptorWords, getStopWords } from './descriptors';
+import { EMOJI_BY_FOOD_ID } from './emoji';
 import { getGrammarEntries, type Lexeme } from './grammar';
 import { type Token, tokenizeFoodText } from './tokens';
 
@@ -15,7 +16,8 @@ interface Lexicon {
   root: PhraseNode;
   pluralOnlyLexemes: Map<string, Lexeme>;
   stems: Set<string>;
-  descriptors: Set<string>;
+  /** Matched as written, not by stem. */
+  ignoredWords: Map<string, Lexeme>;
 }
 
 /** Alone, these words mean something other than their singular. */
@@ -42,22 +44,24 @@ export const getLexicon = once((): Lexicon => {
     root: {},
     pluralOnlyLexemes: new Map(),
     stems: new Set(),
-    descriptors: new Set(getDescriptorWords()),
+    ignoredWords: new Map(),
   };
+  for (const word of getStopWords()) lexicon.ignoredWords.set(word, { kind: 'stop_word' });
+  for (const word of getDescriptorWords()) lexicon.ignoredWords.set(word, { kind: 'descriptor' });
   // "Gluten-free pasta" is parsed as a claim and a food, so that one set of rules scopes claims.
   for (const food of getAllFoods().filter((food) => !isGlutenFreeVariant(food))) {
     const lexeme: Lexeme = { kind: 'food', food };
-    for (const phrase of [food.name, ...food.aliases]) addPhrase(lexicon, phrase, lexeme);
+    const phrases = [food.name, ...food.aliases, ...(EMOJI_BY_FOOD_ID[food.id] ?? '')];
+    for (const phrase of phrases) addPhrase(lexicon, phrase, lexeme);
   }
   for (const [phrase, lexeme] of getGrammarEntries()) addPhrase(lexicon, phrase, lexeme);
   return lexicon;
 });
 
-/** The plural of an adjective names a product, as in "corn crunchies". */
+/** The plural of a size names a product, as in "cheddar minis". */
 function resolvePlural(word: string, lexeme: Lexeme): Lexeme {
   if (!word.endsWith('s') || word.endsWith('ss')) return lexeme;
-  const isAdjective = lexeme.kind === 'preparation' || lexeme.kind === 'size';
-  const fallback: Lexeme = isAdjective ? { kind: 'unknown' } : lexeme;
+  const fallback: Lexeme = lexeme.kind === 'size' ? { kind: 'unknown' } : lexeme;
   return getLexicon().pluralOnlyLexemes.get(word) ?? fallback;
 }
 
@@ -68,9 +72,9 @@ interface PhraseMatch {
 
 /** Returns the longest phrase that starts at `tokens[startIndex]`, or that token as unknown. */
 export function matchPhrase(tokens: Token[], startIndex: number): PhraseMatch {
-  const { root, descriptors } = getLexicon();
+  const { root, ignoredWords } = getLexicon();
   const word = tokens[startIndex]?.text ?? '';
-  let lexeme: Lexeme = { kind: descriptors.has(word) ? 'descriptor' : 'unknown' };
+  let lexeme: Lexeme = ignoredWords.get(word) ?? { kind: 'unknown' };
   let tokenCount = 1;
 
   let node: PhraseNode | undefined = root;

@@ -12,8 +12,8 @@ function getOuterLetters(word: string): string {
 }
 
 const getWordsByOuterLetters = once((): Partial<Record<string, string[]>> => {
-  const { stems, descriptors } = getLexicon();
-  return groupBy([...new Set([...stems, ...descriptors])], getOuterLetters);
+  const { stems, ignoredWords } = getLexicon();
+  return groupBy([...new Set([...stems, ...ignoredWords.keys()])], getOuterLetters);
 });
 
 function collapseDoubleLetters(word: string): string {
@@ -43,9 +43,9 @@ function isMisspelling(word: string, candidate: string): boolean {
 
 /** Returns `token` unchanged if it is a known word or resembles none. */
 export function correctSpelling(token: Token): Token {
-  const { root, stems, descriptors } = getLexicon();
+  const { root, stems, ignoredWords } = getLexicon();
   const { text, stem } = token;
-  if (stem.length < MIN_WORD_LENGTH || stems.has(stem) || descriptors.has(text)) return token;
+  if (stem.length < MIN_WORD_LENGTH || stems.has(stem) || ignoredWords.has(text)) return token;
 
   const candidates = (getWordsByOuterLetters()[getOuterLetters(stem)] ?? []).filter(
     (candidate) => candidate !== stem && isMisspelling(stem, candidate),

@@ -2,14 +2,27 @@ import { meanBy } from 'es-toolkit';
 import type { TextRange } from '../../text';
 import type { Food } from '../catalog';
 import type { Lexeme } from './grammar';
+import { addImpliedFoods } from './impliedFoods';
 import { matchPhrase } from './lexicon';
 import { correctSpelling } from './spelling';
 import { type Token, tokenizeFoodText } from './tokens';
 
-/** A lexeme and its position in the text. */
-export type Term = Lexeme & TextRange;
+interface TermSource extends TextRange {
+  /** The normalized words, joined by spaces. */
+  text: string;
+}
 
-const ADJECTIVE_KINDS = new Set<Lexeme['kind']>(['descriptor', 'size', 'flavor']);
+export interface FoodTerm extends TermSource {
+  kind: 'food';
+  food: Food;
+  /** The foods that nearby words add to `food`, such as the coating of "fried cod". */
+  impliedFoods: Food[];
+}
+
+/** A lexeme and its position in the text. */
+export type Term = FoodTerm | (Exclude<Lexeme, { kind: 'food' }> & TermSource);
+
+const INSIGNIFICANT_KINDS = new Set<Lexeme['kind']>(['descriptor', 'stop_word', 'size', 'flavor']);
 
 /** Accepts "1.5", "1,5", "1,000", "3/4" and "2-3". The result is not finite for other text. */
 function parseNumber(text: string): number {
@@ -39,26 +52,34 @@ function matchTerms(tokens: Token[]): Term[] {
   let index = 0;
   for (let token = tokens[0]; token; token = tokens[index]) {
     const { lexeme, tokenCount } = matchPhrase(tokens, index);
+    const text = tokens
+      .slice(index, index + tokenCount)
+      .map((word) => word.text)
+      .join(' ');
     index += tokenCount;
     const { start } = token;
     const { end } = tokens[index - 1] ?? token;
     const value = lexeme.kind === 'unknown' ? parseNumber(token.text) : NaN;
 
     if (Number.isFinite(value)) {
-      terms.push({ kind: 'number', value, start, end });
+      terms.push({ kind: 'number', value, text, start, end });
     } else if (lastSignificantTerm && isUnlistedProduct(lastSignificantTerm, lexeme)) {
-      terms.push({ kind: 'unknown', start: lastSignificantTerm.start, end });
+      terms.push({ kind: 'unknown', text, start: lastSignificantTerm.start, end });
+    } else if (lexeme.kind === 'food') {
+      terms.push({ text, start, end, ...lexeme, impliedFoods: [] });
     } else {
-      terms.push({ start, end, ...lexeme });
+      terms.push({ text, start, end, ...lexeme });
     }
-    if (!ADJECTIVE_KINDS.has(lexeme.kind)) lastSignificantTerm = terms.at(-1);
+    if (!INSIGNIFICANT_KINDS.has(lexeme.kind)) lastSignificantTerm = terms.at(-1);
   }
   return terms;
 }
 
 /** Splits `text` into foods, amounts, connectors and other terms, correcting misspellings. */
 export function scanTerms(text: string): Term[] {
-  return matchTerms(tokenizeFoodText(text).map(correctSpelling));
+  const terms = matchTerms(tokenizeFoodText(text).map(correctSpelling));
+  addImpliedFoods(terms);
+  return terms;
 }
 
 export function getTermFoods(terms: Term[]): Food[] {
