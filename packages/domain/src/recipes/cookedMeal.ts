@@ -1,5 +1,5 @@
 import { isEqual, uniqWith } from 'es-toolkit';
-import { getFood, toFoodReference } from '../foods';
+import { getFood, getReferenceQualifier, qualifyReference, toFoodReference } from '../foods';
 import {
   type DiaryEntryFields,
   type DietSettings,
@@ -15,9 +15,13 @@ import { estimateServingMacros } from './macros';
 type CookedMealFields = Pick<DiaryEntryFields, 'text' | 'confirmedIngredients' | 'copiedMacros'>;
 
 /** Uses the catalog's name, so that patterns count "Onions, sliced" and "onion" as one food. */
-function toDiaryIngredient({ foodId, name, isGlutenFree }: FoodReference): FoodReference {
+function toDiaryIngredient(ingredient: FoodReference): FoodReference {
+  const { foodId, name, isGlutenFree } = ingredient;
   const food = getFood(foodId);
-  return { ...(food ? toFoodReference(food) : { name }), ...(isGlutenFree && { isGlutenFree }) };
+  const reference = food
+    ? qualifyReference(toFoodReference(food), getReferenceQualifier(ingredient))
+    : { name };
+  return { ...reference, ...(isGlutenFree && { isGlutenFree }) };
 }
 
 /** Returns the diary fields for one serving, including gluten that only a step names. */

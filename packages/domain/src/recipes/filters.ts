@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { containsDairy, getFodmapGroups, getFood, isVegetarianFood } from '../foods';
+import { containsDairy, getFamilies, getFodmapGroups, getFood, isVegetarianFood } from '../foods';
 import type { DietSettings, FoodReference } from '../records';
 import type { RecipeContent } from './content';
 import { resolveRecipeFoods } from './ingredients';
@@ -33,12 +33,13 @@ export function matchesFoodFilters(
   filters: RecipeFilter[],
   settings: DietSettings,
 ): boolean {
-  const food = getFood(reference.foodId);
+  const isKnown = getFood(reference.foodId) !== undefined;
+  const families = getFamilies(reference);
   const isMatchByFilter: Record<RecipeFilter, boolean> = {
     quick: true,
-    vegetarian: food !== undefined && isVegetarianFood(food),
-    dairy_free: food !== undefined && !containsDairy(food),
-    lower_fodmap: food !== undefined && !isHighFodmap(reference, settings),
+    vegetarian: isKnown && isVegetarianFood({ families }),
+    dairy_free: isKnown && !containsDairy({ families }),
+    lower_fodmap: isKnown && !isHighFodmap(reference, settings),
   };
   return filters.every((filter) => isMatchByFilter[filter]);
 }

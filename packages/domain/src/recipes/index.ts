@@ -34,6 +34,7 @@ export { scaleRecipe } from './scaling';
 export { getRecipeSensitivities } from './sensitivities';
 export { findStepIngredients } from './steps/stepIngredients';
 export { findStepTimers, formatCountdown, formatTimerDuration } from './steps/timers';
+export { isStaple } from './suggestions/inventory';
 export {
   addPantryItems,
   getCommonPantryItems,

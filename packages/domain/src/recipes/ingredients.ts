@@ -9,6 +9,10 @@ const PART_SEPARATOR_PATTERN = /[,;()&]| (?:and|or|plus) /i;
 const PREPARATION_PATTERN =
   /^(?:(?:[a-z]+(?:ed|ly)|cut|torn|broken|extra|more) )*(?:into|to|for|at|if|about|overnight|length(?:ways|wise))\b|[^e]ed$/i;
 
+/** Matches "ribs removed", "tails on" and "rinsed until the water runs clear", which add no food. */
+const NON_FOOD_NOTE_PATTERN =
+  /^[a-z]+ (?:removed|discarded)$|^(?:tail|shell|head)s? (?:left )?on$|^[a-z]+ed until the water /i;
+
 /** Keeps the name as written and adds the food that it names, if any. */
 export function createIngredient({ qty, name }: IngredientText): RecipeIngredient {
   return { ...resolveFoodName(name), name, qty, have: false };
@@ -16,6 +20,7 @@ export function createIngredient({ qty, name }: IngredientText): RecipeIngredien
 
 /** True for "cut into thin wedges" or "stalks removed", which name no food. */
 function isPreparationNote(text: string): boolean {
+  if (NON_FOOD_NOTE_PATTERN.test(text)) return true;
   const kinds = scanTerms(text).map((term) => term.kind);
   if (kinds.includes('food')) return false;
   return !kinds.includes('unknown') || PREPARATION_PATTERN.test(text);

@@ -34,6 +34,7 @@ const TITLE_SEPARATOR = ' · ';
 /** Words that do not change which product is bought. */
 const IGNORED_WORD_PATTERN =
   /\b(?:large|medium|small|fresh|ripe|finely|roughly|diced|sliced|grated)\b/gi;
+const PURPOSE_PATTERN = /,? (?:to (?:serve|taste|garnish|decorate)|for [a-z]+ing)$/i;
 
 export const shoppingLineSchema = z
   .string()
@@ -49,9 +50,14 @@ export const shoppingLineSchema = z
 function getProductKey(name: string): string {
   const hasClaim = scanTerms(name).some((term) => term.kind === 'gluten_free');
   const productName = name
+    .replace(PURPOSE_PATTERN, '')
     .replace(/, (?:[a-z]+ly )?[a-z]+e[dn]\b.*/i, '')
     .replace(IGNORED_WORD_PATTERN, '');
   return `${hasClaim}:${getPhraseKey(productName) || name}`;
+}
+
+function getStoredTitle({ title }: RecipeContent): string {
+  return title.replaceAll(TITLE_SEPARATOR, ' ');
 }
 
 function getRecipeTitles({ recipeTitle }: ShoppingItemFields): string[] {
@@ -114,7 +120,14 @@ function toItemFields(
   recipeTitle: string | null,
   nowMs: number,
 ): ShoppingItemFields {
-  return { foodId: foodId ?? null, name, qty, recipeTitle, isChecked: false, createdAt: nowMs };
+  return {
+    foodId: foodId ?? null,
+    name: name.replace(PURPOSE_PATTERN, ''),
+    qty,
+    recipeTitle,
+    isChecked: false,
+    createdAt: nowMs,
+  };
 }
 
 /** Skips an ingredient that is already on the list, unchecked, for the same recipe. */
@@ -123,7 +136,7 @@ export function addMissingIngredients(
   recipe: RecipeContent,
   nowMs: number,
 ): ShoppingListChanges {
-  const title = recipe.title.replaceAll(TITLE_SEPARATOR, ' ');
+  const title = getStoredTitle(recipe);
   const listedKeys = new Set(
     items
       .filter((item) => !item.isChecked && getRecipeTitles(item).includes(title))
@@ -133,6 +146,18 @@ export function addMissingIngredients(
     .filter(({ have, name }) => !have && !listedKeys.has(getProductKey(name)))
     .map((ingredient) => toItemFields(ingredient, title, nowMs));
   return addItems(items, additions);
+}
+
+/** Copies `item.isChecked` to `have` of the ingredients that `item` was added for. */
+export function markPurchasedIngredients(
+  recipe: RecipeContent,
+  item: ShoppingItemFields,
+): RecipeIngredient[] {
+  if (!getRecipeTitles(item).includes(getStoredTitle(recipe))) return recipe.ingredients;
+  const key = getProductKey(item.name);
+  return recipe.ingredients.map((ingredient) =>
+    getProductKey(ingredient.name) === key ? { ...ingredient, have: item.isChecked } : ingredient,
+  );
 }
 
 /** Adds a typed line such as "2 lemons". `text` must satisfy `shoppingLineSchema`. */

@@ -1,6 +1,7 @@
 export {
   addMissingIngredients,
   addShoppingLine,
+  markPurchasedIngredients,
   shoppingLineSchema,
   type ShoppingListChanges,
 } from './additions';

@@ -5,6 +5,7 @@ import type { ShoppingItem } from '../records';
 import {
   addMissingIngredients,
   addShoppingLine,
+  markPurchasedIngredients,
   shoppingLineSchema,
   type ShoppingListChanges,
 } from './additions';
@@ -27,6 +28,7 @@ describe('addShoppingLine', () => {
     ['400g tin chickpeas', '2 x 400 g tins chickpeas', '3 x 400 g tins', 'chickpeas'],
     ['2 onions', '1 large onion, finely chopped', '3', 'onions'],
     ['2 carrots', '300 g carrots', '2 + 300 g', 'carrots'],
+    ['1 lemon, to serve', '2 lemons', '3', 'lemons'],
     ['milk', 'milk 2l', '2l', 'milk'],
   ])('merges "%s" and "%s" as %s', (firstLine, secondLine, qty, name) => {
     expect(addShoppingLine([createItem(firstLine)], secondLine, 1)).toMatchObject({
@@ -116,5 +118,19 @@ describe('shopping list order', () => {
 
   it('shares only the unchecked items', () => {
     expect(formatShoppingListText(items)).toBe('Shopping list\n- lemons: 2\n- salt');
+  });
+});
+
+describe('markPurchasedIngredients', () => {
+  const recipe = createRecipe(['2 lemons, to serve', '2 eggs'], { title: 'Pancakes' });
+
+  it.each([
+    [{ recipeTitle: 'Soup · Pancakes', isChecked: true }, [true, false]],
+    [{ recipeTitle: 'Pancakes', isChecked: false }, [false, false]],
+    [{ recipeTitle: 'Soup', isChecked: true }, [false, false]],
+  ])('for an item with %j sets have to %j', (fields, expected) => {
+    const ingredients = markPurchasedIngredients(recipe, createItem('1 lemon', fields));
+
+    expect(ingredients.map(({ have }) => have)).toEqual(expected);
   });
 });

@@ -22,6 +22,10 @@ describe('assessRecipe', () => {
     ['salt and freshly ground black pepper', 'no_gluten_ingredients'],
     ['2 carrots, peeled and cut into batons', 'no_gluten_ingredients'],
     ['200 g kale, tough stems removed', 'no_gluten_ingredients'],
+    ['50 g fried onions', 'may_contain'],
+    ['1 jalapeño, seeds and ribs removed', 'no_gluten_ingredients'],
+    ['2 celery ribs', 'no_gluten_ingredients'],
+    ['300 g risotto rice, such as arborio', 'no_gluten_ingredients'],
     ['For the sauce:', 'no_gluten_ingredients'],
   ])('assesses "%s" as %s', (line, outcome) => {
     expect(assessRecipe(createRecipe(['2 eggs', line]), settings).outcome).toBe(outcome);
@@ -53,6 +57,8 @@ describe('assessRecipe', () => {
 
   it.each([
     ['Dust with flour.', 'flour'],
+    ['Butter and flour the tin.', 'flour'],
+    ['Pile into rolls.', 'rolls'],
     ['Turn out onto a floured board.', 'floured'],
     ['Serve with crusty bread.', 'bread'],
     ['Pile onto hot toast.', 'toast'],

@@ -17,10 +17,12 @@ const AMBIGUOUS_WORD_PATTERN =
   /^(?:toast|roll|wrap|loaf|dough|batter|base|crust|crumb|coated|coating|stuffing|crumble|sandwich|cake|sponge|pancake|fritter|burger|pie|tart|pudding|kebab|cone)s?$/i;
 /** Matches the text before an accompaniment: "serve on hot ", "serve with butter and ". */
 const ACCOMPANIMENT_PATTERN =
-  /(?:\b(?:with|on|onto|over|alongside)|\bserve\b[^.]* with [^.]*(?: and| or|,))(?: (?!(?:the|each|and|then|to|until)\b)[a-z]+){0,2} $/i;
+  /(?:\b(?:with|on|onto|over|alongside|(?:serve|pile|spoon|stuff) (?:in|into))|\bserve\b[^.]* with [^.]*(?: and| or|,))(?: (?!(?:the|each|and|then|to|until)\b)[a-z]+){0,2} $/i;
 /** Bounds the backtracking of `ACCOMPANIMENT_PATTERN`. */
 const CONTEXT_LENGTH = 80;
 const CONTAINER_PATTERN = /^ (?:tin|pan|tray|sheet|case|brush|cutter|rack)s?\b/i;
+/** Matches the text after a verb: "flour the tin". */
+const OBJECT_PATTERN = /^ (?:the|an?|your|two|both|\d+)\b/i;
 
 function isAccompaniment({ start }: FoodMention, step: string): boolean {
   return ACCOMPANIMENT_PATTERN.test(step.slice(Math.max(0, start - CONTEXT_LENGTH), start));
@@ -30,8 +32,9 @@ function namesFood(mention: FoodMention, step: string, title: string): boolean {
   if (HOMONYM_PATTERN.test(mention.text)) return false;
   if (CONTAINER_PATTERN.test(step.slice(mention.end))) return false;
   if (step.endsWith('plastic ', mention.start)) return false;
+  const dishName = title.replace(/ \(.*/, '');
   const isTitleDish =
-    !mention.food.isIngredient && getPhraseKey(title).endsWith(getPhraseKey(mention.text));
+    !mention.food.isIngredient && getPhraseKey(dishName).endsWith(getPhraseKey(mention.text));
   const isAmbiguous =
     (isTitleDish && mention.food.category !== 'alcoholicDrinks') ||
     AMBIGUOUS_WORD_PATTERN.test(mention.text);
@@ -49,7 +52,9 @@ function refersToIngredient(
 
   const isVariant = foodId === toGlutenFreeReference(mention.food).foodId;
   const hasSameNoun = `${getPhraseKey(name)} `.includes(` ${getPhraseKey(mention.text)} `);
-  return isAccompaniment(mention, step) ? isVariant && hasSameNoun : isVariant || hasSameNoun;
+  const isUnspecific =
+    isAccompaniment(mention, step) || OBJECT_PATTERN.test(step.slice(mention.end));
+  return isUnspecific ? isVariant && hasSameNoun : isVariant || hasSameNoun;
 }
 
 /** Finds gluten terms that only the label engine knows, such as "triticale" or "farine". */

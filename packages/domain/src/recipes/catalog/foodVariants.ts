@@ -67,9 +67,9 @@ export const ALTERNATIVE_FOOD_IDS: Record<string, string[]> = {
 
 /** Foods that a recipe names in the plural when it gives their weight: "300 g potatoes". */
 export const PLURAL_FOOD_IDS = new Set(
-  `almond apple apricot banana bell-pepper blackberry blueberry brussels-sprout carrot cashew cherry
+  `almond anchovy apple apricot banana bell-pepper blackberry blueberry brussels-sprout carrot cashew cherry
   cherry-tomato chicken-drumstick chicken-leg chicken-thigh clementine courgette fig frankfurter
-  gherkin gluten-free-sausage grape hazelnut lamb-chop leek mushroom nectarine new-potato olive
+  gherkin gluten-free-sausage grape hazelnut lamb-chop leek mushroom mussel nectarine new-potato olive
   orange parsnip peach peanut pear pecan pine-nut plum pork-chop potato prawn radish raisin
   raspberry sardine sausage strawberry sweet-potato tomato turnip walnut`.split(/\s+/),
 );
@@ -86,6 +86,7 @@ export const TITLE_NAMES: Record<string, string> = {
   'pork-chop': 'pork',
   'pork-mince': 'pork',
   'pork-tenderloin': 'pork',
+  'rotisserie-chicken': 'chicken',
   'spring-greens': 'spring greens',
   steak: 'beef',
   'stewing-beef': 'beef',

@@ -4,6 +4,7 @@ import { DESSERTS } from './recipes/desserts';
 import { EGG_DISHES } from './recipes/eggs';
 import { FISH_DISHES } from './recipes/fish';
 import { MEAT_DISHES } from './recipes/meat';
+import { PAN_DISHES } from './recipes/panDishes';
 import { PASTA_DISHES } from './recipes/pastaDishes';
 import { POULTRY_DISHES } from './recipes/poultry';
 import { RICE_DISHES } from './recipes/riceDishes';
@@ -30,6 +31,7 @@ export const CATALOG_SECTIONS: CatalogSection[] = [
   { templates: RICE_DISHES, mealSize: 'main' },
   { templates: STIR_FRIES, mealSize: 'main' },
   { templates: PASTA_DISHES, mealSize: 'main' },
+  { templates: PAN_DISHES, mealSize: 'main' },
   { templates: EGG_DISHES, mealSize: 'main' },
   { templates: SOUPS, mealSize: 'light' },
   { templates: SALADS, mealSize: 'light' },

@@ -38,7 +38,7 @@ const INSTRUCTION_PATTERN = new RegExp(
   'i',
 );
 const MARKER_PATTERN =
-  /^(?:[-–—*•·◦▪●○‣▢□☐✓✔+] ?(?:\[[ x]?\] ?)?|step ?\d{1,3}\b ?[.:)–-]? ?|\(?\d{1,3}(?:\)|[.:](?!\d)) ?)/i;
+  /^(?:(?:[-–—*•·◦▪●○‣▢□+\u2600-\u27bf]|[\ud83c-\ud83e][\udc00-\udfff](?=\ufe0f? ?\w))\ufe0f? ?(?:\[[ x]?\] ?)?|step ?\d{1,3}\b ?[.:)–-]? ?|\(?\d{1,3}(?:\)|[.:](?!\d)) ?)/i;
 const BARE_NUMBER_PATTERN = new RegExp(String.raw`^\d{1,2} (?:- )?(?=(?:${VERB_SOURCE}) )`);
 const MIN_SENTENCE_WORD_COUNT = 9;
 

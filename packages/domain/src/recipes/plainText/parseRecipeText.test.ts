@@ -186,3 +186,12 @@ describe('parseRecipeText with generated input', () => {
     fc.assert(property, parameters);
   });
 });
+
+it.each([
+  ['Flour\nEggs\nMix well.', ['Flour', 'Eggs']],
+  ['Salad\n🔸 100 g bulgur\n✔️ 3 tomatoes\nMix well.', ['bulgur', 'tomatoes']],
+])('finds every ingredient of %j', (text, expectedNames) => {
+  expect(parseRecipeText(text)).toMatchObject({
+    recipe: { ingredients: expectedNames.map((name) => ({ name })) },
+  });
+});

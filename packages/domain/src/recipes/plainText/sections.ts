@@ -1,3 +1,4 @@
+import { getFood, resolveFoodName } from '../../foods';
 import { findStepTimers } from '../steps/timers';
 import { isQuantityOnly } from './ingredientLine';
 import {
@@ -33,12 +34,20 @@ function getLineMetadata(line: Line): LineMetadata | null {
   return isStep ? null : parseMetadata(line.text);
 }
 
+/** True for each line of a list without amounts: "Flour", "Eggs". */
+function isBareIngredient(line: Line | undefined): boolean {
+  if (!line || line.hasMarker || hasQuantity(line)) return false;
+  return getFood(resolveFoodName(line.text).foodId)?.isIngredient === true;
+}
+
 function isTitle(line: Line, nextLine: Line | undefined, state: ParserState): boolean {
   const precedesMetadata = nextLine !== undefined && getLineMetadata(nextLine) !== null;
   if (precedesMetadata && line.heading) return state.headings.has('ingredients');
   if (line.heading || getLineMetadata(line)) return false;
   if (precedesMetadata || state.headings.has('ingredients')) return true;
   if (line.hasMarker || isSentence(line)) return false;
+  // The title is not checked for gluten.
+  if (isBareIngredient(line) && isBareIngredient(nextLine)) return false;
   return !hasQuantity(line) || findStepTimers(line.text).length > 0;
 }
 

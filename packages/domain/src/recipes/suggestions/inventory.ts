@@ -6,6 +6,7 @@ import { assessIngredient, isGlutenWarning } from '../assessment/foodFindings';
 import { getOptionFoods } from '../catalog/compileCatalog';
 import type { SelectedOption } from '../catalog/renderRecipe';
 import { matchesFoodFilters, type RecipeFilter } from '../filters';
+import { resolveIngredientFoods } from '../ingredients';
 import { DEFAULT_STAPLE_IDS } from './pantryItems';
 
 export interface InventoryInput {
@@ -25,8 +26,9 @@ export interface Inventory {
   isAllowed(food: Food): boolean;
 }
 
-/** The dried herbs and spices that a generic item stands for. */
+/** The foods that a generic item stands for. */
 const MEMBER_FOOD_IDS = new Map([
+  ['vegetable-oil', ['rapeseed-oil', 'sunflower-oil']],
   ['mixed-herbs', ['oregano', 'dried-thyme', 'bay-leaf']],
   [
     'spices',
@@ -50,6 +52,14 @@ function expandFoodId(foodId: string): string[] {
 }
 
 const BASIC_FOOD_IDS = new Set(DEFAULT_STAPLE_IDS.flatMap(expandFoodId));
+
+/** True when `staples` has every food of `ingredient`, as for "salt and pepper". */
+export function isStaple(ingredient: FoodReference, staples: FoodReference[]): boolean {
+  const stapleIds = staples.flatMap(({ foodId }) => (foodId ? expandFoodId(foodId) : []));
+  return resolveIngredientFoods(ingredient).every(
+    ({ foodId }) => foodId !== undefined && stapleIds.includes(foodId),
+  );
+}
 
 function getAvailabilityEntries(
   item: FoodReference,

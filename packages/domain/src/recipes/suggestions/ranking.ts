@@ -45,9 +45,26 @@ function coversPantry(candidate: Candidate): boolean {
   );
 }
 
+function isPerishable({ food }: SelectedOption): boolean {
+  return PERISHABLE_CATEGORIES.includes(food.category);
+}
+
+/** True when the dish combines the pantry's meat or fish with another pantry item. */
+function combinesPerishable({ filledSlots }: Candidate): boolean {
+  const pantryItems = filledSlots
+    .flatMap(({ selections }) => selections)
+    .filter(({ source }) => source === 'pantry');
+  return pantryItems.length > 1 && pantryItems.some(isPerishable);
+}
+
 /** True when the dish uses several pantry items and lacks few, or can be cooked without shopping. */
 export function isCloseMatch(candidate: Candidate): boolean {
-  return coversPantry(candidate) || countSelections(candidate, 'missing') === 0;
+  const missingCount = countSelections(candidate, 'missing');
+  return (
+    missingCount === 0 ||
+    coversPantry(candidate) ||
+    (missingCount === 1 && combinesPerishable(candidate))
+  );
 }
 
 function scoreSlot(
@@ -57,7 +74,7 @@ function scoreSlot(
 ): number {
   return sumBy(selections, (selection) => {
     const { food, quantity, source } = selection;
-    const pantryFactor = PERISHABLE_CATEGORIES.includes(food.category) ? PERISHABLE_FACTOR : 1;
+    const pantryFactor = isPerishable(selection) ? PERISHABLE_FACTOR : 1;
     const sourceFactor = { pantry: pantryFactor, staple: 0, missing: -MISSING_FACTOR }[source];
     const factor = sourceFactor - (isIbsTrigger(selection, settings) ? IBS_TRIGGER_FACTOR : 0);
     if (factor === 0) return 0;

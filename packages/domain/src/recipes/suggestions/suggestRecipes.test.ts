@@ -38,6 +38,13 @@ describe('suggestRecipes', () => {
     expect(recipe.steps.join(' ')).toContain(sentence);
   });
 
+  it.each([
+    ['ground turkey, sweet potatoes, kale', 'turkey mince'],
+    ['steak, cabbage', 'steak'],
+  ])('prefers a meat dish to a vegetable side for "%s"', (text, expectedName) => {
+    expect(getFirstSuggestion(text).usedNames).toContain(expectedName);
+  });
+
   it('names the food that the user has, not the one that it replaces', () => {
     expect(getFirstSuggestion('eggs, cheese, ham').usedNames).toEqual(['eggs', 'cheese', 'ham']);
   });

@@ -87,10 +87,10 @@ export const BREAKFASTS: RecipeTemplate[] = [
     servings: 2,
     baseMinutes: 5,
     required: { fruit: SMOOTHIE_FRUITS, liquid: SMOOTHIE_LIQUIDS },
-    optional: { yoghurt: '150 g', honey: '2 tsp' },
+    optional: { yoghurt: '150 g', 'peanut-butter': '2 tbsp', honey: '2 tsp' },
     steps: [
       '{fruit.preparation}',
-      'Blend the {fruit,liquid,yoghurt,honey} for 1 minute, until smooth. Thin with cold water if you like, and drink straight away.',
+      'Blend the {fruit,liquid,yoghurt,peanut-butter,honey} for 1 minute, until smooth. Thin with cold water if you like, and drink straight away.',
     ],
   },
   {
@@ -147,13 +147,14 @@ export const BREAKFASTS: RecipeTemplate[] = [
     id: 'avocado-toast',
     title: 'Avocado on toast',
     servings: 2,
-    baseMinutes: 10,
-    required: { avocado: '1', 'gluten-free-bread': '2 slices', lemon: '½' },
-    optional: { tomato: '100 g', feta: '40 g', 'chilli-flakes': '1 pinch' },
+    baseMinutes: 15,
+    required: { avocado: '1', 'gluten-free-bread': '2 slices' },
+    optional: { egg: '2', lemon: '½', tomato: '100 g', feta: '40 g', 'chilli-flakes': '1 pinch' },
     steps: [
+      '[Boil the {egg} for 8 minutes, until set. Cool in cold water, peel and slice.]',
       'Toast the {gluten-free-bread} on clean foil under the grill.',
-      'Scoop out the {avocado} and crush with the juice of the {lemon}. Season with {seasoning}. [Chop the {tomato,feta}.]',
-      'Pile onto the toast. [Top with the {tomato,feta,chilli-flakes}.]',
+      'Scoop out the {avocado} and crush[ with the juice of the {lemon}]. Season with {seasoning}. [Chop the {tomato,feta}.]',
+      'Pile onto the toast. [Top with the {egg,tomato,feta,chilli-flakes}.]',
     ],
   },
   {

@@ -51,10 +51,11 @@ export const PASTA_DISHES: RecipeTemplate[] = [
       basil: '1 handful',
       olive: '40 g',
       capers: '1 tbsp',
+      anchovy: '20 g',
       parmesan: '30 g',
     },
     steps: [
-      '{tomatoes.preparation} Warm the {olive-oil} in a wide pan. [Slice in the {garlic,chilli} and sizzle for 1 minute.]',
+      '{tomatoes.preparation} Warm the {olive-oil} in a wide pan. [Slice in the {garlic,chilli,anchovy} and sizzle for 1 minute.]',
       'Add the {tomatoes,olive,capers,oregano} and simmer for 15 minutes, until thick. Season with {seasoning}.',
       BOIL_PASTA_STEP,
       'Toss the pasta in the sauce with a splash of the saved water. [Tear in the {basil}.] [Grate over the {parmesan}.]',

@@ -238,4 +238,22 @@ export const SALADS: RecipeTemplate[] = [
       'Toss everything together just before serving.',
     ],
   },
+  {
+    id: 'creamy-fish-salad',
+    title: '{fish} salad with {vegetables.names}',
+    servings: 2,
+    baseMinutes: 10,
+    required: {
+      fish: READY_TO_EAT_FISH,
+      vegetables: { ...SALAD_VEGETABLES, maxCount: 2 },
+      acid: DRESSING_ACIDS,
+      dressing: CREAMY_DRESSINGS,
+    },
+    optional: { leaves: SALAD_LEAVES, horseradish: '2 tsp', herbs: SOFT_HERBS },
+    steps: [
+      '{acid.preparation} Whisk in the {dressing,horseradish} and season with {seasoning}.',
+      '{vegetables.preparation} [{leaves.preparation}] Toss in the bowl.',
+      '{fish.preparation} Arrange on top[ with the {herbs}].',
+    ],
+  },
 ];

@@ -273,4 +273,17 @@ export const VEGETABLE_MAINS: RecipeTemplate[] = [
       'Cook in a clean, dry pan for 2 minutes on each side, until crisp and melting. [Serve with the {salsa,soured-cream}.]',
     ],
   },
+  {
+    id: 'cheese-jacket',
+    title: 'Jacket potatoes with [{baked-beans.names} and ]{cheddar}',
+    servings: 2,
+    baseMinutes: 70,
+    required: { potato: '600 g', cheddar: '80 g', 'olive-oil': '2 tsp' },
+    optional: { 'baked-beans': '400 g tin', butter: '20 g' },
+    steps: [
+      'Heat the oven to 200°C. Prick the {potato}, rub with the {olive-oil} and bake for 1 hour, until soft inside.',
+      '[Warm the {baked-beans} in a small pan for 4 minutes.] Grate the {cheddar}.',
+      'Split the {potato}, season with {seasoning} and top with the {butter,baked-beans,cheddar}.',
+    ],
+  },
 ];

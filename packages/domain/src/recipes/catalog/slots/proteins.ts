@@ -10,6 +10,13 @@ export const STIR_FRY_PROTEINS: SlotDefinition = {
       safety: 'until no pink remains (75°C)',
     },
     {
+      foodIds: ['rotisserie-chicken'],
+      qty: '250 g',
+      preparation: 'Shred the {}, discarding the skin and bones.',
+      minutes: 4,
+      safety: 'until steaming hot with no pink left',
+    },
+    {
       foodIds: ['steak', 'beef', 'lamb'],
       qty: '300 g',
       preparation: 'Cut the {} into thin strips across the grain. Wash your hands and the board.',
