@@ -10,7 +10,7 @@ export interface Credit {
 export const DATA_CREDITS: Credit[] = [
   {
     icon: 'map-marker-outline',
-    title: 'Places',
+    title: 'Places and time zones',
     text: '© OpenStreetMap contributors, under the Open Database Licence 1.0',
     url: 'https://www.openstreetmap.org/copyright',
   },
@@ -38,8 +38,8 @@ export const SOFTWARE_CREDITS: Credit[] = [
   {
     icon: 'image-search-outline',
     title: 'Recognising food in photos',
-    text: 'Google’s EfficientNet-B0, trained on ImageNet, under Apache 2.0',
-    url: 'https://github.com/tensorflow/tpu/tree/master/models/official/efficientnet',
+    text: 'EfficientNet-B0 from TensorFlow Hub, trained on ImageNet, under Apache 2.0',
+    url: 'https://tfhub.dev/tensorflow/efficientnet/b0/classification/1',
   },
   {
     icon: 'shape-outline',

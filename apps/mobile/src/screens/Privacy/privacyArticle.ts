@@ -45,8 +45,8 @@ export const PRIVACY_ARTICLE: Article = {
         },
         {
           icon: 'email-outline',
-          title: 'Sign-in and purchases',
-          text: 'Our mail provider delivers your sign-in codes. The app store handles payments, and we never see your card.',
+          title: 'Signing in',
+          text: 'Our mail provider receives your email address, to deliver your sign-in codes.',
         },
         {
           icon: 'microphone-outline',
