@@ -16,7 +16,7 @@ const outputDirectory = join(packageDirectory, 'dist');
 
 // The built server shares the database and media directory of this one, which arranges the data.
 const server = useTestServer();
-const smtpServer = await startSmtpServer();
+const smtpServer = await startSmtpServer({ hasSelfSignedCertificate: true });
 
 beforeAll(() => {
   execFileSync('npm', ['run', 'build'], { cwd: packageDirectory, stdio: 'pipe' });

@@ -3,11 +3,11 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
-/** A loopback SMTP server with a self-signed certificate. It keeps each message's source. */
-export async function startSmtpServer() {
+/** A loopback SMTP server that keeps the source of each message. */
+export async function startSmtpServer({ hasSelfSignedCertificate = false } = {}) {
   const messages: string[] = [];
   const smtpServer = new SMTPServer({
-    disabledCommands: ['AUTH'],
+    disabledCommands: hasSelfSignedCertificate ? ['AUTH'] : ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     async onData(stream, _session, done) {
       messages.push(await text(stream));

@@ -1,4 +1,5 @@
 import { inspect } from 'node:util';
+import { get } from 'es-toolkit/compat';
 import type { FastifySchemaCompiler } from 'fastify';
 import type { ZodType } from 'zod';
 import { ApiError } from './ApiError';
@@ -13,12 +14,13 @@ export function validateInput<Output>(
   rootName: string,
   input: unknown,
 ): ValidationResult<Output> {
-  const { data, error } = schema.safeParse(input, { reportInput: true });
+  const { data, error } = schema.safeParse(input);
   if (!error) return { value: data };
 
   const [issue] = error.issues;
-  const parameter = [rootName, ...(issue?.path ?? [])].join('.');
-  const message = `${parameter} is ${inspect(issue?.input, VALUE_FORMAT)}: ${issue?.message}`;
+  const path = [rootName, ...(issue?.path ?? [])];
+  const valueText = inspect(get({ [rootName]: input }, path), VALUE_FORMAT);
+  const message = `${path.join('.')} is ${valueText}: ${issue?.message}`;
   return { error: new ApiError('invalid_request', message) };
 }
 

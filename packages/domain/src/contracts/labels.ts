@@ -8,6 +8,7 @@ import {
   productRecordSummarySchema,
   productScanFieldsSchema,
 } from '../records';
+import { allowEmpty } from './emptyValues';
 
 export const labelOutcomeSchema = z.enum([
   'contains',
@@ -18,14 +19,9 @@ export const labelOutcomeSchema = z.enum([
 ]);
 export type LabelOutcome = z.infer<typeof labelOutcomeSchema>;
 
-/** Reads null and the empty string as an omitted field. */
-function convertEmptyToUndefined<Value>(value: Value): Value | undefined {
-  return value === null || value === '' ? undefined : value;
-}
-
 export const readLabelRequestSchema = z.object({
   photoKeys: z.array(idSchema).min(1).max(MAX_LABEL_PHOTO_COUNT),
-  barcode: z.preprocess(convertEmptyToUndefined<string>, z.string().max(32).optional()).optional(),
+  barcode: allowEmpty(z.string().max(32).optional()),
 });
 export type ReadLabelRequest = z.infer<typeof readLabelRequestSchema>;
 
@@ -52,11 +48,8 @@ export const productResponseSchema = productRecordSummarySchema.extend({
 export type ProductResponse = z.infer<typeof productResponseSchema>;
 
 export const productSubmissionRequestSchema = z.object({
-  name: z.preprocess(
-    convertEmptyToUndefined<string>,
-    z.string().trim().max(MAX_PRODUCT_NAME_LENGTH).default(''),
-  ),
+  name: allowEmpty(z.string().trim().max(MAX_PRODUCT_NAME_LENGTH).default('')),
   ingredientsText: labelTextSchema,
-  hasConfirmedClaim: z.preprocess(convertEmptyToUndefined<boolean>, z.boolean().default(false)),
+  hasConfirmedClaim: allowEmpty(z.boolean().default(false)),
 });
 export type ProductSubmissionRequest = z.infer<typeof productSubmissionRequestSchema>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { venueCategorySchema, venueSchema } from '../records';
+import { allowEmpty } from './emptyValues';
 
 export const DEFAULT_RADIUS_METERS = 2000;
 export const MAX_RADIUS_METERS = 10_000;
@@ -10,16 +11,18 @@ const numberParameterSchema = z.string().trim().min(1).pipe(z.coerce.number());
 
 const searchOptionsSchema = z.object({
   /** In meters. */
-  radius: numberParameterSchema
-    .pipe(z.number().positive().max(MAX_RADIUS_METERS))
-    .default(DEFAULT_RADIUS_METERS),
+  radius: allowEmpty(
+    numberParameterSchema
+      .pipe(z.number().positive().max(MAX_RADIUS_METERS))
+      .default(DEFAULT_RADIUS_METERS),
+  ),
   /** Comma-separated. */
   categories: z
     .string()
     .transform((text) => text.split(/[\s,]+/).filter(Boolean))
     .pipe(z.array(venueCategorySchema))
     .default([]),
-  openNow: z.stringbool().default(false),
+  openNow: allowEmpty(z.stringbool().default(false)),
   name: z.string().max(MAX_SEARCH_TEXT_LENGTH).default(''),
 });
 
