@@ -46,7 +46,7 @@ describe('counts and lift', () => {
     expect(getResults([...createTriggeredReactions('milk'), ...secondMeals])[0].coCount).toBe(4);
   });
 
-  it('counts a meal just before the window, and its time inside the window', () => {
+  it('counts a meal just before the window in coCount but not in the baseline', () => {
     const [result] = getResults([
       ...createTriggeredReactions('milk'),
       createMeal(getTime(-1, 22), 'milk'),
@@ -55,7 +55,7 @@ describe('counts and lift', () => {
 
     expect(result).toMatchObject({
       coCount: 5,
-      baselineProbability: expect.closeTo((4 * 48 + 46) / 720, 5),
+      baselineProbability: expect.closeTo(8 / 30, 5),
     });
   });
 

@@ -12,7 +12,7 @@ import {
   type LoggedReaction,
   type SymptomHistory,
 } from './symptoms';
-import { createWindow, getDayOffset, isInWindow, type PatternWindow } from './window';
+import { createWindow, filterByWindow, getDayOffset, type PatternWindow } from './window';
 
 export const MIN_REACTION_COUNT = 5;
 const FALSE_DISCOVERY_RATE = 0.1;
@@ -37,9 +37,9 @@ export interface PatternAnalysis {
 }
 
 function getLoggedDayOffsets({ entries }: DiaryRecords, window: PatternWindow): number[] {
-  const dayOffsets = [...entries.values()]
-    .filter(({ occurredAt }) => isInWindow(occurredAt, window))
-    .map((entry) => getDayOffset(entry, window));
+  const dayOffsets = filterByWindow([...entries.values()], window).map((entry) =>
+    getDayOffset(entry, window),
+  );
   return uniq(dayOffsets).sort((first, second) => first - second);
 }
 
@@ -61,6 +61,10 @@ export function analyzePatterns(diary: DiaryRecords, query: PatternQuery): Patte
   const meals = listMeals(diary, window);
   const exposures = listExposures(meals, window);
   const reactions = listReactions(diary, window);
+  const diarySize = {
+    mealCount: filterByWindow(meals, window).length,
+    ingredientCount: exposures.filter(({ trigger }) => !trigger.isTag).length,
+  };
 
   const testedSymptoms = groupBySymptom(reactions, window).map((history) => ({
     history,
@@ -72,7 +76,7 @@ export function analyzePatterns(diary: DiaryRecords, query: PatternQuery): Patte
   );
   const symptoms = testedSymptoms.map(({ history, associations }) => ({
     ...history,
-    results: createResults(history, associations, discoveryThreshold),
+    results: createResults(history, associations, diarySize, discoveryThreshold),
   }));
   const listedTriggers = symptoms.flatMap(({ results }) => results.flatMap(getResultTriggers));
 
@@ -81,7 +85,7 @@ export function analyzePatterns(diary: DiaryRecords, query: PatternQuery): Patte
     symptoms: rankSymptoms(symptoms),
     frequentTriggers: findFrequentTriggers({ exposures, meals, listedTriggers, window }),
     reactions,
-    mealCount: meals.filter(({ occurredAt }) => isInWindow(occurredAt, window)).length,
+    mealCount: diarySize.mealCount,
     loggedDayOffsets: getLoggedDayOffsets(diary, window),
     hasEnoughData: listedTriggers.length > 0 || reactions.length >= MIN_REACTION_COUNT,
   };

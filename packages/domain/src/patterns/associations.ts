@@ -1,47 +1,19 @@
-import {
-  type Exposure,
-  getDelaysMs,
-  isWithinLag,
-  LONG_LAG_MS,
-  type Meal,
-  SHORT_LAG_MS,
-} from './exposures';
+import { type Exposure, getDelaysMs, LONG_LAG_MS, type Meal, SHORT_LAG_MS } from './exposures';
 import { getBinomialTail } from './statistics';
 import type { SymptomHistory } from './symptoms';
 
 export const MIN_EPISODE_COUNT = 3;
-const MIN_LIFT = 1.5;
-/** A trigger with a higher share of the time cannot reach `MIN_LIFT`. */
-export const MAX_ASSESSABLE_SHARE = 1 / MIN_LIFT;
-const MAX_P_VALUE = 0.1;
-/** With fewer meals, the binomial test has too little time without the trigger to compare with. */
-const MIN_COMPARISON_MEAL_COUNT = 15;
 
 /** The evidence for one pair of a trigger and a symptom. */
 export interface Association extends Exposure {
   /** The number of reactions within `LONG_LAG_MS` after one of `meals`. */
   coCount: number;
+  /** The same count for episodes. */
+  episodeCount: number;
   lift: number;
   pValue: number;
-  /** True when the trigger is no daily staple and precedes every episode within `SHORT_LAG_MS`. */
-  isConsistent: boolean;
-  /** True when the evidence is sufficient to show the pair. */
-  isReportable: boolean;
-}
-
-function isUsuallyFollowedByEpisode({ meals }: Exposure, episodeTimes: number[]): boolean {
-  const followedMeals = meals.filter(({ occurredAt }) =>
-    episodeTimes.some((onsetAt) => isWithinLag(onsetAt - occurredAt, SHORT_LAG_MS)),
-  );
-  return followedMeals.length > meals.length / 2;
-}
-
-/** Returns false for a daily staple, which precedes every episode by chance. */
-function isDistinctive(exposure: Exposure, episodeTimes: number[], mealCount: number): boolean {
-  if (exposure.shortLagShare <= MAX_ASSESSABLE_SHARE) return true;
-  return (
-    mealCount < MIN_COMPARISON_MEAL_COUNT && isUsuallyFollowedByEpisode(exposure, episodeTimes)
-  );
+  /** True when every episode starts within `SHORT_LAG_MS` after one of `meals`. */
+  precedesEveryEpisode: boolean;
 }
 
 /** Tests each of `exposures` against one symptom. Returns [] if it has too few episodes. */
@@ -72,12 +44,13 @@ export function testAssociations(
     const { baselineProbability } = exposure;
     const lift = baselineProbability === 0 ? 0 : coCount / reactions.length / baselineProbability;
 
-    // Each episode has a reaction, so `MIN_EPISODE_COUNT` is also a lower bound of `coCount`.
-    const meetsThresholds = longLagCount >= MIN_EPISODE_COUNT && lift >= MIN_LIFT;
-    const isConsistent =
-      shortLagCount === episodeTimes.length &&
-      isDistinctive(exposure, episodeTimes, allMeals.length);
-    const isReportable = meetsThresholds && (pValue <= MAX_P_VALUE || isConsistent);
-    return { ...exposure, coCount, lift, pValue, isConsistent, isReportable };
+    return {
+      ...exposure,
+      coCount,
+      episodeCount: longLagCount,
+      lift,
+      pValue,
+      precedesEveryEpisode: shortLagCount === episodeTimes.length,
+    };
   });
 }

@@ -3,7 +3,7 @@ import { getEntryIngredients } from '../diary';
 import type { FoodReference } from '../records';
 import type { DiaryRecords } from './diaryRecords';
 import { getTriggers, type Trigger } from './triggers';
-import { getDayOffset, isInWindow, type PatternWindow } from './window';
+import { filterByWindow, getDayOffset, isInWindow, type PatternWindow } from './window';
 
 export const SHORT_LAG_MS = 24 * millisecondsInHour;
 export const LONG_LAG_MS = 48 * millisecondsInHour;
@@ -21,7 +21,7 @@ export interface Exposure {
   trigger: Trigger;
   /** Oldest first. */
   meals: Meal[];
-  /** The share of the window that is within `LONG_LAG_MS` after one of `meals`. */
+  /** The share of the window within `LONG_LAG_MS` after one of the `meals` inside the window. */
   baselineProbability: number;
   /** The time within `SHORT_LAG_MS` after one of `meals`, divided by that after any meal. */
   shortLagShare: number;
@@ -76,10 +76,11 @@ export function listExposures(allMeals: Meal[], window: PatternWindow): Exposure
   return groupByTrigger(allMeals).map(({ trigger, meals }) => {
     const shortLagMs = getCoveredDurationMs(meals, SHORT_LAG_MS, window);
     const longLagMs = getCoveredDurationMs(meals, LONG_LAG_MS, window);
+    const baselineMs = getCoveredDurationMs(filterByWindow(meals, window), LONG_LAG_MS, window);
     return {
       trigger,
       meals,
-      baselineProbability: getShare(longLagMs, window.endsAt - window.startsAt),
+      baselineProbability: getShare(baselineMs, window.endsAt - window.startsAt),
       shortLagShare: getShare(shortLagMs, totalShortLagMs),
       longLagShare: getShare(longLagMs, totalLongLagMs),
     };

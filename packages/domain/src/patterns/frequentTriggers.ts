@@ -1,10 +1,10 @@
 import { daysInWeek } from 'date-fns/constants';
 import { orderBy, uniqBy } from 'es-toolkit';
 import { getPhraseKey } from '../foods';
-import { MAX_ASSESSABLE_SHARE } from './associations';
+import { MAX_ASSESSABLE_SHARE } from './criteria';
 import type { Exposure, Meal } from './exposures';
 import { hasTag, type Trigger } from './triggers';
-import { isInWindow, type PatternWindow } from './window';
+import { filterByWindow, type PatternWindow } from './window';
 
 /** In a diary of one or two days, every food covers most of the logged time. */
 const MIN_DAY_COUNT = 3;
@@ -17,8 +17,7 @@ export interface FrequentTrigger {
 }
 
 function countDays(meals: Meal[], window: PatternWindow): number {
-  const windowMeals = meals.filter(({ occurredAt }) => isInWindow(occurredAt, window));
-  return uniqBy(windowMeals, ({ dayOffset }) => dayOffset).length;
+  return uniqBy(filterByWindow(meals, window), ({ dayOffset }) => dayOffset).length;
 }
 
 function isTooFrequent(exposure: Exposure, listedTriggers: Trigger[]): boolean {

@@ -1,14 +1,13 @@
 import { intersection, median, orderBy, uniqBy } from 'es-toolkit';
 import { getPhraseKey } from '../foods';
 import type { Association } from './associations';
+import { canBeSecondary, type DiarySize, isReportable } from './criteria';
 import { getDelaysMs, LONG_LAG_MS } from './exposures';
 import type { SymptomHistory } from './symptoms';
 import { hasTag, type Trigger } from './triggers';
 
 const MAX_RESULTS_PER_SYMPTOM = 3;
 const MIN_MERGE_JACCARD_INDEX = 0.8;
-/** Results after a symptom's first are mostly false positives, so they need more evidence. */
-const MAX_SECONDARY_P_VALUE = 0.025;
 
 export type Evidence = 'stronger' | 'weaker';
 
@@ -44,21 +43,25 @@ function areMergeable(first: Association, second: Association): boolean {
 }
 
 function canStartGroup(
-  { trigger, pValue, isConsistent }: Association,
+  association: Association,
   groups: AssociationGroup[],
+  diarySize: DiarySize,
 ): boolean {
   if (groups.length === 0) return true;
-  const isRedundantTag = groups.flat().some((listed) => hasTag(listed.trigger, trigger.id));
+  const isRedundantTag = groups
+    .flat()
+    .some(({ trigger }) => hasTag(trigger, association.trigger.id));
   if (isRedundantTag || groups.length >= MAX_RESULTS_PER_SYMPTOM) return false;
-  return pValue <= MAX_SECONDARY_P_VALUE || isConsistent;
+  return canBeSecondary(association, diarySize);
 }
 
-function groupAssociations(rankedAssociations: Association[]): AssociationGroup[] {
+function groupAssociations(associations: Association[], diarySize: DiarySize): AssociationGroup[] {
+  const reportable = associations.filter((association) => isReportable(association, diarySize));
   const groups: AssociationGroup[] = [];
-  for (const association of rankedAssociations) {
+  for (const association of rankAssociations(reportable)) {
     const group = groups.find(([first]) => areMergeable(first, association));
     if (group) group.push(association);
-    else if (canStartGroup(association, groups)) groups.push([association]);
+    else if (canStartGroup(association, groups, diarySize)) groups.push([association]);
   }
   return groups;
 }
@@ -75,11 +78,10 @@ function getMergedTriggers(group: AssociationGroup): Trigger[] {
 export function createResults(
   { symptomKey, symptom, reactions, episodeTimes }: SymptomHistory,
   associations: Association[],
+  diarySize: DiarySize,
   discoveryThreshold: number,
 ): PatternResult[] {
-  const reportable = associations.filter(({ isReportable }) => isReportable);
-
-  return groupAssociations(rankAssociations(reportable)).map((group, rank) => {
+  return groupAssociations(associations, diarySize).map((group, rank) => {
     const [{ trigger, meals, coCount, lift, baselineProbability, pValue }] = group;
     return {
       symptomKey,

@@ -37,6 +37,13 @@ export function isInWindow(timeMs: number, { startsAt, endsAt }: PatternWindow):
   return timeMs >= startsAt && timeMs <= endsAt;
 }
 
+export function filterByWindow<Item extends { occurredAt: number }>(
+  items: Item[],
+  window: PatternWindow,
+): Item[] {
+  return items.filter(({ occurredAt }) => isInWindow(occurredAt, window));
+}
+
 /** After travel, a `time` inside `window` can have a local day outside it, so the day is clamped. */
 export function getDayOffset(time: EntryTime, window: PatternWindow): number {
   return clamp(getDayIndex(time) - window.firstDayIndex, 0, window.dayCount - 1);

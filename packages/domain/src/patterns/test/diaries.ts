@@ -62,3 +62,7 @@ export function analyzeEntries(entries: DiaryEntryFields[], query: Partial<Patte
 export function getResults(entries: DiaryEntryFields[]) {
   return listResults(analyzeEntries(entries));
 }
+
+export function getTriggerNames(entries: DiaryEntryFields[]) {
+  return getResults(entries).map(({ trigger }) => trigger.name);
+}
