@@ -1,4 +1,5 @@
 import { EMPTY_ENTRY_DRAFT, type EntryDraft } from '@platesift/domain/diary';
+import { screen } from '@testing-library/react-native';
 import type { Session } from '@/runtime/session';
 import { createEntry } from '@/stores/diary/entryActions';
 import type { TestDevice } from './renderApp';
@@ -36,4 +37,10 @@ export async function enterMeal(text: string) {
 export async function logMeal(text: string) {
   await enterMeal(text);
   await pressButton('Save meal');
+}
+
+export async function attachPhoto(source = 'Take a photo') {
+  await pressButton('Add photo');
+  await pressButton(source);
+  await screen.findByText('Remove photo');
 }

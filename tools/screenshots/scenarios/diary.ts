@@ -169,6 +169,14 @@ export const scenarios: Scenario[] = [
   createScenario('entry-photo', (page) => openEntry(page, /Meal photo/), {
     account: { seed: seedPhotoMeal },
   }),
+  createScenario('entry-unrecognized-food', async (page) => {
+    await pressControl(page, 'radio', /Thursday/);
+    await openEntry(page, /Grilled chicken/);
+    await enterText(page, 'Add an ingredient', 'Nan’s secret mix');
+    await pressButton(page, 'Add');
+    await waitForText(page, 'was not recognised');
+    await enterText(page, 'Add an ingredient', 'gar');
+  }),
   createScenario('entry-reaction', async (page) => {
     await pressControl(page, 'radio', /Wednesday/);
     await openEntry(page, /Stomach pain/);

@@ -1,5 +1,6 @@
 import { createEntryFields } from '@platesift/domain/diary';
 import type { DiaryEntryFields } from '@platesift/domain/records';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { chunk } from 'es-toolkit';
 import type { Page } from 'playwright-core';
 import { createDemoEntries } from '../../../apps/server/dev/demo/demoEntries';
@@ -7,7 +8,6 @@ import type { AccountOptions } from '../accounts';
 import type { Scenario } from '../scenario';
 import { pressButton, pressControl, scrollToText, stallRequests, waitForText } from '../steps';
 
-const HOUR_MS = 3_600_000;
 const MAX_SEEDED_RECORD_COUNT = 500;
 
 const PREMIUM_ACCOUNT: AccountOptions = {
@@ -21,8 +21,8 @@ const PREMIUM_ACCOUNT: AccountOptions = {
 
 function createWheatEntries(): DiaryEntryFields[] {
   return [2, 7, 13, 21].flatMap((daysAgo) => {
-    const occurredAt = Date.now() - daysAgo * 24 * HOUR_MS;
-    const onsetAt = occurredAt + 3 * HOUR_MS;
+    const occurredAt = Date.now() - daysAgo * millisecondsInDay;
+    const onsetAt = occurredAt + 3 * millisecondsInHour;
     const reactions = [
       { symptom: 'Cramping low down on the left-hand side', severity: 4, onsetAt },
     ];
@@ -97,7 +97,7 @@ export const scenarios: Scenario[] = [
     async runSteps(page) {
       await openPatterns(page);
       await pressButton(page, 'Share a report');
-      await waitForText(page, 'Report for your dietitian');
+      await waitForText(page, 'Share your diary');
     },
   },
   {

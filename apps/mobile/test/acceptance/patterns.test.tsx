@@ -5,8 +5,10 @@ import { pressButton, pressControl } from '../userSteps';
 
 it.each([
   ['when only milk meals are logged', { seed: seedTriggerMeals }],
-  ['among ordinary meals', { seed: seedFullDiary }],
-  ['for a free user with no calls left', { seed: seedFullDiary, usedCallCount: 10 }],
+  [
+    'among ordinary meals, for a free user with no calls left',
+    { seed: seedFullDiary, usedCallCount: 10 },
+  ],
 ])('lists milk as a possible link with a coCount of 4 %s', async (_, options) => {
   await renderSignedInApp(options);
 

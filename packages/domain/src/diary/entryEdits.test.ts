@@ -21,17 +21,16 @@ function getRisk(entry: DiaryEntryFields) {
 }
 
 describe('applyEntryInput', () => {
-  it.each<Partial<EntryDraft>>([
-    { text: 'pasta and bread' },
-    { photoKey: 'new photo' },
-    { type: 'note' },
-  ])('discards corrections, macros and the analysis after the change %o', (changes) => {
-    expect(editEntry({ ...CORRECTED_MEAL, photoKey: 'photo' }, changes)).toMatchObject({
-      confirmedIngredients: null,
-      copiedMacros: null,
-      analysisRequestId: null,
-    });
-  });
+  it.each<Partial<EntryDraft>>([{ text: 'pasta and bread' }, { photoKey: 'new photo' }])(
+    'discards corrections, macros and the analysis after the change %o',
+    (changes) => {
+      expect(editEntry({ ...CORRECTED_MEAL, photoKey: 'photo' }, changes)).toMatchObject({
+        confirmedIngredients: null,
+        copiedMacros: null,
+        analysisRequestId: null,
+      });
+    },
+  );
 
   it.each<Partial<EntryDraft>>([
     { time: { occurredAt: 0, utcOffsetMinutes: 0 } },
@@ -43,10 +42,42 @@ describe('applyEntryInput', () => {
     );
   });
 
-  it('keeps a gluten source that the user added', () => {
-    const entry = createMeal('rice', { confirmedIngredients: [RICE, resolveFoodName('barley')] });
+  it.each([
+    ['an added gluten source', 'rice', [RICE, resolveFoodName('barley')], 'high'],
+    ['an added unrecognized food', 'rice', [RICE, { name: 'zorblax' }], 'unknown'],
+    ['a food that the user unmarked', 'GF brownie', [resolveFoodName('brownie')], 'high'],
+  ])('keeps %s after a text edit', (_name, text, confirmedIngredients, expectedRisk) => {
+    const entry = createMeal(text, { confirmedIngredients });
 
-    expect(getRisk(editEntry(entry, { text: 'rice and peas' }))).toBe('high');
+    expect(getRisk(editEntry(entry, { text: `${text} and carrots` }))).toBe(expectedRisk);
+  });
+
+  it('replaces only the ingredients of the old text', () => {
+    const entry = createMeal('rice', { confirmedIngredients: [RICE, resolveFoodName('onion')] });
+
+    expect(editEntry(entry, { text: 'salmon' }).confirmedIngredients).toMatchObject([
+      { name: 'salmon' },
+      { name: 'onion' },
+    ]);
+  });
+
+  it('keeps a recipe’s ingredient that its new title omits', () => {
+    const confirmedIngredients = [resolveFoodName('barley'), resolveFoodName('lamb')];
+    const entry = createMeal('Lamb with barley', { recipeId: 'recipe', confirmedIngredients });
+
+    expect(getRisk(editEntry(entry, { text: 'Lamb' }))).toBe('high');
+  });
+
+  it('keeps a scan’s warning when the type is changed to a note and back', () => {
+    const entry = createMeal('Rice', { copiedRisk: { glutenRisk: 'possible', riskReasons: [] } });
+
+    expect(getRisk(editEntry(editEntry(entry, { type: 'note' }), { type: 'meal' }))).toBe(
+      'possible',
+    );
+  });
+
+  it('cancels the analysis of a meal that becomes a note', () => {
+    expect(editEntry(createMeal('rice'), { type: 'note' }).analysisRequestId).toBeNull();
   });
 
   it.each([

@@ -1,21 +1,24 @@
 import { differenceBy, uniqBy } from 'es-toolkit';
-import { assessMealIngredients, limitIngredients, parseMealIngredients } from '../meals';
+import { limitIngredients, parseMealIngredients } from '../meals';
 import type { DiaryEntryFields, FoodReference } from '../records';
 import { createEntryFields, isFoodEntry } from './entryFields';
 import type { EntryInput } from './entryForm';
-import { getIngredientKey, hasGlutenWarning, isUnrecognized } from './resolveEntry';
+import { getIngredientKey, isUnrecognized } from './resolveEntry';
 
-function removeDuplicates(ingredients: FoodReference[]): FoodReference[] {
-  return uniqBy(ingredients, (food) => `${getIngredientKey(food)} ${food.isGlutenFree ?? false}`);
+function getVariantKey(ingredient: FoodReference): string {
+  return `${getIngredientKey(ingredient)} ${ingredient.isGlutenFree ?? false}`;
 }
 
-/** Returns the gluten sources that came from the user or a recipe, and not from the text. */
-function findAddedGlutenSources({ text, confirmedIngredients }: DiaryEntryFields): FoodReference[] {
+/** Returns the ingredients that came from the user, a recipe or a label, and not from the text. */
+function findAddedIngredients(entry: DiaryEntryFields): FoodReference[] {
+  // The text of a cooked recipe is its title, which is not the source of any ingredient.
+  const parsed = entry.recipeId === null ? parseMealIngredients(entry.text) : [];
+  const glutenFreeVariants = parsed.map((ingredient) => ({ ...ingredient, isGlutenFree: true }));
   return differenceBy(
-    confirmedIngredients ?? [],
-    parseMealIngredients(text),
-    getIngredientKey,
-  ).filter((ingredient) => hasGlutenWarning(assessMealIngredients([ingredient])));
+    entry.confirmedIngredients ?? [],
+    [...parsed, ...glutenFreeVariants],
+    getVariantKey,
+  );
 }
 
 /** True when `input` describes other food than `entry`, so that its analysis no longer applies. */
@@ -31,21 +34,24 @@ export function changesFood(
 }
 
 /**
- * New text or a new photo discards everything that was derived from the old ones, except warnings:
- * a stale correction could reassure falsely, and so could the loss of a known gluten source.
+ * New text or a replaced photo discards what was derived from the old one, and every correction that
+ * lowered the risk. Added ingredients and a label's warning remain, since their loss could lower it.
  */
 export function applyEntryInput(entry: DiaryEntryFields, input: EntryInput): DiaryEntryFields {
   if (!changesFood(entry, input)) return { ...entry, ...input };
-  if (!isFoodEntry(input)) return createEntryFields(input);
-  const addsOnlyPhoto = entry.photoKey === null && entry.text === input.text;
-  if (addsOnlyPhoto) return { ...entry, ...input, analysisRequestId: null };
+  const keepsPhoto = entry.photoKey === null || entry.photoKey === input.photoKey;
+  if (keepsPhoto && entry.text === input.text)
+    return { ...entry, ...input, analysisRequestId: null };
 
-  const glutenSources = findAddedGlutenSources(entry);
-  const ingredients = removeDuplicates([...parseMealIngredients(input.text), ...glutenSources]);
+  const addedIngredients = findAddedIngredients(entry);
+  const ingredients = uniqBy(
+    [...parseMealIngredients(input.text), ...addedIngredients],
+    getVariantKey,
+  );
   return createEntryFields({
     ...input,
     recipeId: entry.recipeId,
-    confirmedIngredients: glutenSources.length > 0 ? limitIngredients(ingredients) : null,
+    confirmedIngredients: addedIngredients.length > 0 ? limitIngredients(ingredients) : null,
     copiedRisk: entry.copiedRisk?.glutenRisk === 'low' ? null : entry.copiedRisk,
   });
 }
@@ -58,7 +64,7 @@ export function confirmIngredients(
   const additions = differenceBy(ingredients, entry.confirmedIngredients ?? [], getIngredientKey);
   const isRiskObsolete = entry.copiedRisk?.glutenRisk === 'low' && additions.some(isUnrecognized);
   return {
-    confirmedIngredients: removeDuplicates(ingredients),
+    confirmedIngredients: uniqBy(ingredients, getVariantKey),
     copiedRisk: isRiskObsolete ? null : entry.copiedRisk,
   };
 }

@@ -1,11 +1,12 @@
 import { differenceBy, upperFirst } from 'es-toolkit';
 import { z } from 'zod';
 import { getSuggestedSymptoms } from '../profile';
-import { MAX_SYMPTOM_NAME_LENGTH } from '../records';
+import { MAX_SYMPTOM_NAME_LENGTH, type Reaction } from '../records';
 import { collapseWhitespace, normalizeText } from '../text';
 import type { EntryDraft } from './entryForm';
 
-const MIN_SEVERE_LEVEL = 4;
+export const MAX_SEVERITY = 5;
+export const MIN_SEVERE_LEVEL = 4;
 const PAIN_PATTERN = /pain|ache|cramp/i;
 const SEVERE_PAIN_PATTERN = /\b(?:severe|unbearable|excruciating) (?:\w+ )?(?:pain|cramp)/i;
 const BLOOD_PATTERN =
@@ -18,6 +19,15 @@ export const symptomFormSchema = z.object({
     .min(1, 'Type a symptom first.')
     .max(MAX_SYMPTOM_NAME_LENGTH, `Use ${MAX_SYMPTOM_NAME_LENGTH} characters or fewer.`),
 });
+
+/** Lowercases the first letter of `symptom` for use in a sentence, but not that of "IBS flare". */
+export function formatInlineSymptom(symptom: string): string {
+  return symptom.replace(/^\p{Lu}(?!\p{Lu})/u, (letter) => letter.toLowerCase());
+}
+
+export function formatReaction({ symptom, severity }: Reaction): string {
+  return `${symptom} (${severity}/${MAX_SEVERITY})`;
+}
 
 /** Returns the common symptoms that are not among `listedSymptoms`. */
 export function getOtherSymptoms(listedSymptoms: string[]): string[] {

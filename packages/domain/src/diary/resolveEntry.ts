@@ -44,12 +44,21 @@ export function getIngredientKey({ foodId, name }: FoodReference): string {
   return foodId ?? normalizeText(name);
 }
 
+export function formatIngredient({ name, isGlutenFree }: FoodReference): string {
+  return isGlutenFree ? `${name} (gluten-free)` : name;
+}
+
 export function isUnrecognized({ foodId }: FoodReference): boolean {
   return foodId === undefined;
 }
 
-export function hasGlutenWarning({ glutenRisk }: RiskAssessment): boolean {
+function hasGlutenWarning({ glutenRisk }: RiskAssessment): boolean {
   return glutenRisk === 'high' || glutenRisk === 'possible';
+}
+
+/** A warning is shown even if the device's parse of the text is its only source. */
+export function isRiskVisible(resolvedEntry: ResolvedEntry): boolean {
+  return resolvedEntry.isAssessed || hasGlutenWarning(resolvedEntry);
 }
 
 /** An analysis of an earlier text or photo does not apply. */
@@ -71,17 +80,20 @@ export function isPhotoOnly(entry: DiaryEntryFields): boolean {
   return entry.photoKey !== null && parseEntryText(entry).every(isUnrecognized);
 }
 
-/** Returns the confirmed ingredients, else those of the current analysis, else the parsed ones. */
+/** Returns the confirmed ingredients, else those of the current analysis, else undefined. */
+export function getStoredIngredients(
+  entry: DiaryEntryFields,
+  analysis: AnalysisFields | undefined,
+): FoodReference[] | undefined {
+  if (!isFoodEntry(entry)) return [];
+  return entry.confirmedIngredients ?? getCurrentAnalysis(entry, analysis)?.ingredients;
+}
+
 export function getEntryIngredients(
   entry: DiaryEntryFields,
   analysis: AnalysisFields | undefined,
 ): FoodReference[] {
-  if (!isFoodEntry(entry)) return [];
-  return (
-    entry.confirmedIngredients ??
-    getCurrentAnalysis(entry, analysis)?.ingredients ??
-    parseEntryText(entry)
-  );
+  return getStoredIngredients(entry, analysis) ?? parseEntryText(entry);
 }
 
 /** The label engine has read the names that the food catalog lacks, so only warnings are added. */

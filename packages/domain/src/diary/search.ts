@@ -1,15 +1,24 @@
+import { memoize } from 'es-toolkit';
+import { parseMealIngredients } from '../meals';
 import type { AnalysisFields, DiaryEntry } from '../records';
 import { normalizeText } from '../text';
-import { getEntryIngredients } from './resolveEntry';
+import { getStoredIngredients } from './resolveEntry';
+
+export const SEARCH_PAGE_SIZE = 50;
 
 const searchTextByEntry = new WeakMap<DiaryEntry, { analysis?: AnalysisFields; text: string }>();
 
-function getSearchText(entry: DiaryEntry, analysis: AnalysisFields | undefined): string {
+function getSearchText(
+  entry: DiaryEntry,
+  analysis: AnalysisFields | undefined,
+  parseText: typeof parseMealIngredients,
+): string {
   const cached = searchTextByEntry.get(entry);
   if (cached && cached.analysis === analysis) return cached.text;
 
   const symptoms = entry.reactions.map(({ symptom }) => symptom);
-  const ingredientNames = getEntryIngredients(entry, analysis).map(({ name }) => name);
+  const ingredients = getStoredIngredients(entry, analysis) ?? parseText(entry.text);
+  const ingredientNames = ingredients.map(({ name }) => name);
   const text = toSearchKey([entry.text, ...symptoms, ...ingredientNames].join(' '));
   searchTextByEntry.set(entry, { analysis, text });
   return text;
@@ -20,17 +29,24 @@ function toSearchKey(text: string): string {
   return normalizeText(text.replace(/['’]/g, '').replace(/,/g, ' '));
 }
 
-/** Returns the entries whose text, symptoms and ingredients contain every word of `query`. */
+/** Returns the first `maxCount` entries with every word of `query` in their text, symptoms or ingredients. */
 export function searchEntries<Entry extends DiaryEntry>(
   entries: Entry[],
   analyses: ReadonlyMap<string, AnalysisFields>,
   query: string,
+  maxCount: number,
 ): Entry[] {
   const queryKey = toSearchKey(query);
   if (queryKey === '') return [];
   const words = queryKey.split(' ');
-  return entries.filter((entry) => {
-    const text = getSearchText(entry, analyses.get(entry.id));
-    return words.every((word) => text.includes(word));
-  });
+  // Parsing dominates the first search, and a diary repeats many texts.
+  const parseText = memoize(parseMealIngredients);
+
+  const matches: Entry[] = [];
+  for (const entry of entries) {
+    if (matches.length === maxCount) break;
+    const text = getSearchText(entry, analyses.get(entry.id), parseText);
+    if (words.every((word) => text.includes(word))) matches.push(entry);
+  }
+  return matches;
 }

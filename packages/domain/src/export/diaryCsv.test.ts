@@ -81,9 +81,12 @@ it('writes the ingredients, risk and macros of an analyzed meal', () => {
   ]);
 });
 
-it('writes parsed ingredients but no risk for a meal without an analysis', () => {
-  expect(exportRows([{ type: 'meal', text: 'rice' }])).toMatchObject([
-    { Ingredients: 'rice', 'Gluten risk': '', 'Energy (kcal)': '' },
+it.each([
+  ['rice', ''],
+  ['pasta', 'high'],
+])('writes the parsed ingredient of unanalyzed %s with the risk %j', (text, expectedRisk) => {
+  expect(exportRows([{ type: 'meal', text }])).toMatchObject([
+    { Ingredients: text, 'Gluten risk': expectedRisk, 'Energy (kcal)': '' },
   ]);
 });
 

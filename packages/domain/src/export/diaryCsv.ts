@@ -1,7 +1,7 @@
 import { minutesInHour } from 'date-fns/constants';
 import { maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
-import { getLocalDay, getWallClock } from '../diary';
+import { formatIngredient, formatReaction, getLocalDay, getWallClock } from '../diary';
 import type { DiaryRecords } from '../patterns';
 import type { DietSettings } from '../records';
 import { type ExportedEntry, listExportedEntries } from './exportedEntries';
@@ -18,13 +18,10 @@ const CELL_READERS_BY_COLUMN: Record<string, (row: ExportedEntry) => CellValue> 
   'UTC offset': ({ entry }) => formatUtcOffset(entry.utcOffsetMinutes),
   Type: ({ entry }) => entry.type,
   Text: ({ entry }) => entry.text,
-  Symptoms: ({ entry }) =>
-    entry.reactions
-      .map(({ symptom, severity }) => `${symptom} (${severity}/5)`)
-      .join(LIST_SEPARATOR),
+  Symptoms: ({ entry }) => entry.reactions.map(formatReaction).join(LIST_SEPARATOR),
   'Highest severity': ({ entry }) => maxBy(entry.reactions, ({ severity }) => severity)?.severity,
   'Bristol stool type': ({ entry }) => entry.stoolType,
-  Ingredients: ({ ingredientNames }) => ingredientNames.join(LIST_SEPARATOR),
+  Ingredients: ({ ingredients }) => ingredients.map(formatIngredient).join(LIST_SEPARATOR),
   'Gluten risk': ({ risk }) => risk?.glutenRisk,
   'Risk reasons': ({ risk }) => risk?.riskReasons.join(' '),
   'Energy (kcal)': ({ macros }) => macros?.kcal,

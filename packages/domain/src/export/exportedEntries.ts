@@ -1,4 +1,4 @@
-import { getDayIndex, resolveEntry } from '../diary';
+import { getDayIndex, isRiskVisible, resolveEntry } from '../diary';
 import type { DiaryRecords } from '../patterns';
 import type {
   DiaryEntryFields,
@@ -11,7 +11,7 @@ import type {
 export interface ExportedEntry {
   entry: DiaryEntryFields;
   dayIndex: number;
-  ingredientNames: string[];
+  ingredients: FoodReference[];
   /** Null unless the entry shows a risk in the diary. */
   risk: RiskAssessment | null;
   macros: Macros | null;
@@ -23,10 +23,6 @@ interface DayRange {
 }
 
 const ALL_DAYS: DayRange = { firstDayIndex: -Infinity, lastDayIndex: Infinity };
-
-function formatIngredient({ name, isGlutenFree }: FoodReference): string {
-  return isGlutenFree ? `${name} (gluten-free)` : name;
-}
 
 /** Returns the entries of the given local days, ordered by day and then by time. */
 export function listExportedEntries(
@@ -46,8 +42,8 @@ export function listExportedEntries(
       return {
         entry,
         dayIndex,
-        ingredientNames: resolvedEntry?.ingredients.map(formatIngredient) ?? [],
-        risk: resolvedEntry?.isAssessed ? resolvedEntry : null,
+        ingredients: resolvedEntry?.ingredients ?? [],
+        risk: resolvedEntry && isRiskVisible(resolvedEntry) ? resolvedEntry : null,
         macros: resolvedEntry?.macros ?? null,
       };
     });

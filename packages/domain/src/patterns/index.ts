@@ -7,11 +7,11 @@ export {
   type SymptomAnalysis,
 } from './analyzePatterns';
 export { MIN_EPISODE_COUNT } from './associations';
-export { formatInlineSymptom, getTestingAdvice } from './descriptions';
 export type { DiaryRecords } from './diaryRecords';
 export type { FrequentTrigger } from './frequentTriggers';
 export { listOccurrences, type Occurrence } from './occurrences';
 export { type Evidence, getResultTriggers, type PatternResult } from './results';
 export { composeSummary, getSummaryStartTime } from './summary/composeSummary';
+export { getTestingAdvice } from './testingAdvice';
 export { isGlutenSource, toExcludedIngredient } from './triggers';
 export type { PatternWindow } from './window';

@@ -2,13 +2,15 @@ import { describe, expect, it } from 'vitest';
 import { getAllFoods, toFoodReference } from '../foods';
 import { DEFAULT_DIET_SETTINGS } from '../records';
 import { findExcludedIngredients } from '../sensitivities';
-import { getTestingAdvice } from './descriptions';
-import { createTriggeredReactions, getResults, ORDINARY_MEALS, TRIGGER_DAYS } from './test/diaries';
+import {
+  createTriggeredReactions,
+  getResults,
+  getTriggerNames,
+  ORDINARY_MEALS,
+  TRIGGER_DAYS,
+} from './test/diaries';
+import { getTestingAdvice } from './testingAdvice';
 import { getTriggers, toExcludedIngredient } from './triggers';
-
-function getTriggerNames(entries) {
-  return getResults(entries).map(({ trigger }) => trigger.name);
-}
 
 describe('triggers', () => {
   it('prefers confirmed ingredients to the text', () => {

@@ -1,4 +1,4 @@
-import { isRiskProminent, resolveEntry } from '@platesift/domain/diary';
+import { isRiskProminent, isRiskVisible, resolveEntry } from '@platesift/domain/diary';
 import type { AnalysisState, GlutenRisk } from '@platesift/domain/records';
 import { findExcludedIngredients } from '@platesift/domain/sensitivities';
 import type { ReactNode } from 'react';
@@ -25,10 +25,12 @@ export function FoodBadges({ entry }: { entry: LocalEntry }): ReactNode {
 
   const { isAssessed, glutenRisk, ingredients } = resolvedEntry;
   const analysisState = getAnalysisState(entry, analysis);
+  // A pending or failed analysis takes precedence over a warning from the device's own parse.
+  const showsRisk = analysisState === 'none' ? isRiskVisible(resolvedEntry) : isAssessed;
 
   return (
     <Row gap="xs" isWrapping>
-      {isAssessed || analysisState === 'done' ? (
+      {showsRisk || analysisState === 'done' ? (
         <RiskBadge glutenRisk={glutenRisk} isProminent={isRiskProminent(glutenRisk, profile)} />
       ) : (
         <StatusLabel {...ANALYSIS_STATUSES[analysisState]} />

@@ -1,5 +1,9 @@
+import { formatInlineSymptom } from '@platesift/domain/diary';
 import type { DiaryEntryFields, EntryType, GlutenRisk } from '@platesift/domain/records';
+import { upperFirst } from 'es-toolkit';
 import type { IconName } from '@/components/media/Icon';
+import { getErrorCodeMessage } from '@/features/errors/getErrorMessage';
+import { joinWords } from '@/format/words';
 import type { Tone } from '@/theme/colors';
 
 interface Presentation {
@@ -22,9 +26,11 @@ export const GLUTEN_RISKS: Record<GlutenRisk, Presentation> = {
   low: { label: 'Low gluten risk', icon: 'check', tone: 'primary' },
 };
 
+export const QUOTA_EXCEEDED_NOTE = `${getErrorCodeMessage('ai_quota_exceeded')} Meals are still saved, and count in Patterns.`;
 export const PARTIAL_MACROS_NOTE = 'Leaves out foods that weren’t recognised.';
 
 export function getEntryTitle({ type, text, reactions }: DiaryEntryFields): string {
-  if (reactions.length > 0) return reactions.map(({ symptom }) => symptom).join(', ');
+  const symptoms = reactions.map(({ symptom }) => formatInlineSymptom(symptom));
+  if (symptoms.length > 0) return upperFirst(joinWords(symptoms));
   return text || `${ENTRY_TYPES[type].label} photo`;
 }

@@ -1,4 +1,4 @@
-import { toLocalDay } from '@platesift/domain/diary';
+import { MAX_SEVERITY, toLocalDay } from '@platesift/domain/diary';
 import {
   type Evidence,
   type FrequentTrigger,
@@ -14,7 +14,6 @@ import { formatNumber } from '@/format/numbers';
 import { formatCount, joinWords } from '@/format/words';
 import type { Tone } from '@/theme/colors';
 
-export const MAX_SEVERITY = 5;
 const MAX_TITLE_NAME_COUNT = 3;
 
 export const EVIDENCE_BADGES: Record<Evidence, { label: string; tone: Tone }> = {

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
+import { Button } from '@/components/buttons/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { SkeletonList } from '@/components/feedback/SkeletonList';
 import { useSnackbar } from '@/components/feedback/SnackbarProvider';
+import { Column } from '@/components/layout/Column';
 import { CardList } from '@/components/lists/CardList';
 import { SwipeRow } from '@/components/lists/SwipeRow';
 import { EntryCard } from '@/features/entries/EntryCard';
@@ -15,6 +17,7 @@ import { useRecords } from '@/features/session/useRecords';
 import { useAppNavigation } from '@/navigation/routes';
 import { getEntriesByDay } from '@/stores/diary/selectors';
 import { useTheme } from '@/theme/ThemeProvider';
+import { spacing } from '@/theme/tokens';
 import { DaySummaryCard } from './DaySummaryCard';
 import { QuotaNotice } from './QuotaNotice';
 import { useScrollToEntry } from './useScrollToEntry';
@@ -79,7 +82,14 @@ export function DayPage({
         />
       }
       ListHeaderComponent={entries.length > 0 ? <DaySummaryCard entries={entries} /> : null}
-      ListFooterComponent={<QuotaNotice entries={entries} />}
+      ListFooterComponent={
+        <Column style={styles.listFooter}>
+          {entries.length > 0 && !isToday && (
+            <Button variant="text" icon="plus" label="Add to this day" onPress={onAddEntry} />
+          )}
+          <QuotaNotice entries={entries} />
+        </Column>
+      }
       ListEmptyComponent={isLoading ? <SkeletonList /> : emptyState}
       renderItem={({ item: entry }) => (
         <SwipeRow
@@ -93,3 +103,7 @@ export function DayPage({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  listFooter: { paddingTop: spacing.md },
+});

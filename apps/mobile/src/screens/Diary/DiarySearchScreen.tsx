@@ -1,4 +1,4 @@
-import { getLocalDay, searchEntries } from '@platesift/domain/diary';
+import { getLocalDay, SEARCH_PAGE_SIZE, searchEntries } from '@platesift/domain/diary';
 import { type ReactNode, useState } from 'react';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { SearchField } from '@/components/forms/SearchField';
@@ -15,12 +15,8 @@ import type { StackScreenProps } from '@/navigation/routes';
 import { listEntriesNewestFirst } from '@/stores/diary/selectors';
 
 export function DiarySearchScreen({ navigation }: StackScreenProps<'DiarySearch'>): ReactNode {
-  const entries = listEntriesNewestFirst(useRecords('entries'));
-  const analyses = useRecords('analyses');
-  const today = useToday();
   const [text, setText] = useState('');
   const query = useDebouncedValue(text.trim());
-  const results = searchEntries(entries, analyses, query);
 
   return (
     <Screen
@@ -35,38 +31,50 @@ export function DiarySearchScreen({ navigation }: StackScreenProps<'DiarySearch'
         />
       }
     >
-      <CardList
-        key={query}
-        data={results}
-        keyExtractor={(entry) => entry.id}
-        ListEmptyComponent={
-          query === '' ? (
-            <EmptyState
-              icon="magnify"
-              title="Look back"
-              message="Find a meal, an ingredient, a symptom or a note from any day."
-            />
-          ) : (
-            <EmptyState
-              icon="magnify"
-              tone="neutral"
-              title="No entries found"
-              message="Check the spelling, or try fewer words."
-            />
-          )
-        }
-        renderItem={({ item: entry, index }) => {
-          const day = getLocalDay(entry);
-          const previousEntry = results[index - 1];
-          const startsDay = !previousEntry || getLocalDay(previousEntry) !== day;
-          return (
-            <Column>
-              {startsDay && <SectionHeading title={formatDayLabel(day, today)} />}
-              <EntryCard entry={entry} />
-            </Column>
-          );
-        }}
-      />
+      {query === '' ? (
+        <EmptyState
+          icon="magnify"
+          title="Look back"
+          message="Find a meal, an ingredient, a symptom or a note from any day."
+        />
+      ) : (
+        <SearchResults key={query} query={query} />
+      )}
     </Screen>
+  );
+}
+
+function SearchResults({ query }: { query: string }): ReactNode {
+  const entries = listEntriesNewestFirst(useRecords('entries'));
+  const analyses = useRecords('analyses');
+  const today = useToday();
+  const [maxCount, setMaxCount] = useState(SEARCH_PAGE_SIZE);
+  const results = searchEntries(entries, analyses, query, maxCount);
+
+  return (
+    <CardList
+      data={results}
+      keyExtractor={(entry) => entry.id}
+      onEndReached={() => setMaxCount(results.length + SEARCH_PAGE_SIZE)}
+      ListEmptyComponent={
+        <EmptyState
+          icon="magnify"
+          tone="neutral"
+          title="No entries found"
+          message="Check the spelling, or try fewer words."
+        />
+      }
+      renderItem={({ item: entry, index }) => {
+        const day = getLocalDay(entry);
+        const previousEntry = results[index - 1];
+        const startsDay = !previousEntry || getLocalDay(previousEntry) !== day;
+        return (
+          <Column>
+            {startsDay && <SectionHeading title={formatDayLabel(day, today)} />}
+            <EntryCard entry={entry} />
+          </Column>
+        );
+      }}
+    />
   );
 }

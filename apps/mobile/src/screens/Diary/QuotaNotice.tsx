@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/feedback/Notice';
-import { getErrorCodeMessage } from '@/features/errors/getErrorMessage';
+import { QUOTA_EXCEEDED_NOTE } from '@/features/entries/entryPresentation';
 import { useRequestPremium } from '@/features/paywall/PaywallProvider';
 import { useRecords } from '@/features/session/useRecords';
 import { useEntitlement } from '@/features/subscription/useEntitlement';
 import { getUnfinishedJob } from '@/stores/analysisState';
 import type { LocalEntry } from '@/stores/diary/selectors';
-import { spacing } from '@/theme/tokens';
 
 /** Links to the paywall when the server refused to analyze one of `entries`. */
 export function QuotaNotice({ entries }: { entries: LocalEntry[] }): ReactNode {
@@ -20,15 +18,9 @@ export function QuotaNotice({ entries }: { entries: LocalEntry[] }): ReactNode {
   if (!hasRefusedEntry || remainingCallCount !== 0) return null;
 
   return (
-    <View style={styles.container}>
-      <Notice
-        message={getErrorCodeMessage('ai_quota_exceeded')}
-        action={{ label: 'Analyse with Premium', onPress: () => requestPremium('ai_calls') }}
-      />
-    </View>
+    <Notice
+      message={QUOTA_EXCEEDED_NOTE}
+      action={{ label: 'Analyse with Premium', onPress: () => requestPremium('ai_calls') }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  container: { paddingTop: spacing.md },
-});

@@ -10,12 +10,16 @@ export function useScrollToEntry(
   const listRef = useRef<FlashListRef<LocalEntry>>(null);
   const previousEntryIdRef = useRef(entryId);
   const index = entries.findIndex(({ id }) => id === entryId);
+  const isLast = index === entries.length - 1;
 
   useEffect(() => {
     if (previousEntryIdRef.current === entryId) return;
     previousEntryIdRef.current = entryId;
-    if (index > 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
-  }, [entryId, index]);
+    if (index <= 0) return;
+    // `scrollToIndex` ignores the bottom padding, which keeps the last card clear of the Log button.
+    if (isLast) listRef.current?.scrollToEnd({ animated: false });
+    else void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  }, [entryId, index, isLast]);
 
   return listRef;
 }

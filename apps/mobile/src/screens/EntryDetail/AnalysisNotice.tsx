@@ -2,7 +2,7 @@ import type { ResolvedEntry } from '@platesift/domain/diary';
 import type { Analysis } from '@platesift/domain/records';
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/feedback/Notice';
-import { getErrorCodeMessage } from '@/features/errors/getErrorMessage';
+import { QUOTA_EXCEEDED_NOTE } from '@/features/entries/entryPresentation';
 import { useAsyncAction } from '@/features/errors/useAsyncAction';
 import { useRequestPremium } from '@/features/paywall/PaywallProvider';
 import { useIsConnected } from '@/features/session/runtimeContext';
@@ -53,7 +53,8 @@ export function AnalysisNotice({ entry, analysis, resolvedEntry }: AnalysisNotic
   if (isQuotaExhausted && entry.analysisJob?.state === 'quota_exceeded') {
     return (
       <Notice
-        message={`Saved without analysis. ${getErrorCodeMessage('ai_quota_exceeded')}`}
+        title="Saved without analysis"
+        message={QUOTA_EXCEEDED_NOTE}
         action={{ label: 'Analyse with Premium', onPress: analyzeEntry }}
       />
     );

@@ -1,6 +1,8 @@
 import type { ProfileFields } from '@platesift/domain/records';
 import { act, screen } from '@testing-library/react-native';
-import { listEntries, logMeal, seedEntries, setClock } from '../../../test/diarySteps';
+import type { Session } from '@/runtime/session';
+import { updateEntry } from '@/stores/diary/entryActions';
+import { attachPhoto, listEntries, logMeal, seedEntries, setClock } from '../../../test/diarySteps';
 import { renderSignedInApp, type TestApp } from '../../../test/renderApp';
 import { respondWithError } from '../../../test/runtime/fakes/FakeNetwork';
 import {
@@ -21,14 +23,18 @@ async function openMeal(text: string, profile?: Partial<ProfileFields>) {
   return app;
 }
 
-async function deleteOnSecondDevice(app: TestApp) {
+async function changeOnSecondDevice(
+  app: TestApp,
+  changeEntry: (session: Session, entryId: string) => Promise<void>,
+) {
   const secondSession = await app.signInSecondDevice();
-  await secondSession.records.deleteRecords(
-    'entries',
-    listEntries(secondSession).map(({ id }) => id),
-  );
+  await changeEntry(secondSession, listEntries(secondSession)[0].id);
   await secondSession.sync.requestRun();
   await act(app.session.sync.requestRun);
+}
+
+function deleteOnSecondDevice(app: TestApp) {
+  return changeOnSecondDevice(app, ({ records }, id) => records.deleteRecords('entries', [id]));
 }
 
 describe('ingredients', () => {
@@ -70,6 +76,26 @@ describe('ingredients', () => {
     expect(screen.getByText('“zorblax” was not recognised.')).toBeOnTheScreen();
   });
 
+  it('asks before discarding a typed food that was not added', async () => {
+    const { device } = await openMeal('salmon');
+    await enterText('Add an ingredient', 'bread');
+
+    await pressButton('Back');
+    await device.dialogs.pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Add an ingredient')).toHaveDisplayValue('bread');
+  });
+
+  it('does not ask about a typed food after the entry is deleted', async () => {
+    const { device } = await openMeal('salmon');
+    await enterText('Add an ingredient', 'bread');
+
+    await pressButton('Delete entry');
+    await device.dialogs.pressButton('Delete');
+
+    expect(await screen.findByText('Nothing logged today')).toBeOnTheScreen();
+  });
+
   it('keeps a photo-only meal at unknown risk after its suggestion is confirmed', async () => {
     const { device } = await renderSignedInApp();
     device.network.handleNextRequest(ANALYSIS_URL, async (forwardRequest) => {
@@ -83,9 +109,7 @@ describe('ingredients', () => {
       };
     });
     await openTab('Log');
-    await pressButton('Add photo');
-    await pressButton('Take a photo');
-    await screen.findByText('Remove photo');
+    await attachPhoto();
     await pressButton('Save meal');
 
     await pressButton(/Meal photo/);
@@ -192,6 +216,22 @@ describe('editing', () => {
     await device.dialogs.pressButton('Keep editing');
 
     expect(screen.getByLabelText('What did you eat?')).toHaveDisplayValue('rice and peas');
+  });
+
+  it('keeps the text that another device saves while the time is being edited', async () => {
+    const app = await openMeal('rice');
+    await pressButton('Edit entry');
+    await pressButton(/^Time/);
+    await pickDateTime('2026-06-10T14:00Z');
+
+    await changeOnSecondDevice(app, (session, id) =>
+      updateEntry(session, id, { text: 'rice and bread' }),
+    );
+    await pressButton('Save changes');
+
+    expect(listEntries(app.session)).toMatchObject([
+      { text: 'rice and bread', occurredAt: Date.parse('2026-06-10T14:00Z') },
+    ]);
   });
 
   it('saves an edit as a new entry after another device deletes the original', async () => {

@@ -1,5 +1,5 @@
 import { needsMedicalAdvice } from '@platesift/domain/diary';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { IconButton } from '@/components/buttons/IconButton';
 import { Notice } from '@/components/feedback/Notice';
 import { Column } from '@/components/layout/Column';
@@ -14,6 +14,7 @@ import { useRecord } from '@/features/session/useRecords';
 import { useToday } from '@/features/time/useCurrentTime';
 import { formatDayAndTime } from '@/format/dates';
 import type { StackScreenProps } from '@/navigation/routes';
+import { useDiscardConfirmation } from '@/navigation/useDiscardConfirmation';
 import { DeletedEntryScreen } from './DeletedEntryScreen';
 import { FoodDetails } from './FoodDetails';
 import { ReactionDetails } from './ReactionDetails';
@@ -28,7 +29,12 @@ export function EntryDetailScreen({
   const { entryId } = route.params;
   const entry = useRecord('entries', entryId);
   const today = useToday();
-  const deleteEntry = useDeleteEntry(navigation.goBack);
+  const [typedFood, setTypedFood] = useState('');
+  const allowLeaving = useDiscardConfirmation(entry !== undefined && typedFood.trim() !== '');
+  const deleteEntry = useDeleteEntry(() => {
+    allowLeaving();
+    navigation.goBack();
+  });
   if (!entry) return <DeletedEntryScreen onBack={navigation.goBack} />;
   const title = getEntryTitle(entry);
 
@@ -70,7 +76,7 @@ export function EntryDetailScreen({
       )}
       {entry.type === 'reaction' && <ReactionDetails entry={entry} />}
       {needsMedicalAdvice(entry) && <MedicalAdviceNotice />}
-      <FoodDetails entry={entry} />
+      <FoodDetails entry={entry} onChangeTypedFood={setTypedFood} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { EMPTY_ENTRY_DRAFT, type EntryDraft, toEntryDraft } from '@platesift/domain/diary';
-import type { ReactNode } from 'react';
+import { isEqual, omitBy } from 'es-toolkit';
+import { type ReactNode, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { Notice } from '@/components/feedback/Notice';
 import { useSnackbar } from '@/components/feedback/SnackbarProvider';
@@ -19,12 +20,15 @@ export function EntryEditorScreen({
   const session = useSession();
   const showSnackbar = useSnackbar();
   const entry = useRecord('entries', route.params.entryId);
-  const form = useEntryForm(entry ? toEntryDraft(entry) : EMPTY_ENTRY_DRAFT);
+  const [initialDraft] = useState(entry ? toEntryDraft(entry) : EMPTY_ENTRY_DRAFT);
+  const form = useEntryForm(initialDraft);
   const { isDirty } = useFormState({ control: form.control });
   const allowLeaving = useDiscardConfirmation(isDirty);
 
   async function saveChanges(draft: EntryDraft): Promise<void> {
-    await updateEntry(session, route.params.entryId, draft);
+    // Another device can change the other fields while this screen is open.
+    const changes = omitBy(draft, (value, field) => isEqual(value, initialDraft[field]));
+    await updateEntry(session, route.params.entryId, changes);
     showSnackbar({ message: 'Changes saved' });
     allowLeaving();
     navigation.goBack();
@@ -48,7 +52,9 @@ export function EntryEditorScreen({
         <Notice tone="warning" message="This entry was deleted on another device." isAlert />
       )}
       {entry?.confirmedIngredients && (
-        <Disclaimer>Changing the words or the photo works out the ingredients again.</Disclaimer>
+        <Disclaimer>
+          New words or a new photo are checked afresh. Ingredients that you added stay.
+        </Disclaimer>
       )}
     </EntryFormScreen>
   );

@@ -1,4 +1,4 @@
-import { hasGlutenWarning, resolveEntry } from '@platesift/domain/diary';
+import { isRiskVisible, resolveEntry } from '@platesift/domain/diary';
 import { findExcludedIngredients, getFodmapNotes } from '@platesift/domain/sensitivities';
 import type { ReactNode } from 'react';
 import { Disclaimer } from '@/components/text/Disclaimer';
@@ -11,22 +11,28 @@ import { AnalysisNotice } from './AnalysisNotice';
 import { IngredientEditor } from './IngredientEditor';
 import { RiskCard } from './RiskCard';
 
-/** Renders nothing for a reaction or note. A gluten warning is shown even without an analysis. */
-export function FoodDetails({ entry }: { entry: LocalEntry }): ReactNode {
+interface FoodDetailsProps {
+  entry: LocalEntry;
+  onChangeTypedFood: (text: string) => void;
+}
+
+/** Renders nothing for a reaction or note. */
+export function FoodDetails({ entry, onChangeTypedFood }: FoodDetailsProps): ReactNode {
   const profile = useProfile();
   const analysis = useRecord('analyses', entry.id);
   const resolvedEntry = resolveEntry(entry, analysis, profile);
   if (!resolvedEntry) return null;
-  const { ingredients, suggestedIngredients, isAssessed, macros, hasPartialMacros } = resolvedEntry;
+  const { ingredients, suggestedIngredients, macros, hasPartialMacros } = resolvedEntry;
 
   return (
     <>
-      {(isAssessed || hasGlutenWarning(resolvedEntry)) && <RiskCard {...resolvedEntry} />}
+      {isRiskVisible(resolvedEntry) && <RiskCard {...resolvedEntry} />}
       <AnalysisNotice entry={entry} analysis={analysis} resolvedEntry={resolvedEntry} />
       <IngredientEditor
         entryId={entry.id}
         ingredients={ingredients}
         suggestedIngredients={suggestedIngredients}
+        onChangeTypedFood={onChangeTypedFood}
       />
       <SensitivityNotes
         fodmapNotes={getFodmapNotes(ingredients, profile)}

@@ -1,3 +1,4 @@
+import { formatIngredient } from '@platesift/domain/diary';
 import { assessMealIngredients } from '@platesift/domain/meals';
 import type { FoodReference } from '@platesift/domain/records';
 import { findExcludedIngredients } from '@platesift/domain/sensitivities';
@@ -16,7 +17,7 @@ interface IngredientChipProps {
 export function IngredientChip({ ingredient, onRemove }: IngredientChipProps): ReactNode {
   const profile = useProfile();
   const { glutenRisk } = assessMealIngredients([ingredient], profile);
-  const label = upperFirst(ingredient.name) + (ingredient.isGlutenFree ? ' (gluten-free)' : '');
+  const label = upperFirst(formatIngredient(ingredient));
 
   if (glutenRisk !== 'low') {
     return <Chip {...GLUTEN_RISKS[glutenRisk]} label={label} onRemove={onRemove} />;

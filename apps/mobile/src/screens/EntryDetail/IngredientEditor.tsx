@@ -19,6 +19,7 @@ interface IngredientEditorProps extends Pick<
   'ingredients' | 'suggestedIngredients'
 > {
   entryId: string;
+  onChangeTypedFood: (text: string) => void;
 }
 
 /** Saves each change at once. */
@@ -26,6 +27,7 @@ export function IngredientEditor({
   entryId,
   ingredients,
   suggestedIngredients,
+  onChangeTypedFood,
 }: IngredientEditorProps): ReactNode {
   const session = useSession();
   const markableIngredients = ingredients.filter(canMarkGlutenFree);
@@ -83,6 +85,7 @@ export function IngredientEditor({
         isLabelHidden
         placeholder="Add an ingredient"
         addedFoods={ingredients}
+        onChangeText={onChangeTypedFood}
         onAdd={addIngredient}
       />
       {markableIngredients.length > 0 && (

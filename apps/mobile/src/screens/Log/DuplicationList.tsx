@@ -1,35 +1,44 @@
 import {
+  completesText,
   type DuplicationCandidate,
   FREQUENCY_WINDOW_DAYS,
   getDuplicationCandidates,
   getLocalDay,
 } from '@platesift/domain/diary';
 import type { EntryType } from '@platesift/domain/records';
+import { partition } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { ItemCard } from '@/components/lists/ItemCard';
 import { Icon } from '@/components/media/Icon';
 import { SectionHeading } from '@/components/text/SectionHeading';
+import type { EntryFieldProps } from '@/features/entries/form/useEntryForm';
 import { useRecords } from '@/features/session/useRecords';
 import { useCurrentMinuteMs, useToday } from '@/features/time/useCurrentTime';
 import { formatDayLabel } from '@/format/dates';
-import { listEntriesNewestFirst, type LocalEntry } from '@/stores/diary/selectors';
+import { listEntriesNewestFirst } from '@/stores/diary/selectors';
 
-interface DuplicationListProps {
+const MAX_ROW_COUNT = 6;
+
+interface DuplicationListProps extends EntryFieldProps {
   type: EntryType;
-  onSelect: (entry: LocalEntry) => void;
+  onSelect: (candidate: DuplicationCandidate) => void;
 }
 
-export function DuplicationList({ type, onSelect }: DuplicationListProps): ReactNode {
+/** Earlier entries that complete the typed text come first. */
+export function DuplicationList({ control, type, onSelect }: DuplicationListProps): ReactNode {
   const entries = listEntriesNewestFirst(useRecords('entries'));
   const nowMs = useCurrentMinuteMs();
   const today = useToday();
   const candidates = getDuplicationCandidates(entries, type, nowMs);
+  const text = useWatch({ control, name: 'text' });
   if (candidates.length === 0) return null;
+  const [matches, others] = partition(candidates, (candidate) => completesText(candidate, text));
 
   return (
     <>
       <SectionHeading title="Log again" />
-      {candidates.map((candidate) => {
+      {[...matches, ...others].slice(0, MAX_ROW_COUNT).map((candidate) => {
         const { entry } = candidate;
         const description = describeCandidate(candidate, today);
         return (
@@ -42,7 +51,7 @@ export function DuplicationList({ type, onSelect }: DuplicationListProps): React
             subtitle={description}
             trailing={<Icon name="plus" color="primary" />}
             accessibilityLabel={`Log again: ${entry.text}. ${description}`}
-            onPress={() => onSelect(entry)}
+            onPress={() => onSelect(candidate)}
           />
         );
       })}
@@ -51,10 +60,7 @@ export function DuplicationList({ type, onSelect }: DuplicationListProps): React
 }
 
 /** The copy keeps a "Mine was gluten-free" correction, which the text alone does not reveal. */
-function describeCandidate(
-  { entry, recentCount }: DuplicationCandidate<LocalEntry>,
-  today: string,
-): string {
+function describeCandidate({ entry, recentCount }: DuplicationCandidate, today: string): string {
   const usage =
     recentCount > 1
       ? `${recentCount} times in ${FREQUENCY_WINDOW_DAYS} days`

@@ -1,5 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { enterMeal, listEntries, logMeal, openLog, seedEntries } from '../../../test/diarySteps';
+import {
+  attachPhoto,
+  enterMeal,
+  listEntries,
+  logMeal,
+  openLog,
+  seedEntries,
+} from '../../../test/diarySteps';
 import { renderSignedInApp } from '../../../test/renderApp';
 import {
   enterText,
@@ -58,29 +65,13 @@ describe('form', () => {
 
     expect(listEntries(app.session)).toHaveLength(1);
   });
-
-  it('saves a note after a meal, and analyzes only the meal', async () => {
-    const app = await renderSignedInApp();
-    await logMeal('rice');
-
-    await openLog('Note');
-    await enterText('Your note', 'Slept badly');
-    await pressButton('Save note');
-
-    expect(listEntries(app.session)).toMatchObject([
-      { text: 'rice', analysisRequestId: expect.any(String) },
-      { text: 'Slept badly', analysisRequestId: null },
-    ]);
-  });
 });
 
 describe('draft', () => {
   it('survives a restart with its photo', async () => {
     const app = await renderSignedInApp();
     await enterMeal('half a sandw');
-    await pressButton('Add photo');
-    await pressButton('Take a photo');
-    await screen.findByText('Remove photo');
+    await attachPhoto();
 
     await app.restartApp();
     await openTab('Log');
@@ -124,6 +115,27 @@ describe('duplication', () => {
     expect(screen.getAllByText('Low gluten risk')).toHaveLength(2);
     expect(listEntries(app.session)[1]?.copiedMacros?.kcal).toBeGreaterThan(0);
     expect(app.device.network.countRequests('/ai/analyze-meal')).toBe(1);
+  });
+
+  it('lists first an earlier meal that contains the typed text', async () => {
+    await renderSignedInApp({ seed: seedEntries({ text: 'Cod with rice' }, { text: 'Omelette' }) });
+
+    await enterMeal('cod');
+
+    expect(screen.getAllByLabelText(/^Log again/)[0]).toHaveTextContent(/Cod with rice/);
+  });
+
+  it.each([
+    ['cod', ''],
+    ['half a sandw', 'half a sandw'],
+  ])('turns the draft "%s" into "%s"', async (typedText, expectedText) => {
+    await renderSignedInApp({ seed: seedEntries({ text: 'Cod with rice' }) });
+    await enterMeal(typedText);
+
+    await pressButton(/^Log again: Cod/);
+    await openTab('Log');
+
+    expect(getMealField()).toHaveDisplayValue(expectedText);
   });
 
   it('can be undone', async () => {

@@ -1,5 +1,7 @@
 import {
+  completesText,
   createEntryTime,
+  type DuplicationCandidate,
   EMPTY_ENTRY_DRAFT,
   type EntryDraft,
   hasDraftContent,
@@ -21,7 +23,6 @@ import type { TabScreenProps } from '@/navigation/routes';
 import type { Confirmation } from '@/services/dialogs';
 import { useServices } from '@/services/servicesContext';
 import { createEntry, duplicateEntry } from '@/stores/diary/entryActions';
-import type { LocalEntry } from '@/stores/diary/selectors';
 import { DuplicationList } from './DuplicationList';
 import { useDraftForm } from './useDraftForm';
 
@@ -86,10 +87,13 @@ export function LogScreen({ navigation, route }: TabScreenProps<'Log'>): ReactNo
     session.records.deleteRecords('entries', [entryId]),
   );
 
-  const [saveDuplicate] = useAsyncAction(async (entry: LocalEntry) => {
+  const [saveDuplicate] = useAsyncAction(async (candidate: DuplicationCandidate) => {
     // The second tap of a double tap can arrive after the first has opened Diary.
     if (!navigation.isFocused()) return;
-    const entryId = await duplicateEntry(session, entry, getValues('time'));
+    const draft = getValues();
+    const entryId = await duplicateEntry(session, candidate, draft.time);
+    const hasOtherContent = hasDraftContent({ ...draft, text: '' });
+    if (completesText(candidate, draft.text) && !hasOtherContent) clearForm();
     showSnackbar({
       message: 'Logged again',
       action: { label: 'Undo', onPress: () => deleteDuplicate(entryId) },
@@ -117,7 +121,7 @@ export function LogScreen({ navigation, route }: TabScreenProps<'Log'>): ReactNo
       {isFoodEntry({ type }) && (
         <>
           <RemainingCallsNotice />
-          <DuplicationList type={type} onSelect={saveDuplicate} />
+          <DuplicationList control={control} type={type} onSelect={saveDuplicate} />
         </>
       )}
     </EntryFormScreen>

@@ -1,7 +1,9 @@
 import type { FrequentTrigger } from '@platesift/domain/patterns';
 import type { ReactNode } from 'react';
+import { Badge } from '@/components/chips/Badge';
 import { Card } from '@/components/layout/Card';
 import { Column } from '@/components/layout/Column';
+import { Row } from '@/components/layout/Row';
 import { Text } from '@/components/text/Text';
 import { groupFrequentTriggers } from '@/features/patterns/patternText';
 
@@ -19,12 +21,18 @@ export function FrequentTriggersCard({ triggers }: { triggers: FrequentTrigger[]
         </Text>
       </Column>
       {groupFrequentTriggers(triggers).map(({ frequency, names }) => (
-        <Card key={frequency} padding="md" gap="none" accessibilityLabel={`${names}: ${frequency}`}>
-          <Text variant="captionStrong" color="mutedText">
-            {frequency}
-          </Text>
-          <Text>{names}</Text>
-        </Card>
+        <Row
+          key={frequency}
+          align="flex-start"
+          justify="space-between"
+          accessible
+          aria-label={`${names}: ${frequency}`}
+        >
+          <Column isFlexible>
+            <Text>{names}</Text>
+          </Column>
+          <Badge label={frequency} />
+        </Row>
       ))}
     </Card>
   );

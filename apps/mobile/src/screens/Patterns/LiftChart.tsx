@@ -1,4 +1,5 @@
-import { formatInlineSymptom, type PatternResult } from '@platesift/domain/patterns';
+import { formatInlineSymptom } from '@platesift/domain/diary';
+import type { PatternResult } from '@platesift/domain/patterns';
 import type { ReactNode } from 'react';
 import { Column } from '@/components/layout/Column';
 import { formatPercent } from '@/format/numbers';

@@ -1,10 +1,10 @@
+import { MAX_SEVERITY } from '@platesift/domain/diary';
 import type { Occurrence } from '@platesift/domain/patterns';
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { ENTRY_TYPES, getEntryTitle } from '@/features/entries/entryPresentation';
-import { MAX_SEVERITY } from '@/features/patterns/patternText';
 import { useRecord } from '@/features/session/useRecords';
 import { useToday } from '@/features/time/useCurrentTime';
 import { formatDayAndTime } from '@/format/dates';

@@ -9,8 +9,10 @@ import { SegmentedControl } from '@/components/forms/SegmentedControl';
 import { Column } from '@/components/layout/Column';
 import { Screen } from '@/components/layout/Screen';
 import { CardList } from '@/components/lists/CardList';
+import { ListGroup } from '@/components/lists/ListGroup';
 import { Disclaimer } from '@/components/text/Disclaimer';
 import { useAsyncAction } from '@/features/errors/useAsyncAction';
+import { ExportReportRow } from '@/features/export/ExportReportRow';
 import { PATTERN_DISCLAIMER } from '@/features/patterns/patternText';
 import { useRequestPremium } from '@/features/paywall/PaywallProvider';
 import type { StackScreenProps } from '@/navigation/routes';
@@ -64,15 +66,12 @@ export function PatternsScreen({ navigation }: StackScreenProps<'Patterns'>): Re
           <SymptomSection history={item} window={analysis.window} onOpenResult={openResult} />
         )}
         ListHeaderComponent={
-          <Column>
-            <SegmentedControl
-              accessibilityLabel="Period"
-              options={WINDOW_OPTIONS}
-              value={windowDays}
-              onChange={selectWindow}
-            />
-            {symptoms.length > 1 && <FrequencyCard analysis={analysis} />}
-          </Column>
+          <SegmentedControl
+            accessibilityLabel="Period"
+            options={WINDOW_OPTIONS}
+            value={windowDays}
+            onChange={selectWindow}
+          />
         }
         ListEmptyComponent={
           <EmptyState
@@ -89,7 +88,11 @@ export function PatternsScreen({ navigation }: StackScreenProps<'Patterns'>): Re
         ListFooterComponent={
           hasEnoughData ? (
             <Column style={styles.listFooter}>
+              {symptoms.length > 1 && <FrequencyCard analysis={analysis} />}
               <FrequentTriggersCard triggers={analysis.frequentTriggers} />
+              <ListGroup>
+                <ExportReportRow analysis={analysis} />
+              </ListGroup>
               <Disclaimer>{`${PATTERN_DISCLAIMER} A food that isn’t listed may still affect you.`}</Disclaimer>
             </Column>
           ) : null

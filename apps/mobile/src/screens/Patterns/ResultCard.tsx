@@ -1,4 +1,5 @@
-import { formatInlineSymptom, type PatternResult } from '@platesift/domain/patterns';
+import { formatInlineSymptom } from '@platesift/domain/diary';
+import type { PatternResult } from '@platesift/domain/patterns';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

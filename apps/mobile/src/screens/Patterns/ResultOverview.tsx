@@ -1,6 +1,6 @@
+import { formatInlineSymptom } from '@platesift/domain/diary';
 import {
   type Evidence,
-  formatInlineSymptom,
   getResultTriggers,
   isGlutenSource,
   type PatternResult,

@@ -1,8 +1,8 @@
+import { MAX_SEVERITY } from '@platesift/domain/diary';
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Line } from 'react-native-svg';
-import { MAX_SEVERITY } from '@/features/patterns/patternText';
 import { useTheme } from '@/theme/ThemeProvider';
 import { useChartValue } from './useChartValue';
 

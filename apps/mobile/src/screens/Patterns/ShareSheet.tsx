@@ -14,7 +14,7 @@ interface ShareSheetProps {
 
 export function ShareSheet({ analysis, isOpen, onClose }: ShareSheetProps): ReactNode {
   return (
-    <Sheet title="Take it to an appointment" isOpen={isOpen} onClose={onClose}>
+    <Sheet title="Share your diary" isOpen={isOpen} onClose={onClose}>
       <ListGroup>
         <ExportReportRow analysis={analysis} />
         <ExportDiaryRow />

@@ -1,5 +1,5 @@
+import { formatInlineSymptom } from '@platesift/domain/diary';
 import {
-  formatInlineSymptom,
   type PatternResult,
   type PatternWindow,
   type SymptomAnalysis,

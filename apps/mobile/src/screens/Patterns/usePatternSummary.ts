@@ -1,13 +1,11 @@
 import type { PatternSummary, WindowDays } from '@platesift/domain/contracts/patterns';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { hasErrorCode, isTransientError } from '@/api/ApiError';
+import { hasErrorCode } from '@/api/ApiError';
 import { useRequestPremium } from '@/features/paywall/PaywallProvider';
 import { useSession } from '@/features/session/sessionContext';
 import { requestSummary } from '@/stores/patterns/patternActions';
 import { usePatternQuery } from './usePatternAnalysis';
-
-const MAX_RETRY_COUNT = 3;
 
 /** Requests one summary per mount. */
 export function usePatternSummary(windowDays: WindowDays): UseQueryResult<PatternSummary> {
@@ -30,7 +28,6 @@ export function usePatternSummary(windowDays: WindowDays): UseQueryResult<Patter
   return useQuery({
     queryKey: ['pattern-summary', idempotencyKey],
     queryFn: loadSummary,
-    retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
     staleTime: Infinity,
     gcTime: 0,
   });

@@ -1,4 +1,6 @@
 import { EMPTY_ENTRY_DRAFT } from '@platesift/domain/diary';
+import { PROFILE_ID } from '@platesift/domain/records';
+import { createProfileFields } from '../../../test/profileFields';
 import { createSignedInDevice } from '../../../test/runtime/TestDevice';
 import { createEntry } from './entryActions';
 import { getEntriesByDay } from './selectors';
@@ -7,6 +9,15 @@ const DRAFT = {
   ...EMPTY_ENTRY_DRAFT,
   time: { occurredAt: Date.parse('2026-06-10T12:00Z'), utcOffsetMinutes: 0 },
 };
+
+it('requests no analysis for a note', async () => {
+  const device = await createSignedInDevice();
+  await device.session.records.createRecord('profiles', createProfileFields(), PROFILE_ID);
+
+  const entryId = await createEntry(device.session, { ...DRAFT, type: 'note', text: 'rice' });
+
+  expect(device.getEntry(entryId).analysisRequestId).toBeNull();
+});
 
 it('merges an offline reaction and another device’s meal into the same day', async () => {
   const offlineDevice = await createSignedInDevice();

@@ -5,22 +5,20 @@ import {
   createDuplicateFields,
   createEntryFields,
   createEntryTime,
+  type DuplicationCandidate,
   type EntryDraft,
   type EntryTime,
   getEntryIngredients,
   isFoodEntry,
-  resolveEntry,
+  toEntryDraft,
   toEntryInput,
 } from '@platesift/domain/diary';
 import {
   type Analysis,
-  DEFAULT_DIET_SETTINGS,
-  type DiaryEntry,
   type DiaryEntryFields,
   type FoodReference,
   PROFILE_ID,
 } from '@platesift/domain/records';
-import { invariant } from 'es-toolkit';
 import type { Session } from '../../runtime/session';
 import { createAnalysisRequest } from '../analysisState';
 import type { EditableFields } from '../recordEditor';
@@ -48,9 +46,13 @@ export function createEntry(session: Session, draft: EntryDraft): Promise<string
   return session.records.createRecord('entries', addAutomaticAnalysis(session, fields));
 }
 
-export function updateEntry(session: Session, entryId: string, draft: EntryDraft): Promise<void> {
-  const input = toEntryInput(draft, getCurrentTime(session));
+export function updateEntry(
+  session: Session,
+  entryId: string,
+  changes: Partial<EntryDraft>,
+): Promise<void> {
   return session.records.updateRecord('entries', entryId, (entry) => {
+    const input = toEntryInput({ ...toEntryDraft(entry), ...changes }, getCurrentTime(session));
     const fields = applyEntryInput(entry, input);
     return changesFood(entry, input) ? addAutomaticAnalysis(session, fields) : fields;
   });
@@ -59,12 +61,11 @@ export function updateEntry(session: Session, entryId: string, draft: EntryDraft
 /** Resolves to the id of the copy. A null `time` stands for now. */
 export function duplicateEntry(
   session: Session,
-  entry: DiaryEntry,
+  candidate: DuplicationCandidate,
   time: EntryTime | null,
 ): Promise<string> {
-  const resolvedEntry = resolveEntry(entry, getAnalysis(session, entry.id), DEFAULT_DIET_SETTINGS);
-  invariant(resolvedEntry, `An entry of type "${entry.type}" cannot be duplicated`);
-  const fields = createDuplicateFields(entry, resolvedEntry, time ?? getCurrentTime(session));
+  const analyses = session.records.state.getState().analyses.records;
+  const fields = createDuplicateFields(candidate, analyses, time ?? getCurrentTime(session));
   return session.records.createRecord('entries', fields);
 }
 

@@ -26,5 +26,5 @@ export async function requestSummary(
   await session.sync.requestRun();
   const { error } = session.sync.state.getState();
   if (error && listDirtyChanges(session.records.state.getState()).length > 0) throw error;
-  return fetchPatternSummary(session.api, query, idempotencyKey);
+  return session.retryRequest(() => fetchPatternSummary(session.api, query, idempotencyKey));
 }

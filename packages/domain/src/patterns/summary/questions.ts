@@ -1,11 +1,11 @@
 import { compact } from 'es-toolkit';
+import { formatInlineSymptom, MIN_SEVERE_LEVEL } from '../../diary';
 import type { DietSettings } from '../../records';
 import { listResults, type PatternAnalysis } from '../analyzePatterns';
-import { formatInlineSymptom, getTestingAdvice } from '../descriptions';
 import type { PatternResult } from '../results';
+import { getTestingAdvice } from '../testingAdvice';
 import { getLeadingResults } from './sections';
 
-const MIN_SEVERE_RATING = 4;
 const MAX_NAMED_TRIGGER_COUNT = 2;
 
 function createResultQuestion({ trigger, symptom, evidence }: PatternResult): string {
@@ -20,7 +20,7 @@ export function createQuestions(analysis: PatternAnalysis, settings: DietSetting
     .slice(0, MAX_NAMED_TRIGGER_COUNT)
     .map(({ trigger }) => trigger.name);
   const severeCount = analysis.reactions.filter(
-    ({ severity }) => severity >= MIN_SEVERE_RATING,
+    ({ severity }) => severity >= MIN_SEVERE_LEVEL,
   ).length;
 
   return compact([
@@ -30,7 +30,7 @@ export function createQuestions(analysis: PatternAnalysis, settings: DietSetting
     frequentNames.length > 0 &&
       `How can I test the foods I have most often, such as ${frequentNames.join(' and ')}?`,
     severeCount > 0 &&
-      `I rated ${severeCount} of my reactions ${MIN_SEVERE_RATING} or more out of 5. Should I see a doctor as well?`,
+      `I rated ${severeCount} of my reactions ${MIN_SEVERE_LEVEL} or more out of 5. Should I see a doctor as well?`,
     settings.hasIbs && 'Would a short, supervised low-FODMAP trial suit me?',
     'What else should I record, such as portions, sleep or stress?',
   ]);

@@ -2,9 +2,8 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { meanBy, sortBy, upperFirst } from 'es-toolkit';
 import pluralize from 'pluralize';
 import type { SummarySection } from '../../contracts/patterns';
-import { getWallClock } from '../../diary';
+import { formatInlineSymptom, getWallClock } from '../../diary';
 import { MIN_REACTION_COUNT, type PatternAnalysis } from '../analyzePatterns';
-import { formatInlineSymptom } from '../descriptions';
 import type { PatternResult } from '../results';
 
 /** Each lasts `HOURS_PER_DAY_PERIOD`, starting at midnight. */

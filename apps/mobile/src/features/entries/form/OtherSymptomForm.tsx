@@ -30,6 +30,7 @@ export function OtherSymptomForm({ listedSymptoms, onAdd }: OtherSymptomFormProp
         control={control}
         name="symptom"
         label="Or name your own"
+        placeholder="Such as mouth ulcers"
         enterKeyHint="done"
         onSubmitEditing={() => submitForm()}
       />

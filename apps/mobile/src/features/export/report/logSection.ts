@@ -1,42 +1,57 @@
-import { isFoodEntry, toLocalDay } from '@platesift/domain/diary';
+import {
+  formatIngredient,
+  formatReaction,
+  isFoodEntry,
+  isRiskProminent,
+  toLocalDay,
+} from '@platesift/domain/diary';
 import type { ExportedEntry } from '@platesift/domain/export';
 import { sumMacros } from '@platesift/domain/foods';
-import type { DiaryEntryFields, Macros } from '@platesift/domain/records';
+import type { DiaryEntryFields, DietSettings, Macros } from '@platesift/domain/records';
+import { FODMAP_GROUP_DESCRIPTIONS, getFodmapNotes } from '@platesift/domain/sensitivities';
 import { compact, groupBy } from 'es-toolkit';
 import { ENTRY_TYPES, getEntryTitle, GLUTEN_RISKS } from '@/features/entries/entryPresentation';
-import { MAX_SEVERITY } from '@/features/patterns/patternText';
 import { formatDay, formatTime } from '@/format/dates';
 import { formatNumber } from '@/format/numbers';
 import { html, type Html } from './html';
 
 function describeReactions({ reactions, stoolType }: DiaryEntryFields): string {
   return compact([
-    ...reactions.map(({ symptom, severity }) => `${symptom} ${severity}/${MAX_SEVERITY}`),
+    ...reactions.map(formatReaction),
     stoolType !== null && `Bristol stool type ${stoolType}`,
   ]).join(' · ');
 }
 
-function renderDescription({ entry, ingredientNames }: ExportedEntry): Html {
+function renderDescription({ entry, ingredients }: ExportedEntry, settings: DietSettings): Html {
   if (entry.type === 'reaction') {
     return html`<b>${describeReactions(entry)}</b> <small class="entry-text">${entry.text}</small>`;
   }
+  const fodmapLabels = getFodmapNotes(ingredients, settings).map(
+    ({ group }) => html` · <b>${FODMAP_GROUP_DESCRIPTIONS[group].label}</b>`,
+  );
   return html`<span class="entry-text">${getEntryTitle(entry)}</span>
-    <small>${ingredientNames.join(', ')}</small>`;
+    <small>${ingredients.map(formatIngredient).join(', ')}${fodmapLabels}</small>`;
 }
 
-function renderEntryRow(exportedEntry: ExportedEntry): Html {
-  const { entry, risk, macros } = exportedEntry;
-  const badge = risk && risk.glutenRisk !== 'low' && GLUTEN_RISKS[risk.glutenRisk];
-  const riskNote = isFoodEntry(entry) && (risk ? GLUTEN_RISKS.low.label : 'Not analysed');
+function renderRisk({ entry, risk }: ExportedEntry, settings: DietSettings): Html | null {
+  if (!isFoodEntry(entry)) return null;
+  if (!risk) return html`<small>Not analysed</small>`;
+  const { label, tone } = GLUTEN_RISKS[risk.glutenRisk];
+  const isProminent = risk.glutenRisk !== 'low' && isRiskProminent(risk.glutenRisk, settings);
+  return isProminent
+    ? html`<span class="badge ${tone}">${label}</span>`
+    : html`<small>${label}</small>`;
+}
+
+function renderEntryRow(exportedEntry: ExportedEntry, settings: DietSettings): Html {
+  const { entry, macros } = exportedEntry;
 
   return html`<tr class="${entry.type === 'reaction' && 'accent'}">
     <td width="72">${formatTime(entry.occurredAt, entry.utcOffsetMinutes)}</td>
     <td width="66" class="muted">${ENTRY_TYPES[entry.type].label}</td>
-    <td>${renderDescription(exportedEntry)}</td>
+    <td>${renderDescription(exportedEntry, settings)}</td>
     <td width="68"><small>${macros && `${formatNumber(macros.kcal)} kcal`}</small></td>
-    <td width="130">
-      ${badge ? html`<span class="badge ${badge.tone}">${badge.label}</span>` : html`<small>${riskNote}</small>`}
-    </td>
+    <td width="130">${renderRisk(exportedEntry, settings)}</td>
   </tr>`;
 }
 
@@ -58,19 +73,19 @@ function describeDayTotal(entries: ExportedEntry[]): string | null {
   return `${label}: ${formatMacros(sumMacros(macros))}`;
 }
 
-function renderDay(day: string, entries: ExportedEntry[]): Html {
+function renderDay(day: string, entries: ExportedEntry[], settings: DietSettings): Html {
   return html`<div class="day unbroken">
     <div class="row">
       <h3>${formatDay(day, 'full')}</h3>
       <small>${describeDayTotal(entries)}</small>
     </div>
     <table>
-      ${entries.map(renderEntryRow)}
+      ${entries.map((entry) => renderEntryRow(entry, settings))}
     </table>
   </div>`;
 }
 
-export function renderLog(entries: ExportedEntry[]): Html {
+export function renderLog(entries: ExportedEntry[], settings: DietSettings): Html {
   if (entries.length === 0)
     return html`<h2>Day by day</h2>
       <p>Nothing was logged in this period.</p>`;
@@ -78,6 +93,6 @@ export function renderLog(entries: ExportedEntry[]): Html {
 
   return html`<section>
     <h2>Day by day</h2>
-    ${Object.entries(entriesByDay).map(([day, dayEntries]) => renderDay(day, dayEntries))}
+    ${Object.entries(entriesByDay).map(([day, dayEntries]) => renderDay(day, dayEntries, settings))}
   </section>`;
 }

@@ -1,4 +1,5 @@
 import { createEntryFields } from '@platesift/domain/diary';
+import { resolveFoodName } from '@platesift/domain/foods';
 import { analyzePatterns } from '@platesift/domain/patterns';
 import { millisecondsInDay } from 'date-fns/constants';
 import { createProfileFields } from '../../../../test/profileFields';
@@ -22,7 +23,7 @@ function createEntries(name, symptom) {
         type: 'meal',
         ...time,
         text: name,
-        confirmedIngredients: [{ name }],
+        confirmedIngredients: [{ ...resolveFoodName(name), name }],
         copiedMacros: MACROS,
       }),
       createEntryFields({
@@ -46,7 +47,7 @@ it.each([
   '<b>Milk</b>',
   'Limits',
   'Sunday, June 28, 2026',
-  'Bloating 3/5',
+  'Bloating (3/5)',
   '480 kcal',
 ])('contains %j', (expectedText) => {
   expect(renderEntries(createEntries('milk', 'Bloating'))).toContain(expectedText);
@@ -62,6 +63,14 @@ it("escapes the user's text in elements and attributes", () => {
 
   expect(report).not.toContain('<em>');
   expect(report).toContain('&quot;&gt;&lt;em&gt;fish &amp; chips');
+});
+
+it('names the watched FODMAP groups of each meal', () => {
+  const profile = { hasIbs: true, fodmapGroups: ['lactose'] };
+
+  expect(renderEntries(createEntries('milk', 'Bloating'), profile)).toContain(
+    'milk · <b>Lactose</b>',
+  );
 });
 
 it('omits calories and macros when hideCalories is on', () => {

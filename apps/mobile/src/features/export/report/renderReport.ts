@@ -25,7 +25,7 @@ export function renderReport(
     renderResults(analysis, profile),
     renderFrequentTriggers(analysis.frequentTriggers),
     METHOD_SECTION,
-    renderLog(entries),
+    renderLog(entries, profile),
   ];
 
   return html`<!doctype html>

@@ -1,10 +1,10 @@
+import { MAX_SEVERITY } from '@platesift/domain/diary';
 import type { PatternAnalysis, SymptomAnalysis } from '@platesift/domain/patterns';
 import { chunk } from 'es-toolkit';
 import {
   describeSeverities,
   formatMeanSeverity,
   formatWindowDay,
-  MAX_SEVERITY,
 } from '@/features/patterns/patternText';
 import { formatCount } from '@/format/words';
 import { lightTheme } from '@/theme/colors';
