@@ -1,14 +1,7 @@
 import { parsePantryText } from '@platesift/domain/recipes';
 import type { Page } from 'playwright-core';
 import type { Scenario } from '../scenario';
-import {
-  enterText,
-  failRequests,
-  openTab,
-  pressButton,
-  stallRequests,
-  waitForText,
-} from '../steps';
+import { enterText, openTab, pressButton, stallRequests, waitForText } from '../steps';
 
 const INGREDIENT_LIST = 'eggs, spinach, potatoes, cheddar, bread';
 
@@ -62,7 +55,9 @@ export const scenarios: Scenario[] = [
   createPhotoScenario('pantry-loading', 'Reading your photo', (page) =>
     stallRequests(page, '/ai/'),
   ),
-  createPhotoScenario('pantry-error', 'Read the photo', (page) => failRequests(page, '/ai/')),
+  createPhotoScenario('pantry-error', 'Read the photo', (page) =>
+    page.route('**/ai/pantry', (route) => route.abort()),
+  ),
   createPhotoScenario('pantry-no-food', 'No food spotted', (page) => stubRecognition(page, '')),
   createPhotoScenario('pantry-recognized', 'Spotted', (page) =>
     stubRecognition(page, 'lettuce, tomato, milk, bread'),
@@ -90,6 +85,22 @@ export const scenarios: Scenario[] = [
     async runSteps(page) {
       await suggestMeal(page, 'leeks, pasta');
       await waitForText(page, 'Nearest recipes');
+    },
+  },
+  {
+    name: 'pantry-unknown-item',
+    async runSteps(page) {
+      await openPantry(page);
+      await addIngredients(page, 'eggs, pasta, leftovers from Sunday');
+      await waitForText(page, 'We don’t know');
+    },
+  },
+  {
+    name: 'recipe-detail-all-suggestions',
+    async runSteps(page) {
+      await suggestMeal(page, INGREDIENT_LIST);
+      await pressButton(page, /^Idea 1 of/);
+      await waitForText(page, 'Meal ideas');
     },
   },
   {

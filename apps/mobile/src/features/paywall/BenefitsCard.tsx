@@ -10,7 +10,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 
 const BENEFITS = [
-  { icon: 'infinity', title: 'Unlimited meal and photo analyses' },
+  { icon: 'infinity', title: 'Unlimited analyses' },
   { icon: 'heart-outline', title: 'Unlimited saved recipes' },
   { icon: 'chart-bar', title: 'Patterns over 90 days' },
   { icon: 'creation', title: 'AI pattern summaries' },

@@ -4,7 +4,6 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { Button } from '@/components/buttons/Button';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { IconButton } from '@/components/buttons/IconButton';
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { Screen } from '@/components/layout/Screen';
 import { Sheet } from '@/components/overlays/Sheet';
@@ -16,6 +15,7 @@ import { type StoredRecipe, useRecipe } from '@/features/recipes/useRecipe';
 import { useScaledRecipe } from '@/features/recipes/useScaledRecipe';
 import { formatCount } from '@/format/words';
 import type { StackScreenProps } from '@/navigation/routes';
+import { CompletionPage } from './CompletionPage';
 import { CookStep } from './CookStep';
 
 type CookModeScreenProps = StackScreenProps<'CookMode'>;
@@ -83,12 +83,7 @@ function CookMode({
       }
     >
       {step === undefined ? (
-        <EmptyState
-          icon="check"
-          title="Ready to eat"
-          message="“I cooked this” adds one serving to your diary, with its exact ingredients."
-          secondaryAction={{ label: 'Close without logging', onPress: navigation.goBack }}
-        />
+        <CompletionPage recipe={recipe} />
       ) : (
         <CookStep scaledRecipe={scaledRecipe} step={step} stepIndex={stepIndex} />
       )}

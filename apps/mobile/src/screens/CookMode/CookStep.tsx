@@ -8,6 +8,7 @@ import { Text } from '@/components/text/Text';
 import { StepText } from '@/features/recipes/StepText';
 import type { StoredRecipe } from '@/features/recipes/useRecipe';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { TimerButtons } from './TimerButtons';
 
 interface CookStepProps {
@@ -27,10 +28,11 @@ export function CookStep({ scaledRecipe, step, stepIndex }: CookStepProps): Reac
     durationSeconds,
   }));
   const ingredients = findStepIngredients(scaledRecipe, step);
+  const isShortWindow = useIsShortWindow();
   useAnnouncement(step);
 
   return (
-    <Column gap="xl">
+    <Column gap={isShortWindow ? 'lg' : 'xl'}>
       <Column gap="none">
         <Text variant="bodyStrong" color="primary" role="heading">
           Step {stepIndex + 1} of {steps.length}
@@ -39,7 +41,7 @@ export function CookStep({ scaledRecipe, step, stepIndex }: CookStepProps): Reac
           {recipeTitle}
         </Text>
       </Column>
-      <StepText step={step} variant="headline" />
+      <StepText step={step} variant={isShortWindow ? 'title' : 'headline'} />
       {ingredients.length > 0 && (
         <ChipGroup>
           {ingredients.map(({ name, qty }, index) => (

@@ -6,6 +6,16 @@ import { FRITTATA, renderRecipeDetail } from '../../../test/recipeSteps';
 import type { TestApp } from '../../../test/renderApp';
 import { openTab, pressButton, setAppState } from '../../../test/userSteps';
 
+let mockIsKeptAwake = false;
+
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake: () =>
+    jest.requireActual('react').useEffect(() => {
+      mockIsKeptAwake = true;
+      return () => (mockIsKeptAwake = false);
+    }, []),
+}));
+
 async function renderCookMode(permissionStatus: PermissionStatus = 'granted') {
   const app = await renderRecipeDetail(FRITTATA, {
     configureDevice: ({ permissions }) => (permissions.statuses.notifications = permissionStatus),
@@ -31,6 +41,15 @@ function advanceClock(app: TestApp, minutes: number) {
 }
 
 describe('cook mode', () => {
+  it('keeps the screen awake until it closes', async () => {
+    await renderCookMode();
+    expect(mockIsKeptAwake).toBe(true);
+
+    await pressButton('Leave cook mode');
+
+    expect(mockIsKeptAwake).toBe(false);
+  });
+
   it('shows one step at a time', async () => {
     await renderCookMode();
 

@@ -7,14 +7,25 @@ import { Chip } from '@/components/chips/Chip';
 import { ChipGroup } from '@/components/chips/ChipGroup';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { SwitchRow } from '@/components/lists/SwitchRow';
+import type { IconName } from '@/components/media/Icon';
+import { Text } from '@/components/text/Text';
 import { useErrorSnackbar } from '@/features/errors/useErrorSnackbar';
 import { useSession } from '@/features/session/sessionContext';
+import { joinWords } from '@/format/words';
 import { toggleDraftItem, updateDraftItem } from '@/stores/pantry/pantryDraft';
+import type { Tone } from '@/theme/colors';
+
+function getChipStyle(item: FoodReference): { tone?: Tone; icon?: IconName } {
+  if (!item.foodId) return { icon: 'help-circle-outline' };
+  if (canMarkGlutenFree(item) && !item.isGlutenFree) return { tone: 'warning', icon: 'barley' };
+  return { tone: 'neutral' };
+}
 
 export function PantryItems({ items }: { items: FoodReference[] }): ReactNode {
   const session = useSession();
   const showError = useErrorSnackbar();
   const markableItems = items.filter(canMarkGlutenFree);
+  const unknownNames = items.filter(({ foodId }) => !foodId).map(({ name }) => `“${name}”`);
 
   return (
     <>
@@ -23,11 +34,16 @@ export function PantryItems({ items }: { items: FoodReference[] }): ReactNode {
           <Chip
             key={getPantryItemKey(item)}
             label={upperFirst(item.name)}
-            tone={markableItems.includes(item) && !item.isGlutenFree ? 'warning' : 'neutral'}
+            {...getChipStyle(item)}
             onRemove={() => toggleDraftItem(session, item).catch(showError)}
           />
         ))}
       </ChipGroup>
+      {unknownNames.length > 0 && (
+        <Text variant="detail" color="mutedText">
+          We don’t know {joinWords(unknownNames)}. Try another name, with commas between foods.
+        </Text>
+      )}
       {markableItems.length > 0 && (
         <ListGroup>
           {markableItems.map((item) => (

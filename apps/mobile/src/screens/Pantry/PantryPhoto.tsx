@@ -14,12 +14,19 @@ import { usePhotoRecognition } from './usePhotoRecognition';
 const PHOTO_ASPECT_RATIO = 16 / 9;
 
 export function PantryPhoto({ draft }: { draft: PantryDraft }): ReactNode {
-  const { photoKey, recognizedCount } = draft;
+  const { photoKey, recognizedCount, items } = draft;
   const { recognizePhoto, isPending, error } = usePhotoRecognition();
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
 
-  if (photoKey === null)
-    return <PhotoPrompt onPhotoAdded={recognizePhoto} isDisabled={isPending} />;
+  if (photoKey === null) {
+    return (
+      <PhotoPrompt
+        onPhotoAdded={recognizePhoto}
+        isDisabled={isPending}
+        isCompact={items.length > 0}
+      />
+    );
+  }
 
   return (
     <>

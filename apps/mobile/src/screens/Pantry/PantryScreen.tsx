@@ -1,5 +1,5 @@
 import { parsePantryText } from '@platesift/domain/recipes';
-import { type FoodReference, MAX_FOOD_NAME_LENGTH } from '@platesift/domain/records';
+import { MAX_FOOD_NAME_LENGTH } from '@platesift/domain/records';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Button } from '@/components/buttons/Button';
 import { useSnackbar } from '@/components/feedback/SnackbarProvider';
@@ -10,6 +10,7 @@ import { useErrorSnackbar } from '@/features/errors/useErrorSnackbar';
 import { FoodAutocomplete } from '@/features/foods/FoodAutocomplete';
 import { RemainingCallsNotice } from '@/features/paywall/RemainingCallsNotice';
 import { RecipeFilterChips } from '@/features/recipes/RecipeFilterChips';
+import { SuggestionsSheet } from '@/features/recipes/SuggestionsSheet';
 import { useSession } from '@/features/session/sessionContext';
 import { useProfile } from '@/features/session/useRecords';
 import { useStoredValue } from '@/features/session/useStoredValue';
@@ -17,10 +18,11 @@ import type { StackScreenProps } from '@/navigation/routes';
 import { addDraftItems, clearSubmittedDraft, PANTRY_DRAFT } from '@/stores/pantry/pantryDraft';
 import { generateSuggestions } from '@/stores/recipes/suggestions';
 import { ClearDraftButton } from './ClearDraftButton';
-import { NearestRecipesSheet } from './NearestRecipesSheet';
 import { PantryItems } from './PantryItems';
 import { PantryPhoto } from './PantryPhoto';
+import { PreviousSuggestionsRow } from './PreviousSuggestionsRow';
 import { QuickAddChips } from './QuickAddChips';
+import { splitTypedFood } from './splitTypedFood';
 import { StaplesRow } from './StaplesRow';
 
 const NO_SUGGESTIONS_MESSAGE = 'No recipe fits your filters and avoid list. Try fewer filters.';
@@ -33,19 +35,17 @@ export function PantryScreen({ navigation }: StackScreenProps<'Pantry'>): ReactN
   const showError = useErrorSnackbar();
   const [typedText, setTypedText] = useState('');
   const [autocompleteKey, setAutocompleteKey] = useState(0);
-  const [isNearestSheetOpen, setIsNearestSheetOpen] = useState(false);
-  const hasTypedItems = typedText.trim() !== '' && typedText.length <= MAX_FOOD_NAME_LENGTH;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isDraftEmpty = draft.photoKey === null && draft.items.length === 0;
+  const hasTypedItems =
+    typedText.trim() !== '' &&
+    typedText.split(',').every(({ length }) => length <= MAX_FOOD_NAME_LENGTH);
 
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => clearSubmittedDraft(session).catch(showError)),
     [navigation, session, showError],
   );
-
-  /** An unrecognized name may be a list, such as "eggs, ham". */
-  function addFood(food: FoodReference): Promise<void> {
-    return addDraftItems(session, food.foodId ? [food] : parsePantryText(food.name));
-  }
 
   async function addTypedItems(): Promise<void> {
     await addDraftItems(session, parsePantryText(typedText));
@@ -58,7 +58,7 @@ export function PantryScreen({ navigation }: StackScreenProps<'Pantry'>): ReactN
     if (hasTypedItems) await addTypedItems();
     const [suggestion] = await generateSuggestions(session, profile);
     if (!suggestion) showSnackbar({ status: 'error', message: NO_SUGGESTIONS_MESSAGE });
-    else if (!suggestion.isCloseMatch) setIsNearestSheetOpen(true);
+    else if (!suggestion.isCloseMatch) setIsSheetOpen(true);
     else navigation.navigate('RecipeSuggestion', { recipeId: suggestion.recipeId });
   });
 
@@ -66,7 +66,7 @@ export function PantryScreen({ navigation }: StackScreenProps<'Pantry'>): ReactN
     <Screen
       title="What you have"
       onBack={navigation.goBack}
-      rightAction={(draft.photoKey !== null || draft.items.length > 0) && <ClearDraftButton />}
+      rightAction={!isDraftEmpty && <ClearDraftButton />}
       footer={
         <>
           <QuickAddChips items={draft.items} />
@@ -88,15 +88,16 @@ export function PantryScreen({ navigation }: StackScreenProps<'Pantry'>): ReactN
         placeholder="Type an ingredient, or a list"
         ingredientsOnly
         addedFoods={draft.items}
-        onAdd={addFood}
+        onAdd={(food) => addDraftItems(session, splitTypedFood(food))}
         onChangeText={setTypedText}
       />
       {draft.items.length > 0 && <PantryItems items={draft.items} />}
+      {isDraftEmpty && <PreviousSuggestionsRow onPress={() => setIsSheetOpen(true)} />}
       <SectionHeading title="Kind of meal" />
       <RecipeFilterChips />
       <StaplesRow />
       <RemainingCallsNotice />
-      {isNearestSheetOpen && <NearestRecipesSheet onClose={() => setIsNearestSheetOpen(false)} />}
+      {isSheetOpen && <SuggestionsSheet onClose={() => setIsSheetOpen(false)} />}
     </Screen>
   );
 }

@@ -12,15 +12,39 @@ import type { PhotoSource } from '@/services/photoPicker';
 interface PhotoPromptProps {
   onPhotoAdded: (photoKey: string) => void;
   isDisabled: boolean;
+  /** Shows only the buttons, which leaves room for the item chips. */
+  isCompact: boolean;
 }
 
-export function PhotoPrompt({ onPhotoAdded, isDisabled }: PhotoPromptProps): ReactNode {
+export function PhotoPrompt({ onPhotoAdded, isDisabled, isCompact }: PhotoPromptProps): ReactNode {
   const pickPhoto = usePickPhoto();
 
   const [addPhoto] = useAsyncAction(async (source: PhotoSource) => {
     const photoKey = await pickPhoto(source);
     if (photoKey !== null) onPhotoAdded(photoKey);
   });
+
+  const buttons = (
+    <Row gap="sm">
+      <Column isFlexible>
+        <Button
+          label="Take a photo"
+          icon="camera-outline"
+          variant={isCompact ? 'secondary' : 'primary'}
+          isCompact
+          isDisabled={isDisabled}
+          onPress={() => addPhoto('camera')}
+        />
+      </Column>
+      <IconButton
+        icon="image-outline"
+        accessibilityLabel="Choose from library"
+        isDisabled={isDisabled}
+        onPress={() => addPhoto('library')}
+      />
+    </Row>
+  );
+  if (isCompact) return buttons;
 
   return (
     <Card>
@@ -30,23 +54,7 @@ export function PhotoPrompt({ onPhotoAdded, isDisabled }: PhotoPromptProps): Rea
         title="Start with a photo"
         subtitle="We spot what we can, and you add the rest. Typing is always free."
       />
-      <Row gap="sm">
-        <Column isFlexible>
-          <Button
-            label="Take a photo"
-            icon="camera-outline"
-            isCompact
-            isDisabled={isDisabled}
-            onPress={() => addPhoto('camera')}
-          />
-        </Column>
-        <IconButton
-          icon="image-outline"
-          accessibilityLabel="Choose from library"
-          isDisabled={isDisabled}
-          onPress={() => addPhoto('library')}
-        />
-      </Row>
+      {buttons}
     </Card>
   );
 }

@@ -19,8 +19,8 @@ import {
 import { useTheme } from '@/theme/ThemeProvider';
 import { GUTTER, spacing } from '@/theme/tokens';
 
-/** Gives two rows on a small phone and three on a large one. */
-const WINDOW_HEIGHT_PER_ROW = 270;
+/** Gives one row on the smallest phones and two on the others. */
+const WINDOW_HEIGHT_PER_ROW = 330;
 
 /** Toggles for the previous and the common items. They keep their positions between presses. */
 export function QuickAddChips({ items }: { items: FoodReference[] }): ReactNode {

@@ -16,6 +16,7 @@ import { FoodAutocomplete } from '@/features/foods/FoodAutocomplete';
 import { usePreference } from '@/features/session/usePreference';
 import { formatCount } from '@/format/words';
 import { PANTRY_STAPLES } from '@/stores/pantry/pantryDraft';
+import { splitTypedFood } from './splitTypedFood';
 
 export function StaplesRow(): ReactNode {
   const [storedStaples, setStaples] = usePreference(PANTRY_STAPLES);
@@ -53,7 +54,7 @@ export function StaplesRow(): ReactNode {
           placeholder="Add a staple"
           ingredientsOnly
           addedFoods={staples}
-          onAdd={(food) => setStaples(addPantryItems(staples, [food]))}
+          onAdd={(food) => setStaples(addPantryItems(staples, splitTypedFood(food)))}
         />
       </Sheet>
     </>

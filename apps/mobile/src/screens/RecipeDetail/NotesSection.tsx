@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/layout/Card';
+import { ListGroup } from '@/components/lists/ListGroup';
+import { ListRow } from '@/components/lists/ListRow';
 import { SectionHeading } from '@/components/text/SectionHeading';
 import { Text } from '@/components/text/Text';
 import type { StoredRecipe } from '@/features/recipes/useRecipe';
@@ -7,24 +9,28 @@ import { useAppNavigation } from '@/navigation/routes';
 
 export function NotesSection({ recipe }: { recipe: StoredRecipe }): ReactNode {
   const navigation = useAppNavigation();
-  const hasNotes = recipe.notes !== '';
+
+  function openEditor(): void {
+    navigation.navigate('RecipeEditor', { recipeId: recipe.id, isNotesOnly: true });
+  }
+
+  if (recipe.notes === '') {
+    return (
+      <ListGroup>
+        <ListRow icon="pencil-outline" title="Add a note or photo" onPress={openEditor} />
+      </ListGroup>
+    );
+  }
 
   return (
     <>
       <SectionHeading
         title="Your notes"
-        action={{
-          label: hasNotes ? 'Edit notes or photo' : 'Add a note or photo',
-          icon: 'pencil-outline',
-          onPress: () =>
-            navigation.navigate('RecipeEditor', { recipeId: recipe.id, isNotesOnly: true }),
-        }}
+        action={{ label: 'Edit notes or photo', icon: 'pencil-outline', onPress: openEditor }}
       />
-      {hasNotes && (
-        <Card>
-          <Text selectable>{recipe.notes}</Text>
-        </Card>
-      )}
+      <Card>
+        <Text selectable>{recipe.notes}</Text>
+      </Card>
     </>
   );
 }

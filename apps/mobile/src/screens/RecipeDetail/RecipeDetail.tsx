@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Button } from '@/components/buttons/Button';
+import { type Action, Button } from '@/components/buttons/Button';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { IconButton } from '@/components/buttons/IconButton';
 import { Screen } from '@/components/layout/Screen';
@@ -20,7 +20,7 @@ import { SyncErrorNotice } from './SyncErrorNotice';
 interface RecipeDetailProps {
   recipe: StoredRecipe;
   /** Shown above the title. */
-  overline?: string;
+  overlineAction?: Action;
   description?: string;
   headerAction?: ReactNode;
   /** Shown beside "Start cooking". */
@@ -30,7 +30,7 @@ interface RecipeDetailProps {
 
 export function RecipeDetail({
   recipe,
-  overline,
+  overlineAction,
   description,
   headerAction,
   footerAction,
@@ -79,7 +79,7 @@ export function RecipeDetail({
     >
       <RecipeHeader
         recipe={recipe}
-        overline={overline}
+        overlineAction={overlineAction}
         description={description}
         servings={servings}
         onServingsChange={setSelectedServings}
@@ -87,8 +87,8 @@ export function RecipeDetail({
       {recipe.syncErrorCode && <SyncErrorNotice code={recipe.syncErrorCode} />}
       <IngredientsSection recipe={recipe} servings={servings} />
       <MethodSection recipe={recipe} />
-      <NotesSection recipe={recipe} />
       <ServingMacros recipe={recipe} />
+      <NotesSection recipe={recipe} />
       <CookedButton recipe={recipe} variant="secondary" />
       <Disclaimer>
         Always check the packaging. This is information only, not medical advice.

@@ -2,6 +2,8 @@ import { formatMinutes } from '@platesift/domain/recipes';
 import { MAX_RECIPE_SERVINGS } from '@platesift/domain/records';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Action } from '@/components/buttons/Button';
+import { InlineButton } from '@/components/buttons/InlineButton';
 import { Chip } from '@/components/chips/Chip';
 import { ChipGroup } from '@/components/chips/ChipGroup';
 import { Stepper } from '@/components/forms/Stepper';
@@ -13,11 +15,14 @@ import { StoredPhoto } from '@/features/photos/StoredPhoto';
 import { getCategoryIcon } from '@/features/recipes/categoryIcons';
 import type { StoredRecipe } from '@/features/recipes/useRecipe';
 import { formatCount } from '@/format/words';
+import { spacing } from '@/theme/tokens';
 import { CookedHistory } from './CookedHistory';
+
+const MAX_HEADLINE_LENGTH = 30;
 
 interface RecipeHeaderProps {
   recipe: StoredRecipe;
-  overline?: string;
+  overlineAction?: Action;
   description?: string;
   servings: number;
   onServingsChange: (servings: number) => void;
@@ -25,7 +30,7 @@ interface RecipeHeaderProps {
 
 export function RecipeHeader({
   recipe,
-  overline,
+  overlineAction,
   description,
   servings,
   onServingsChange,
@@ -44,12 +49,12 @@ export function RecipeHeader({
       <Row>
         {photoKey === null && <IconTile {...getCategoryIcon(recipe)} size={72} />}
         <Column gap="none" isFlexible>
-          {overline ? (
-            <Text variant="labelStrong" color="primary">
-              {overline}
-            </Text>
-          ) : null}
-          <Text variant="headline" role="heading">
+          {overlineAction && (
+            <Column style={styles.overline}>
+              <InlineButton {...overlineAction} />
+            </Column>
+          )}
+          <Text variant={title.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'} role="heading">
             {title}
           </Text>
         </Column>
@@ -77,4 +82,6 @@ export function RecipeHeader({
 
 const styles = StyleSheet.create({
   photo: { aspectRatio: 16 / 9 },
+  // Only the button's text takes up height, and its touch target overlaps the title.
+  overline: { marginVertical: -spacing.sm, zIndex: 1 },
 });

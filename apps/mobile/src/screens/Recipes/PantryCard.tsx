@@ -4,12 +4,14 @@ import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
 import { Icon } from '@/components/media/Icon';
 import { Text } from '@/components/text/Text';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useAppNavigation } from '@/navigation/routes';
 
 const TITLE = 'Cook with what you have';
 
 export function PantryCard(): ReactNode {
   const navigation = useAppNavigation();
+  const isShortWindow = useIsShortWindow();
 
   return (
     <Card
@@ -25,10 +27,10 @@ export function PantryCard(): ReactNode {
             {TITLE}
           </Text>
           <Text variant="detail" color="onTone">
-            Photograph your fridge or pantry
+            {isShortWindow ? 'Photograph your fridge' : 'Photograph your fridge or pantry'}
           </Text>
         </Column>
-        <Icon name="chevron-right" size={20} color="onTone" />
+        {!isShortWindow && <Icon name="chevron-right" size={20} color="onTone" />}
       </Row>
     </Card>
   );

@@ -32,6 +32,8 @@ export function RecipeList({ recipes, header, emptyState, footer }: RecipeListPr
     <>
       <CardList
         data={recipes}
+        // FlashList does not call `renderItem` again when only an item's index changes.
+        extraData={recipes}
         numColumns={isGrid ? 2 : 1}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={header}

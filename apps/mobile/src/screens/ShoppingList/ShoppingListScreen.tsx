@@ -90,7 +90,7 @@ export function ShoppingListScreen({ navigation }: StackScreenProps<'ShoppingLis
                   subtitle={item.isChecked ? undefined : (item.recipeTitle ?? undefined)}
                   value={item.qty}
                   isChecked={item.isChecked}
-                  onPress={() => toggleShoppingItem(session, item.id).catch(showError)}
+                  onPress={() => toggleShoppingItem(session, item).catch(showError)}
                 />
               </ListGroup>
             </SwipeRow>

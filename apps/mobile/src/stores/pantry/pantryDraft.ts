@@ -1,4 +1,4 @@
-import { addPantryItems, getPantryItemKey } from '@platesift/domain/recipes';
+import { addPantryItems, getDefaultStaples, getPantryItemKey } from '@platesift/domain/recipes';
 import { type FoodReference, foodReferenceSchema, idSchema } from '@platesift/domain/records';
 import { isEqual, xorBy } from 'es-toolkit';
 import { z } from 'zod';
@@ -33,6 +33,10 @@ export const PANTRY_STAPLES: StoredValueDefinition<FoodReference[] | null> = {
   schema: z.array(foodReferenceSchema).nullable(),
   defaultValue: null,
 };
+
+export function getStaples({ values }: Session): FoodReference[] {
+  return values.getValue(PANTRY_STAPLES) ?? getDefaultStaples();
+}
 
 function updateDraft(
   { values }: Session,

@@ -5,17 +5,24 @@ import {
   createRecipeFields,
   getCookedMealFields,
   hasUserContent,
+  isStaple,
   type RecipeContent,
   type RecipeFinding,
   toggleIngredient,
 } from '@platesift/domain/recipes';
-import type { DietSettings, RecipeFields } from '@platesift/domain/records';
+import type {
+  DietSettings,
+  FoodReference,
+  RecipeFields,
+  RecipeIngredient,
+} from '@platesift/domain/records';
 import { FREE_SAVED_RECIPE_LIMIT } from '@platesift/domain/tiers';
 import { omit } from 'es-toolkit';
 import type { Session } from '../../runtime/session';
 import type { LocalRecord } from '../localRecord';
+import { getStaples } from '../pantry/pantryDraft';
 import { getEntitlement } from '../subscription/entitlement';
-import { findSuggestionDraft, setSuggestionDraft, SUGGESTION_BATCH } from './suggestions';
+import { deleteSuggestionDraft, setSuggestionDraft, SUGGESTION_BATCH } from './suggestionBatch';
 
 export interface RecipeEdit {
   /** Absent for a new recipe. */
@@ -30,12 +37,18 @@ function getRecords(session: Session): ReadonlyMap<string, LocalRecord<'recipes'
 
 function findDraft(session: Session, recipeId: string): RecipeFields | undefined {
   if (getRecords(session).has(recipeId)) return undefined;
-  return findSuggestionDraft(session.values.getValue(SUGGESTION_BATCH), recipeId);
+  return session.values.getValue(SUGGESTION_BATCH).draftById[recipeId];
 }
 
 /** Returns the record or the unsaved suggestion that has `recipeId`. */
 export function findRecipe(session: Session, recipeId: string): RecipeFields | undefined {
   return getRecords(session).get(recipeId) ?? findDraft(session, recipeId);
+}
+
+/** Returns the records and the unsaved suggestions, by id. */
+export function getRecipesById(session: Session): Map<string, RecipeFields> {
+  const { draftById } = session.values.getValue(SUGGESTION_BATCH);
+  return new Map([...Object.entries(draftById), ...getRecords(session)]);
 }
 
 /** True when saving `recipeId`, or a new recipe without it, would pass the free tier's limit. */
@@ -46,7 +59,7 @@ export function exceedsRecipeLimit(session: Session, recipeId?: string): boolean
   return !isAlreadySaved && savedRecipes.length >= FREE_SAVED_RECIPE_LIMIT;
 }
 
-function updateRecipe(
+export function updateRecipe(
   session: Session,
   recipeId: string,
   getChangedFields: (current: RecipeFields) => Partial<RecipeFields>,
@@ -68,7 +81,22 @@ export async function saveRecipe(
 
   const createdAt = session.clock.getNowMs();
   await session.records.createRecord('recipes', { ...draft, ...fields, createdAt }, recipeId);
-  await setSuggestionDraft(session, recipeId, null);
+  // A tombstone is permanent, so the draft must not be saved again after the record's deletion.
+  await deleteSuggestionDraft(session, recipeId);
+}
+
+/** Sets `have` on each staple in `content` that `previous` does not list. */
+function markAddedStaples(
+  content: RecipeContent,
+  previous: RecipeContent | undefined,
+  staples: FoodReference[],
+): RecipeIngredient[] {
+  const previousNames = new Set(previous?.ingredients.map(({ name }) => name));
+  return content.ingredients.map((ingredient) =>
+    !previousNames.has(ingredient.name) && isStaple(ingredient, staples)
+      ? { ...ingredient, have: true }
+      : ingredient,
+  );
 }
 
 /** Resolves to the recipe's id, which is new if another device deleted the edited recipe. */
@@ -78,8 +106,10 @@ export async function saveRecipeEdit(
   settings: DietSettings,
 ): Promise<string> {
   const nowMs = session.clock.getNowMs();
-  const fields = { ...createRecipeFields(content, { settings, nowMs }), photoKey };
-  if (recipeId === undefined || !findRecipe(session, recipeId)) {
+  const previous = recipeId === undefined ? undefined : findRecipe(session, recipeId);
+  const ingredients = markAddedStaples(content, previous, getStaples(session));
+  const fields = { ...createRecipeFields(content, { settings, nowMs }), ingredients, photoKey };
+  if (recipeId === undefined || !previous) {
     return session.records.createRecord('recipes', fields);
   }
   await saveRecipe(session, recipeId, omit(fields, ['createdAt', 'sourcePhotoKey']));

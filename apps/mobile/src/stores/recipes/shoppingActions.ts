@@ -3,9 +3,12 @@ import type { ShoppingItem } from '@platesift/domain/records';
 import {
   addMissingIngredients,
   addShoppingLine,
+  markPurchasedIngredients,
   type ShoppingListChanges,
 } from '@platesift/domain/shopping';
+import { isEqual } from 'es-toolkit';
 import type { Session } from '../../runtime/session';
+import { getRecipesById, updateRecipe } from './recipeActions';
 
 /** Resolves to the number of items that were created or updated. */
 async function applyChanges(
@@ -28,8 +31,16 @@ export function addLineToShoppingList(session: Session, line: string): Promise<n
   return applyChanges(session, (items, nowMs) => addShoppingLine(items, line, nowMs));
 }
 
-export function toggleShoppingItem({ records }: Session, itemId: string): Promise<void> {
-  return records.updateRecord('shoppingItems', itemId, ({ isChecked }) => ({
-    isChecked: !isChecked,
-  }));
+/** Also updates `have` in the recipes that the item was added for. */
+export async function toggleShoppingItem(session: Session, item: ShoppingItem): Promise<void> {
+  const isChecked = !item.isChecked;
+  const toggledItem = { ...item, isChecked };
+  await session.records.updateRecord('shoppingItems', item.id, () => ({ isChecked }));
+
+  for (const [recipeId, recipe] of getRecipesById(session)) {
+    if (isEqual(markPurchasedIngredients(recipe, toggledItem), recipe.ingredients)) continue;
+    await updateRecipe(session, recipeId, (current) => ({
+      ingredients: markPurchasedIngredients(current, toggledItem),
+    }));
+  }
 }
