@@ -27,6 +27,7 @@ async function openSavedVenues(venues: Partial<SavedVenueFields>[], options?: Ap
     ...options,
   });
   await openTab('Places');
+  await screen.findAllByTestId('map-pin');
   await pressButton('Saved places');
 }
 
