@@ -100,7 +100,7 @@ function ThemedMapView({
           return (
             // Android redraws a marker's bitmap reliably only when the marker is mounted.
             <Marker
-              key={`${pin.id} ${isSelected}`}
+              key={`${pin.id} ${pin.tone} ${pin.isMinimized} ${isSelected}`}
               coordinate={{ latitude: pin.lat, longitude: pin.lon }}
               anchor={CENTER_ANCHOR}
               zIndex={getPinZIndex(pin, isSelected)}

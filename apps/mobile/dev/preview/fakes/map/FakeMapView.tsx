@@ -44,8 +44,8 @@ function MapContent({
   const isDraggingRef = useRef(false);
   useImperativeHandle(ref, () => ({ resetRegion: () => setVisibleRegion(region) }));
 
-  const visibleHeight = Math.max(layout.height - insets.top - insets.bottom, 1);
-  const pixelsPerMeter = Math.min(layout.width, visibleHeight) / (2 * visibleRegion.radiusMeters);
+  const visibleHeight = layout.height - insets.top - insets.bottom;
+  const pixelsPerMeter = Math.min(layout.width, layout.height) / (2 * visibleRegion.radiusMeters);
 
   function getPosition(point: Coordinates): { left: number; top: number } {
     const { x, y } = getOffsetMeters(visibleRegion, point);
