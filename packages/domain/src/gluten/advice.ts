@@ -8,6 +8,8 @@ const NOT_AVOIDING = 'You are not avoiding gluten, so this is for information on
 const CHECK_WHOLE_LIST = 'Read the whole list on the packet before you eat this.';
 const DERIVATIVE_ADVICE =
   'These ingredients are generally considered suitable for a gluten-free diet.';
+const OATS_SETTING =
+  'Oats are flagged unless they are labelled gluten-free and you accept them in your profile.';
 const CHECK_CLAIM = 'Recipes change, so check for the claim each time you buy it.';
 
 const ADVICE: Record<Situation, Partial<Record<Audience, string>>> = {
@@ -31,8 +33,8 @@ const ADVICE: Record<Situation, Partial<Record<Audience, string>>> = {
     none: NOT_AVOIDING,
   },
   oats: {
-    celiac: 'Choose only oats labelled gluten-free, and ask your dietitian whether they suit you.',
-    strict: 'On a strict diet, choose only oats labelled gluten-free.',
+    celiac: `Ask your dietitian whether oats suit you. ${OATS_SETTING}`,
+    strict: OATS_SETTING,
     reducing: 'Only the oats are flagged. They may matter less when you are cutting down.',
     none: NOT_AVOIDING,
   },

@@ -1,4 +1,4 @@
-import { parseItems, parseSections } from '../labels';
+import { detectTokenLanguage, parseItems, parseSections } from '../labels';
 import { DEFAULT_DIET_SETTINGS, type DietSettings } from '../records';
 import { classifySection } from './classifySection';
 import { createFinding } from './findings';
@@ -18,12 +18,15 @@ export function assessIngredientName(
   name: string,
   { settings = DEFAULT_DIET_SETTINGS, isGlutenFree = false }: IngredientNameOptions = {},
 ): GlutenFinding | null {
+  const sections = parseSections(name);
   const context = {
+    text: name,
     hasProductClaim: isGlutenFree,
     eatsGlutenFreeOats: settings.eatsGlutenFreeOats,
-    ocrLanguage: null,
+    language: detectTokenLanguage(sections.flatMap(({ tokens }) => tokens)) ?? 'en',
+    isFromOcr: false,
   };
-  const classifications = parseSections(name)
+  const classifications = sections
     // A name has no packet text, but one copied from a scan can have an advisory.
     .map((section) =>
       section.kind === 'advisory' ? section : { ...section, kind: 'list' as const },

@@ -19,6 +19,7 @@ import type { TextRange } from '../text';
 import { isProductClaim } from './claims';
 import { type ClassifiedRange, classifySection } from './classifySection';
 import { createFinding } from './findings';
+import { findTypingErrors } from './misspellings';
 import { createNotes } from './notes';
 import { getSeverityRank, getVerdict } from './outcomes';
 import type { GlutenFlag, LabelAssessment } from './types';
@@ -80,9 +81,11 @@ export function assessLabelText(text: string, options: LabelOptions = {}): Label
       items.some((item) => isProductClaim(text, item, section)),
     );
   const context = {
+    text,
     hasProductClaim,
     eatsGlutenFreeOats: settings.eatsGlutenFreeOats,
-    ocrLanguage: source === 'typed' ? null : (language ?? 'en'),
+    language: language ?? 'en',
+    isFromOcr: source !== 'typed',
   };
   const classifiedRanges = parsedSections
     .flatMap(({ section, items }) => classifySection(section, items, context))
@@ -95,7 +98,11 @@ export function assessLabelText(text: string, options: LabelOptions = {}): Label
   const flagged = limitFlags(
     createFlags(text, classifiedRanges, ingredientRanges, hasProductClaim),
   );
-  const incompleteCause = options.incompleteCause ?? findUnreadableCause(sections);
+  const typingErrors = context.isFromOcr ? [] : findTypingErrors(text, sections, context.language);
+  const incompleteCause =
+    options.incompleteCause ??
+    findUnreadableCause(sections) ??
+    (typingErrors.length > 0 ? 'misspelled_term' : null);
   const outcome = selectOutcome(flagged, incompleteCause === null, hasProductClaim);
   return {
     outcome,
@@ -103,7 +110,7 @@ export function assessLabelText(text: string, options: LabelOptions = {}): Label
     incompleteCause,
     ingredients: ingredientRanges.map((range) => getDisplayText(text, range)),
     flagged,
-    notes: createNotes(text, tokens),
+    notes: [...typingErrors, ...createNotes(text, tokens)],
     hasGlutenFreeClaim: hasProductClaim,
     language,
   };

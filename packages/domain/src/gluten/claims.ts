@@ -4,6 +4,7 @@ import {
   hasAnyRole,
   hasRole,
   isFood,
+  isUnknownWord,
   type Item,
   type Role,
   type Section,
@@ -14,8 +15,10 @@ import {
 const MAX_CLAIM_DISTANCE = 5;
 const MAX_FOOTNOTE_MARK_LENGTH = 8;
 
-/** With one of these, a claim describes the factory, the ingredients or another product. */
-const OTHER_SUBJECT_ROLES: Role[] = [...ADVISORY_ROLES, 'heading', 'serving', 'otherProduct'];
+/** With one of these, a claim describes the factory, the ingredients or another product, or is uncertain. */
+const RESTRICTING_ROLES: Role[] = [...ADVISORY_ROLES, 'heading', 'serving', 'claimRestriction'];
+
+const NEGATIVE_ANSWER_PATTERN = /^\s*[:?=–—-]\s*(no|non|nein|nee|false)[ \t]*([.,;\r\n]|$)/i;
 
 function isClaimToken(token: Token, section: Section): boolean {
   return hasRole(token, 'claim') || (hasRole(token, 'gluten') && section.negatedTokens.has(token));
@@ -29,16 +32,29 @@ function hasOtherFood(item: Item, section: Section): boolean {
   return item.tokens.some((token) => isFood(token) && !section.negatedTokens.has(token));
 }
 
+function mayNameIngredient(token: Token): boolean {
+  return isUnknownWord(token) || hasAnyRole(token, ['descriptor', 'modifier']);
+}
+
+/** True for "gluten-free tamari" and, in a list, for "gluten-free mix" and "binder (gluten-free)". */
+function describesIngredient(item: Item, section: Section): boolean {
+  const parentTokens = item.parent?.tokens.slice(-MAX_CLAIM_DISTANCE) ?? [];
+  return (
+    hasOtherFood(item, section) ||
+    parentTokens.some(isFood) ||
+    (section.kind === 'list' && [...parentTokens, ...item.tokens].some(mayNameIngredient))
+  );
+}
+
 /** True for "not gluten-free", "we cannot guarantee that it is gluten-free" and "Gluten-free: no". */
-export function hasDeniedClaim(item: Item, section: Section): boolean {
+export function hasDeniedClaim(text: string, item: Item, section: Section): boolean {
   const hasClaim = item.tokens.some(
     (token) => isClaimToken(token, section) || isWheatFreeToken(token, section),
   );
-  if (!hasClaim) return false;
-  const answer = item.children[0]?.tokens ?? [];
   return (
-    (answer.length === 1 && hasRole(answer[0], 'negator')) ||
-    item.tokens.some((token) => hasRole(token, 'denial'))
+    hasClaim &&
+    (item.tokens.some((token) => hasRole(token, 'denial')) ||
+      NEGATIVE_ANSWER_PATTERN.test(text.slice(item.end)))
   );
 }
 
@@ -86,12 +102,11 @@ function isFootnote(text: string, item: Item): boolean {
 export function isProductClaim(text: string, item: Item, section: Section): boolean {
   const claimIndex = item.tokens.findIndex((token) => isClaimToken(token, section));
   if (claimIndex < 0 || hasRole(item.tokens[claimIndex - 1], 'preposition')) return false;
-  if (section.kind === 'serving' || hasDeniedClaim(item, section)) return false;
+  const isQuestion = section.tokens.at(-1)?.text === '?';
+  if (section.kind === 'serving' || isQuestion || hasDeniedClaim(text, item, section)) return false;
   // A nutrition table's "Gluten Nil" row has no punctuation to separate it from the next row.
   if (hasRole(item.tokens[claimIndex], 'nutrition')) return true;
-  if (item.tokens.some((token) => hasAnyRole(token, OTHER_SUBJECT_ROLES))) return false;
+  if (item.tokens.some((token) => hasAnyRole(token, RESTRICTING_ROLES))) return false;
   if (section.isTitle && !item.parent) return true;
-
-  const describesParent = item.parent?.tokens.slice(-MAX_CLAIM_DISTANCE).some(isFood) ?? false;
-  return !describesParent && !hasOtherFood(item, section) && !isFootnote(text, item);
+  return !describesIngredient(item, section) && !isFootnote(text, item);
 }

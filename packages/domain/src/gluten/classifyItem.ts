@@ -3,6 +3,7 @@ import {
   hasAnyRole,
   hasRole,
   IMPLIED_SOURCE_ROLES,
+  isHomograph,
   type Item,
   type Language,
   type Section,
@@ -12,17 +13,18 @@ import type { TextRange } from '../text';
 import { getIngredientClaim, hasDeniedClaim } from './claims';
 import { isProcessedDerivative, isWheatStarch } from './derivatives';
 import { classifyImpliedSource } from './impliedSources';
-import { classifyMisreading } from './misreadings';
+import { classifyMisreading } from './misspellings';
 import { type Classification, GRAINS } from './types';
 
 export interface ItemContext {
+  text: string;
   section: Section;
   hasProductClaim: boolean;
   eatsGlutenFreeOats: boolean;
-  /** False where "pasta" or "biscuit" is the product's name or marketing, not an ingredient. */
-  includesImpliedSources: boolean;
-  /** The language whose misread terms are detected, or null for text that OCR did not produce. */
-  ocrLanguage: Language | null;
+  /** Before this token, "pasta" or "biscuit" is the product's name or marketing. */
+  firstIngredientIndex: number;
+  language: Language;
+  isFromOcr: boolean;
 }
 
 export interface ClassifiedTerm extends Classification {
@@ -58,13 +60,13 @@ function classifyToken(
   item: Item,
   context: ItemContext,
 ): Classification | null {
-  if (context.section.negatedTokens.has(token)) return null;
+  if (context.section.negatedTokens.has(token) || isHomograph(token, context.language)) return null;
   if (hasRole(token, 'glutenWarning')) return GLUTEN_WARNING;
   if (hasAnyRole(token, GRAIN_ROLES)) return classifyGrain(item, index, context);
-  if (!context.includesImpliedSources) return null;
+  if (index < context.firstIngredientIndex) return null;
   if (hasAnyRole(token, IMPLIED_SOURCE_ROLES)) return classifyFood(item, index, context);
-  const { ocrLanguage } = context;
-  return ocrLanguage && classifyMisreading(token, item.tokens[index + 1], ocrLanguage);
+  if (!context.isFromOcr) return null;
+  return classifyMisreading(token, item.tokens[index + 1], context.language);
 }
 
 /** Returns every gluten finding in one item, as if the item were an ingredient. */
@@ -73,6 +75,7 @@ export function classifyItem(item: Item, context: ItemContext): ClassifiedTerm[]
     const classification = classifyToken(token, index, item, context);
     return classification ? [{ ...classification, range: token }] : [];
   });
-  if (hasDeniedClaim(item, context.section)) terms.push({ ...GLUTEN_WARNING, range: item });
+  if (hasDeniedClaim(context.text, item, context.section))
+    terms.push({ ...GLUTEN_WARNING, range: item });
   return terms;
 }

@@ -5,7 +5,7 @@ import { type ClassifiedTerm, classifyItem, type ItemContext } from './classifyI
 import type { Classification, FindingKind } from './types';
 import { hasUnreadableAllergens } from './unreadableAllergens';
 
-type LabelContext = Omit<ItemContext, 'section' | 'includesImpliedSources'>;
+type LabelContext = Omit<ItemContext, 'section' | 'firstIngredientIndex'>;
 
 export interface ClassifiedRange {
   highlightRange: TextRange;
@@ -23,9 +23,24 @@ const MAX_QUOTED_PARENT_LENGTH = 80;
 /** The kinds that keep their meaning inside an advisory. */
 const STATEMENT_KINDS: FindingKind[] = ['gluten_warning', 'misreading'];
 
-/** In packet text, "biscuit" is an ingredient only between commas, with no prose beside it. */
-function isEnumerated(item: Item, index: number, items: Item[]): boolean {
-  return items.length > 2 && index > 0 && !item.tokens.some(isProse);
+/** In packet text, "flour" is an ingredient only between commas or after a cue like "made with". */
+function findFirstIngredientIndex(
+  { tokens }: Item,
+  isEnumerated: boolean,
+  section: Section,
+): number {
+  if (section.kind !== 'packaging' && section.kind !== 'serving') return 0;
+  if (isEnumerated && !tokens.some(isProse)) return 0;
+  const cueIndex = tokens.findIndex((token) => hasRole(token, 'inclusion'));
+  return cueIndex < 0 || section.isTitle || section.kind === 'serving' ? Infinity : cueIndex;
+}
+
+/** True for "not suitable for vegans or coeliacs". */
+function warnsCeliacs({ tokens }: Section): boolean {
+  return (
+    tokens.some((token) => hasRole(token, 'celiac')) &&
+    tokens.some((token) => hasRole(token, 'denial'))
+  );
 }
 
 /** "Including cereals containing gluten" names gluten, except in "see ingredients in bold". */
@@ -73,8 +88,10 @@ function createStatementRange(section: Section, terms: Classification[]): Classi
   const classifications = named.map(
     section.kind === 'advisory' ? convertToAdvisory : convertToDeclaration,
   );
-  if (hasUnreadableAllergens(section))
+  if (warnsCeliacs(section)) classifications.push({ kind: 'gluten_warning', grain: null });
+  if (hasUnreadableAllergens(section)) {
     classifications.push({ kind: 'unreadable_advisory', grain: null });
+  }
   return { highlightRange: section, ingredientRange: section, classifications };
 }
 
@@ -87,12 +104,12 @@ export function classifySection(
   const { kind, tokens } = section;
   // OCR can interleave a serving suggestion with the column beside it, so its text is still read.
   const isServingSuggestion = kind === 'serving' && tokens.length <= MAX_SERVING_TOKEN_COUNT;
-  if (isServingSuggestion && context.ocrLanguage === null) return [];
+  if (isServingSuggestion && !context.isFromOcr) return [];
 
-  const isPacketText = kind === 'packaging' || kind === 'serving';
   function findTerms(item: Item, index: number): ClassifiedTerm[] {
-    const includesImpliedSources = !isPacketText || isEnumerated(item, index, items);
-    return classifyItem(item, { ...context, section, includesImpliedSources });
+    const isEnumerated = items.length > 2 && index > 0;
+    const firstIngredientIndex = findFirstIngredientIndex(item, isEnumerated, section);
+    return classifyItem(item, { ...context, section, firstIngredientIndex });
   }
 
   if (kind === 'advisory' || kind === 'declaration') {

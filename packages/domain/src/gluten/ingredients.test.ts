@@ -39,6 +39,17 @@ describe('gluten sources', () => {
   ])('finds the source in %j', expectOutcome('contains'));
 
   it.each([
+    'Hummus, pittas, olives',
+    'Tomates, lasagnes, bœuf',
+    'Azúcar, bizcochos, leche',
+    'Zucchero, cialde, cacao',
+    'Käsespätzle, Zwiebeln, Salz',
+    'Wasser, Brotwürfel, Salz',
+    'Kip, eiermie, prei',
+    'Suiker, moutsiroop, rijst',
+  ])('finds the inflected or compound source in %j', expectOutcome('contains'));
+
+  it.each([
     'Corn, sugar, bar-\nley extract',
     'Zucker, Wei - zenmehl, Salz',
     'Zucker, Hartwei-\nzengrieß, Salz',
@@ -47,6 +58,9 @@ describe('gluten sources', () => {
     'Water • RYE flour • salt',
     'Rice - flour - sugar',
     'Corn\nFlour\nSalt',
+    'Ingredients:\nCorn\nFlour\nSea salt.',
+    'Rice\nFlour\nChocolate 2,5% (sugar, cocoa)',
+    'Sugar, W H E A T, salt',
     'SUGAR FLOUR BUTTER SALT',
     'Sugar,wheat12%,salt',
     'Sugar, wheat¹, salt',
@@ -88,6 +102,9 @@ describe('similar terms', () => {
     'Farine de blé noir, eau',
     'Porc rôti, choux, sucre de canne roux',
     'Eau, graines de moutarde, vinaigre',
+    'Vinaigre de vin, moût cuit',
+    'Pomodori, un filo di olio, pepe in grani',
+    'Kamillebloemen, munt',
     'Semoule de maïs, farine de graines de caroube',
     'Buchweizenmehl, Reisvollkornmehl, Johannisbrotkernmehl',
     'Schweineschmalz, Trägerstoff: Maltodextrin, Kokos geraspelt',
@@ -150,6 +167,8 @@ describe('OCR misreadings', () => {
   const MISREAD_TEXTS = [
     'Sugar, whcat starch, salt',
     'Sugar, bar1ey, salt',
+    'Sugar, balrey, salt',
+    'Sugar, biscult, salt',
     'Sugar, rnalt extract, salt',
     'Rolled Cats, honey, salt',
     'Sugar, 0ats, salt',
@@ -171,5 +190,22 @@ describe('OCR misreadings', () => {
     const text = 'Whey, salt, parsley, barely ripe bananas, heat treated meat, maltol, goats milk';
 
     expect(assessLabelText(text, { source: 'ocr' }).flagged).toEqual([]);
+  });
+});
+
+describe('typing errors', () => {
+  it.each([
+    ['Sugar, wheta starch, salt', 'wheta'],
+    ['Rice, sugar, mlat extract', 'mlat'],
+    ['Chicken, breadcrums, oil', 'breadcrums'],
+    ['Rice, soy suace, sugar', 'soy suace'],
+    ['Zucker, Wiezenstärke, Salz', 'Wiezenstärke'],
+    ['Agua, tirgo, sal', 'tirgo'],
+  ])('leaves %j unknown and names %j', (text, expectedTerm) => {
+    expect(assessLabelText(text)).toMatchObject({
+      outcome: 'unreadable',
+      incompleteCause: 'misspelled_term',
+      notes: [{ term: expectedTerm }],
+    });
   });
 });

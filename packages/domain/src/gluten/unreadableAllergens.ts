@@ -24,6 +24,8 @@ function isUnreadableAdvisory(tokens: Token[]): boolean {
   return (
     lastToken?.text === ',' ||
     hasRole(lastToken, 'conjunction') ||
+    // "May contain nuts and other allergens".
+    hasRole(tokens.findLast(isWord), 'declaration') ||
     !subject.some((token) => hasAnyRole(token, ['food', 'audience'])) ||
     hasUnknownEntry(subject)
   );

@@ -1,4 +1,4 @@
-import { GRAIN_ROLES, IMPLIED_SOURCE_ROLES } from './roleGroups';
+import { SOURCE_ROLES } from './roleGroups';
 import { hasAnyRole, hasRole, isFood, isProse, isSeparator, isWord, type Token } from './tokens';
 import type { Role } from './vocabulary/types';
 
@@ -6,7 +6,6 @@ import type { Role } from './vocabulary/types';
 const MAX_SCOPE_TOKEN_COUNT = 32;
 const MAX_MEMBER_WORD_COUNT = 3;
 
-const SOURCE_ROLES = [...GRAIN_ROLES, ...IMPLIED_SOURCE_ROLES];
 const NEGATABLE_ROLES: Role[] = [...SOURCE_ROLES, 'allergen', 'nutrient'];
 
 function isConjunction(token: Token): boolean {

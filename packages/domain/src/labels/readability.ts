@@ -14,8 +14,12 @@ const AMBIGUOUS_HEADINGS = new Set(['ingredientes', 'ingrediente']);
 /** One ideograph, or two other non-Latin letters: a single one may be the Greek letter of "µg". */
 const NON_LATIN_WORD_PATTERN = /[\u4e00-\u9fff]|[^\d a-z]{2}/;
 
+function isNonLatinWord(token: Token): boolean {
+  return isWord(token) && NON_LATIN_WORD_PATTERN.test(token.text);
+}
+
 function isForeignWord(token: Token): boolean {
-  return hasRole(token, 'foreign') || (isWord(token) && NON_LATIN_WORD_PATTERN.test(token.text));
+  return hasRole(token, 'foreign') || isNonLatinWord(token);
 }
 
 /** True for the list in a supported language on a packet that may also have other languages. */
@@ -39,15 +43,18 @@ export function findUnreadableCause(sections: Section[]): IncompleteCause | null
   const words = sections.flatMap((section) => section.tokens.filter(isWord));
   if (words.some((word) => hasRole(word, 'foreignGrain'))) return 'unsupported_language';
   if (sections.some(isSelfContainedList)) return null;
-  if (words.filter(isForeignWord).length > MAX_FOREIGN_WORD_SHARE * words.length) {
+  const lists = sections.filter((section) => section.kind === 'list');
+  if (
+    words.filter(isForeignWord).length > MAX_FOREIGN_WORD_SHARE * words.length ||
+    lists.some(({ tokens }) => tokens.some(isNonLatinWord))
+  ) {
     return 'unsupported_language';
   }
   const candidateTokens = sections
     .filter(({ kind }) => kind === 'list' || kind === 'other')
     .flatMap((section) => section.tokens);
-  const hasList = sections.some((section) => section.kind === 'list');
   const isRecognized = getKnownWordShare(candidateTokens) >= MIN_KNOWN_WORD_SHARE;
-  return hasList && isRecognized ? null : 'no_ingredient_list';
+  return lists.length > 0 && isRecognized ? null : 'no_ingredient_list';
 }
 
 /** Each known word has one vote, shared between the languages that have it. */

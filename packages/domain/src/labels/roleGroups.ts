@@ -12,4 +12,6 @@ export const IMPLIED_SOURCE_ROLES: Role[] = [
   'unspecifiedSource',
 ];
 
+export const SOURCE_ROLES = [...GRAIN_ROLES, ...IMPLIED_SOURCE_ROLES];
+
 export const ADVISORY_ROLES: Role[] = ['advisory', 'advisoryContext'];

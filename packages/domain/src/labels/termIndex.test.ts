@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
 import { LEXICONS } from './lexicon';
-import { GRAIN_ROLES, IMPLIED_SOURCE_ROLES } from './roleGroups';
+import { SOURCE_ROLES } from './roleGroups';
 import { getTermIndex } from './termIndex';
 import { VOCABULARIES } from './vocabulary';
 import { LANGUAGES, type Role } from './vocabulary/types';
@@ -38,7 +38,7 @@ describe.each(LANGUAGES)('language %s', (language) => {
 it.each<[string, Role[], Role[]]>([
   [
     'a gluten source and gluten-free',
-    [...GRAIN_ROLES, ...IMPLIED_SOURCE_ROLES],
+    SOURCE_ROLES,
     ['glutenFreeCrop', 'similarFood', 'neutral', 'descriptor', 'prose'],
   ],
   ['a crop and a modifier', ['glutenFreeCrop'], ['modifier', 'connector']],

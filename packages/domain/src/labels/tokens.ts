@@ -1,5 +1,6 @@
 import type { TextRange, WordToken } from '../text';
 import { splitCompound } from './compounds';
+import { markSeparatingLineBreaks } from './lineBreaks';
 import { getTermIndex, type Term } from './termIndex';
 import type { Role } from './vocabulary/types';
 import { findWordTerm } from './wordLookup';
@@ -29,6 +30,7 @@ const PUNCTUATION_KINDS = new Map(
 );
 
 const CONJUNCTION_MARKS = '&+/';
+const SEPARATING_DASH_PATTERN = /\s-\s|[–—]/;
 
 /** Words whose full stop does not end a sentence. */
 const ABBREVIATIONS = new Set(['incl', 'inkl', 'vit', 'bzw', 'evtl', 'approx', 'ca', 'eg', 'st']);
@@ -99,11 +101,6 @@ function readPunctuation(text: string, gap: TextRange): Token[] {
   return tokens;
 }
 
-/** A spaced dash separates ingredients, and so does a line break in text without punctuation. */
-function getImplicitSeparatorPattern(text: string): RegExp {
-  return /[,;•·.]/.test(text) ? /\s-\s|[–—]/ : /\s-\s|[–—\n]/;
-}
-
 /** True for the last word of "gluten - free" and of "mono - and". */
 function continuesPreviousWord(word: WordToken): boolean {
   const roles = getTermIndex().terms.get(word.text)?.roles;
@@ -112,11 +109,12 @@ function continuesPreviousWord(word: WordToken): boolean {
 
 function splitIntoTokens(text: string): Token[] {
   const words = readLabelWords(text);
-  const separatorPattern = getImplicitSeparatorPattern(text);
+  const markedText = markSeparatingLineBreaks(text);
   let start = 0;
   const tokens = words.flatMap((word, index) => {
     const marks = readPunctuation(text, { start, end: word.start });
-    const isSeparated = marks.length === 0 && separatorPattern.test(text.slice(start, word.start));
+    const isSeparated =
+      marks.length === 0 && SEPARATING_DASH_PATTERN.test(markedText.slice(start, word.start));
     if (isSeparated && !continuesPreviousWord(word)) {
       marks.push(createToken('separator', '-', word.start - 1, word.start));
     }

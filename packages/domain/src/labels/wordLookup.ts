@@ -1,3 +1,4 @@
+import { SOURCE_ROLES } from './roleGroups';
 import { getTermIndex, type Term } from './termIndex';
 import type { Role } from './vocabulary/types';
 
@@ -5,14 +6,16 @@ const MIN_STEM_LENGTH = 3;
 const MIN_COMPOUND_HEAD_LENGTH = 4;
 const MAX_COMPOUND_LENGTH = 40;
 
-/** The roles that an inflected or compound form keeps. Gluten terms and cues match exactly. */
+/** The roles that an inflected or compound form keeps. The cues of statements match exactly. */
 const INHERITED_ROLES: Role[] = [
-  'food',
-  'descriptor',
-  'prose',
+  ...SOURCE_ROLES,
+  'groundProduct',
   'glutenFreeCrop',
   'seedCrop',
   'modifier',
+  'food',
+  'descriptor',
+  'prose',
 ];
 
 const INFLECTIONS = [
@@ -58,8 +61,10 @@ function findCompoundHead(word: string): Term | undefined {
   for (let end = MIN_STEM_LENGTH; end < word.length - 1; end += 1) {
     const endsKnownPart = partStarts.some((start) => {
       const part = word.slice(start, end);
+      if (part.length < MIN_STEM_LENGTH) return false;
       // A first part may drop its final "e": "Kirschsaft".
-      return part.length >= MIN_STEM_LENGTH && (findSimpleTerm(part) ?? findSimpleTerm(`${part}e`));
+      const term = findSimpleTerm(part) ?? findSimpleTerm(`${part}e`);
+      return term?.roles.has('food') || isCompoundingTerm(term);
     });
     if (!endsKnownPart) continue;
     const head = findSimpleTerm(word.slice(end));

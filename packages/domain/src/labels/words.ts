@@ -4,6 +4,7 @@ import { getTermIndex } from './termIndex';
 import { findWordTerm } from './wordLookup';
 
 const MAX_JOINED_WORD_LENGTH = 40;
+const MIN_SPACED_LETTER_COUNT = 3;
 
 /** Numbers with an optional unit, E numbers, and vitamins such as B12. */
 const QUANTITY_PATTERN = /^(\d+(g|mg|mcg|kg|ml|cl|l|oz|kj|kcal)?|e\d{3,4}[a-z]{0,3}|[bdk]\d\d?)$/;
@@ -47,10 +48,26 @@ function isHyphenated(text: string, first: WordToken, second: WordToken): boolea
   return HYPHEN_PATTERN.test(gap) || (text[first.end - 1] === '\u00ad' && gap.trim() === '');
 }
 
-/** Returns the words of a label, with hyphenated line breaks joined. */
+/** Joins each run of single letters that spells a known word: "W H E A T". */
+function joinSpacedLetters(text: string, words: WordToken[]): WordToken[] {
+  const runs: WordToken[][] = [];
+  words.forEach((word, index) => {
+    const previous = words[index - 1];
+    const areLetters = word.text.length === 1 && previous?.text.length === 1;
+    if (areLetters && text.slice(previous.end, word.start).trim() === '') runs.at(-1)?.push(word);
+    else runs.push([word]);
+  });
+  return runs.flatMap((run) => {
+    if (run.length < MIN_SPACED_LETTER_COUNT) return run;
+    const joined = run.reduce((word, { text, end }) => ({ ...word, text: word.text + text, end }));
+    return splitCompound(joined.text).some(findWordTerm) ? joined : run;
+  });
+}
+
+/** Returns the words of a label, with hyphenated line breaks and spaced letters joined. */
 export function readLabelWords(text: string): WordToken[] {
   const words: WordToken[] = [];
-  for (const word of tokenizeWords(text).map(removeAdjacentDigits)) {
+  for (const word of joinSpacedLetters(text, tokenizeWords(text)).map(removeAdjacentDigits)) {
     const previous = words.at(-1);
     if (previous && isHyphenated(text, previous, word) && isBrokenWord(previous.text, word.text)) {
       previous.text += word.text;

@@ -14,6 +14,7 @@ export const incompleteCauseSchema = z.enum([
   // Detected in the text.
   'no_ingredient_list',
   'unsupported_language',
+  'misspelled_term',
   // Detected in the photo by the server's OCR.
   'no_text',
   'illegible',
@@ -25,6 +26,8 @@ export const incompleteCauseSchema = z.enum([
   // The server was unreachable: the device read the photo, or nothing did.
   'device_ocr',
   'not_read',
+  // The photo lacks a warning that the user's previous scan of the product had.
+  'warning_missing',
   // Barcode lookups.
   'unknown_product',
   'unconfirmed_record',

@@ -1,2 +1,3 @@
 export * from './normalization';
 export * from './tokenization';
+export { isTransposition } from './transposition';

@@ -1,6 +1,6 @@
 import { getScanRisk, type GlutenFlag, type LabelAssessment } from '@platesift/domain/gluten';
 import type { IncompleteCause } from '@platesift/domain/records';
-import { capitalize, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { joinWords } from '@/format/words';
 
 /** A longer ingredient, usually one with a sub-list, is left to the list of findings. */
@@ -10,6 +10,7 @@ const MAX_NAMED_INGREDIENT_COUNT = 2;
 export const INCOMPLETE_CAUSE_MESSAGES: Record<IncompleteCause, string> = {
   no_ingredient_list: 'We couldn’t find an ingredient list.',
   unsupported_language: 'We can’t read this label’s language.',
+  misspelled_term: 'A word looks like a misspelt gluten ingredient.',
   no_text: 'We couldn’t find any text in the photo.',
   illegible: 'The text is too blurred or too small to read.',
   start_missing: 'We couldn’t see where the list starts.',
@@ -19,6 +20,7 @@ export const INCOMPLETE_CAUSE_MESSAGES: Record<IncompleteCause, string> = {
   gap: 'Glare or a fold may be hiding some words.',
   device_ocr: 'Your phone read this by itself, and it can miss words.',
   not_read: 'We haven’t been able to check this yet.',
+  warning_missing: 'Your last scan had a warning that this photo doesn’t show.',
   unknown_product: 'Nobody has added this product yet.',
   unconfirmed_record: 'This list hasn’t been confirmed by a second shopper.',
   outdated_record: 'This list is over a year old, and recipes change.',
@@ -36,8 +38,8 @@ function summarizeFlags(flags: GlutenFlag[]): string | undefined {
   if (shownNames.length === 0) return flags[0]?.reason;
 
   const hiddenCount = names.length - shownNames.length;
-  const subject = joinWords(hiddenCount > 0 ? [...shownNames, `${hiddenCount} more`] : shownNames);
-  return `${capitalize(subject)} ${names.length === 1 ? 'is' : 'are'} on the label.`;
+  const nameList = joinWords(hiddenCount > 0 ? [...shownNames, `${hiddenCount} more`] : shownNames);
+  return `The label lists ${nameList}.`;
 }
 
 /** Returns the sentence under the headline, which gives the main reason for the outcome. */

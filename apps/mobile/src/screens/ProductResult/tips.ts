@@ -8,6 +8,7 @@ const SHARPNESS_TIP = 'Move closer, hold still and try the torch.';
 const CAUSE_TIPS: Record<IncompleteCause, string> = {
   no_ingredient_list: 'Use the part of the packet that starts with “Ingredients”.',
   unsupported_language: 'Look for a list in English, French, German, Spanish, Italian or Dutch.',
+  misspelled_term: 'Check its spelling against the packet, then edit the list.',
   no_text: SHARPNESS_TIP,
   illegible: SHARPNESS_TIP,
   start_missing: 'Check that the first ingredients are here.',
@@ -17,6 +18,7 @@ const CAUSE_TIPS: Record<IncompleteCause, string> = {
   gap: 'Tilt the packet to see each marked gap.',
   device_ocr: 'Compare every line with the packet.',
   not_read: 'It is saved in your history. Try again when you have a signal, or type the label.',
+  warning_missing: 'Look for the warning on every side of the packet.',
   unknown_product:
     'Photograph the label to check it. Its text, never your photo, then helps other shoppers.',
   unconfirmed_record: PHOTOGRAPH_TIP,

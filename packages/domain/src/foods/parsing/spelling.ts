@@ -1,5 +1,6 @@
 import { groupBy, once } from 'es-toolkit';
 import { distance } from 'fastest-levenshtein';
+import { isTransposition } from '../../text';
 import { getLexicon } from './lexicon';
 import type { Token } from './tokens';
 
@@ -18,12 +19,6 @@ const getWordsByOuterLetters = once((): Partial<Record<string, string[]>> => {
 
 function collapseDoubleLetters(word: string): string {
   return word.replace(/(.)\1+/g, '$1');
-}
-
-function isTransposition(word: string, candidate: string): boolean {
-  const index = [...word].findIndex((letter, position) => letter !== candidate[position]);
-  const swappedLetters = word.charAt(index + 1) + word.charAt(index);
-  return word.slice(0, index) + swappedLetters + word.slice(index + 2) === candidate;
 }
 
 /**

@@ -7,12 +7,13 @@ export const GERMAN_VOCABULARY: Vocabulary = {
     rye: 'Roggen',
     oats: 'Hafer',
     gluten: 'Gluten, Klebereiweiß',
-    milledProduct: 'Mehl, Grieß, Gries, Nudeln, Teigwaren, Sauerteig, Teigware',
+    milledProduct: 'Mehl, Grieß, Gries, Nudeln, Teigwaren, Sauerteig, Teigware, Nudel',
     groundProduct: 'Mehl, Kleie',
     wheatFood: `Brot, Brötchen, Paniermehl, Panade, Brösel, Semmel, Zwieback, Keks, Kekse, Waffel,
       Waffeln, Oblate, Oblaten, Gebäck, Biskuit, Blätterteig, Mürbeteig, Spätzle, Lebkuchen, Brezel,
-      Knödel, Spekulatius, Maultaschen, Pizzateig, Nudelteig, Hefeteig`,
-    barleyFood: 'Bier',
+      Knödel, Spekulatius, Maultaschen, Pizzateig, Hefeteig, Teig, Kuchen, Streusel, Tortenboden,
+      Brezn, Brezen, Printen, Knöpfle, paniert, Backerbsen, Salzstangen, Hörnchen, Stulle`,
+    barleyFood: 'Bier, Pils, Radler',
     genericCereal: 'Getreide, Kleie, Cerealien',
     unspecifiedSource: 'Sojasauce, Sojasoße, Soja Sauce, Soja Soße, Reismalz',
     derivative: `Glukose, Glukosesirup, Glucosesirup, Glukose Fruktose Sirup, Glucose Fructose Sirup,
@@ -28,7 +29,9 @@ export const GERMAN_VOCABULARY: Vocabulary = {
     nutrient: 'Fett, Zucker, Salz, Eiweiß, Ballaststoffe, Fettsäuren',
     flavoring: 'Aroma, Aromen, Geschmack',
     similarFood: `Mehlbehandlungsmittel, Stärkemehl, Schmalz, Glasnudeln, Reiswaffel, Reiswaffeln,
-      Maiswaffel, Maiswaffeln, Ingwerbier, Trägerstoff`,
+      Maiswaffel, Maiswaffeln, Ingwerbier, Trägerstoff, Affenbrot, Brotaufstrich, Brotfrucht,
+      Brotgewürz, Brotklee, Bierschinken, Bierwurst, Presskuchen, Lebkuchengewürz,
+      Spekulatiusgewürz, Schokostreusel, Schokoladenstreusel, Zuckerstreusel`,
     buckwheat: 'Buchweizen',
     maltodextrin: 'Maltodextrin',
     maltSweetener: 'Maltit, Maltitsirup, Isomalt',
@@ -43,17 +46,20 @@ export const GERMAN_VOCABULARY: Vocabulary = {
     advisoryContext: 'kann, können, Betrieb, Anlage, Anlagen, Produktionsstätte',
     trailingAdvisory: 'enthalten sein, nicht ausgeschlossen, nicht auszuschließen',
     audience: 'Kinder, Schwangere, Säuglinge',
-    glutenWarning: 'geringer Glutengehalt, glutenarm, glutenreduziert',
+    glutenWarning: `geringer Glutengehalt, glutenarm, glutenreduziert, kein glutenfreies,
+      kein glutenfreier, keine glutenfreie`,
     claim: 'bei Zöliakie geeignet',
-    otherProduct: 'Variante, Sortiment, erhältlich',
+    claimRestriction: 'Variante, Sortiment, erhältlich, außer, vielleicht, wahrscheinlich',
+    celiac: 'Zöliakie',
     negator: 'ohne, kein, keine',
     listNegator: 'frei von, enthält kein, enthält keine',
     negatingSuffix: 'frei, freie, freier, freies, freien, freiem',
-    denial: 'nicht, nicht geeignet',
+    denial: 'nicht, nicht geeignet, ungeeignet',
     allergenReference: `einschließlich glutenhaltiges Getreide, einschließlich glutenhaltiger
       Getreide, einschließlich glutenhaltigem Getreide`,
     emphasis: 'fettgedruckt, fettgedruckte, gedruckt, hervorgehoben, Großbuchstaben',
     serving: 'Serviervorschlag, servieren, passt, schmeckt, ideal zu, genießen',
+    inclusion: 'bestäubt, umhüllt, gebunden',
     nutrition: 'Nährwerte, Nährwertangaben, Nährwertinformation, Brennwert, Energie',
     packaging: 'mindestens haltbar, lagern, aufbewahren, nach dem Öffnen, Füllmenge',
     conjunction: 'und, oder, sowie, und oder',
@@ -65,7 +71,9 @@ export const GERMAN_VOCABULARY: Vocabulary = {
   },
   compoundStems: `weizen buchweizen dinkel grünkern einkorn- emmer- kamut- gerste gersten roggen
     hafer schäfer malz schmalz gluten graupen mehl mehlig paniermehl grieß nudeln sauerteig stärke
-    -brot johannisbrot brötchen brösel semmel keks kekse waffel waffeln -oblaten gebäck gebacken
-    biskuit -bier -kleie bulgur couscous seitan vollkorn -spuren sojasauce sojasoße raspelt -frei
-    -freie -freier -freies -freien -freiem teigware teigwaren`,
+    johannisbrot brötchen brösel semmel keks kekse waffel waffeln -oblaten gebäck gebacken biskuit
+    -bier -kleie bulgur couscous seitan vollkorn -spuren sojasauce sojasoße raspelt -frei -freie
+    -freier -freies -freien -freiem teigware teigwaren brot bier- nudel teig- -teig -kuchen zöliakie
+    brezel -panade spätzle knödel bierschinken`,
+  homographs: 'Lager',
 };

@@ -63,8 +63,10 @@ export interface StatementTerms {
   glutenWarning: PhraseList;
   /** Claims other than a negated "gluten". */
   claim: PhraseList;
-  /** Shows that a claim is about another product: "gluten-free version available". */
-  otherProduct: PhraseList;
+  /** Makes a claim uncertain or applies it to another product: "gluten-free version available". */
+  claimRestriction: PhraseList;
+  /** Names celiac disease. A sentence that also has a `denial` is a warning. */
+  celiac: PhraseList;
   /** Negates the next term. */
   negator: PhraseList;
   /** Negates the list of allergens that follows. */
@@ -77,6 +79,8 @@ export interface StatementTerms {
   allergenReference: PhraseList;
   emphasis: PhraseList;
   serving: PhraseList;
+  /** Introduces an ingredient in packet text: "our dates are dusted with flour". */
+  inclusion: PhraseList;
   nutrition: PhraseList;
   /** Starts storage instructions, addresses and similar text. */
   packaging: PhraseList;
@@ -99,6 +103,8 @@ export interface Vocabulary {
    * A longer stem protects a shorter one inside it, as "buchweizen" does "weizen".
    */
   compoundStems: WordList;
+  /** Ordinary words that are gluten terms in another language, such as the French "moût". */
+  homographs: WordList;
 }
 
 export interface Lexicon {
