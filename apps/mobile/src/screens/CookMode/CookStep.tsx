@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Chip } from '@/components/chips/Chip';
 import { ChipGroup } from '@/components/chips/ChipGroup';
 import { Column } from '@/components/layout/Column';
+import { SectionHeading } from '@/components/text/SectionHeading';
 import { Text } from '@/components/text/Text';
 import { StepText } from '@/features/recipes/StepText';
 import type { StoredRecipe } from '@/features/recipes/useRecipe';
@@ -28,6 +29,7 @@ export function CookStep({ scaledRecipe, step, stepIndex }: CookStepProps): Reac
     durationSeconds,
   }));
   const ingredients = findStepIngredients(scaledRecipe, step);
+  const nextStep = steps[stepIndex + 1];
   const isShortWindow = useIsShortWindow();
   useAnnouncement(step);
 
@@ -50,6 +52,14 @@ export function CookStep({ scaledRecipe, step, stepIndex }: CookStepProps): Reac
         </ChipGroup>
       )}
       {timerSources.length > 0 && <TimerButtons sources={timerSources} />}
+      {nextStep !== undefined && (
+        <Column gap="xs">
+          <SectionHeading title="Up next" />
+          <Text color="mutedText" numberOfLines={2}>
+            {nextStep}
+          </Text>
+        </Column>
+      )}
     </Column>
   );
 }
