@@ -169,6 +169,7 @@ describe('summarizeNames', () => {
   it.each([
     [['milk', 'egg'], 'Milk, egg'],
     [['milk', 'egg', 'nuts', 'soya', 'fish', 'corn'], 'Milk, egg, nuts and 3 more'],
+    [['Fructans', 'GOS', 'Lactose'], 'Fructans, GOS, lactose'],
   ])('summarizes %o', (names, expected) => {
     expect(summarizeNames(names)).toBe(expected);
   });

@@ -1,4 +1,4 @@
-import { upperFirst } from 'es-toolkit';
+import { lowerFirst, upperFirst } from 'es-toolkit';
 import { type DietType, fodmapGroupSchema, type ProfileFields } from '../records';
 import { FODMAP_GROUP_DESCRIPTIONS } from '../sensitivities';
 import { isAvoidingGluten } from './answers';
@@ -30,9 +30,16 @@ const GLUTEN_STATEMENTS: Record<DietType | 'celiac', Omit<SummaryStatement, 'top
   },
 };
 
+/** Leaves an abbreviation such as "GOS" unchanged. */
+function uncapitalizeName(name: string): string {
+  return /^.[a-z]/.test(name) ? lowerFirst(name) : name;
+}
+
 /** Lists the first few of `names` and counts the rest: "Milk, egg, nuts and 2 more". */
 export function summarizeNames(names: string[]): string {
-  const listedNames = upperFirst(names.slice(0, MAX_LISTED_NAME_COUNT).join(', '));
+  const listedNames = upperFirst(
+    names.slice(0, MAX_LISTED_NAME_COUNT).map(uncapitalizeName).join(', '),
+  );
   const omittedCount = names.length - MAX_LISTED_NAME_COUNT;
   return omittedCount > 0 ? `${listedNames} and ${omittedCount} more` : listedNames;
 }

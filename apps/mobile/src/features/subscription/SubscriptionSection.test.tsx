@@ -1,10 +1,9 @@
-import { getQuotaResetTime } from '@platesift/domain/tiers';
 import { act, screen } from '@testing-library/react-native';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { openURL } from 'expo-linking';
 import { logMeal } from '../../../test/diarySteps';
 import { FRITTATA, listRecipes, renderRecipesTab } from '../../../test/recipeSteps';
-import { renderSignedInApp, type TestApp } from '../../../test/renderApp';
+import { renderSignedInApp } from '../../../test/renderApp';
 import { grantPremium } from '../../../test/server';
 import { pressButton, pressControl } from '../../../test/userSteps';
 
@@ -14,13 +13,6 @@ async function renderProfile(options?: Parameters<typeof renderSignedInApp>[0]) 
   const app = await renderSignedInApp(options);
   await pressButton('Profile');
   return app;
-}
-
-async function openProfileOffline(app: TestApp, timeMs: number) {
-  app.setConnected(false);
-  app.device.clock.setTime(new Date(timeMs).toISOString());
-  await app.restartApp();
-  await pressButton('Profile');
 }
 
 it('shows Premium as active after a purchase', async () => {
@@ -103,15 +95,14 @@ describe('Restore', () => {
   );
 });
 
-describe('offline', () => {
-  it('ends Premium after premiumUntil', async () => {
-    const app = await renderSignedInApp({ isPremium: true });
+it('ends Premium after premiumUntil while offline', async () => {
+  const app = await renderSignedInApp({ isPremium: true });
+  const { premiumUntil } = app.session.account.state.getState();
+  app.setConnected(false);
+  app.device.clock.setTime(new Date(premiumUntil! + millisecondsInMinute).toISOString());
 
-    await openProfileOffline(
-      app,
-      app.session.account.state.getState().premiumUntil! + millisecondsInMinute,
-    );
+  await app.restartApp();
+  await pressButton('Profile');
 
-    expect(await screen.findByText('Free plan')).toBeOnTheScreen();
-  });
+  expect(await screen.findByText('Free plan')).toBeOnTheScreen();
 });

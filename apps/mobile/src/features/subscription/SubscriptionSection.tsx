@@ -10,10 +10,10 @@ import { RowContent } from '@/components/lists/RowContent';
 import { SectionHeading } from '@/components/text/SectionHeading';
 import { useAsyncAction } from '@/features/errors/useAsyncAction';
 import { useRequestPremium } from '@/features/paywall/PaywallProvider';
+import { ProfileSwitchRow } from '@/features/profile/ProfileSwitchRow';
 import { useSession } from '@/features/session/sessionContext';
 import { formatDate } from '@/format/dates';
 import { AllowanceMeter } from './AllowanceMeter';
-import { AutoAnalysisRow } from './AutoAnalysisRow';
 import { openSubscriptionManagement } from './storeLinks';
 import { useEntitlement } from './useEntitlement';
 import { usePurchaseFlow } from './usePurchaseFlow';
@@ -36,6 +36,17 @@ export function SubscriptionSection(): ReactNode {
 function useFormatExpiry(): (timeMs: number) => string {
   const { clock } = useSession();
   return (timeMs) => formatDate(timeMs, clock.getUtcOffsetMinutes(timeMs), 'dayMonthYear');
+}
+
+function AutoAnalysisRow({ subtitle }: { subtitle: string }): ReactNode {
+  return (
+    <ProfileSwitchRow
+      fieldName="autoAnalyzeMeals"
+      icon="creation"
+      title="Automatic analysis"
+      subtitle={subtitle}
+    />
+  );
 }
 
 function PremiumTierDetails({ premiumUntil }: { premiumUntil: number }): ReactNode {

@@ -5,8 +5,7 @@ import {
 } from '@platesift/domain/profile';
 import { useEffect, useEffectEvent } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { useSnackbar } from '@/components/feedback/SnackbarProvider';
-import { getErrorMessage } from '@/features/errors/getErrorMessage';
+import { useErrorSnackbar } from '@/features/errors/useErrorSnackbar';
 import { useAnswersForm } from '@/features/profile/answersForm';
 import { useSession } from '@/features/session/sessionContext';
 import { useStoredValue } from '@/features/session/useStoredValue';
@@ -27,15 +26,13 @@ interface OnboardingFlow {
 /** Restores the form and the step from the stored draft, and stores every change to them. */
 export function useOnboardingFlow(): OnboardingFlow {
   const session = useSession();
-  const showSnackbar = useSnackbar();
+  const showError = useErrorSnackbar();
   const draft = useStoredValue(ONBOARDING_DRAFT);
   const form = useAnswersForm(draft.answers);
   const { subscribe } = form;
 
   function saveDraft(changes: Partial<OnboardingDraft>): void {
-    updateOnboardingDraft(session, changes).catch((error: unknown) =>
-      showSnackbar({ status: 'error', message: getErrorMessage(error) }),
-    );
+    updateOnboardingDraft(session, changes).catch(showError);
   }
 
   const saveAnswers = useEffectEvent((answers: ProfileAnswers) => saveDraft({ answers }));

@@ -6,6 +6,7 @@ import { SectionHeading } from '@/components/text/SectionHeading';
 import { DeleteAccountRow } from '@/features/accountDeletion/DeleteAccountRow';
 import { ExportDiaryRow } from '@/features/export/ExportDiaryRow';
 import { GuideList } from '@/features/guides/GuideList';
+import { ProfileSwitchRow } from '@/features/profile/ProfileSwitchRow';
 import { SignOutSheet } from '@/features/profile/SignOutSheet';
 import { ReminderSettings } from '@/features/reminder/ReminderSettings';
 import { SubscriptionSection } from '@/features/subscription/SubscriptionSection';
@@ -13,7 +14,6 @@ import type { StackScreenProps } from '@/navigation/routes';
 import { AccountCard } from './AccountCard';
 import { AnswerList } from './AnswerList';
 import { AppearanceControl } from './AppearanceControl';
-import { HideCaloriesRow } from './HideCaloriesRow';
 
 export function ProfileScreen({ navigation }: StackScreenProps<'Profile'>): ReactNode {
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
@@ -29,7 +29,12 @@ export function ProfileScreen({ navigation }: StackScreenProps<'Profile'>): Reac
 
       <SectionHeading title="Your diary" />
       <ListGroup>
-        <HideCaloriesRow />
+        <ProfileSwitchRow
+          fieldName="hideCalories"
+          icon="eye-off-outline"
+          title="Hide calories"
+          subtitle="No calories or macros anywhere"
+        />
         <ExportDiaryRow />
       </ListGroup>
       <ReminderSettings />

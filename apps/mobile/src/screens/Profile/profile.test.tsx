@@ -1,10 +1,10 @@
 import { createEntryFields, createEntryTime } from '@platesift/domain/diary';
 import { PROFILE_ID } from '@platesift/domain/records';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { darkTheme } from '@/theme/colors';
 import { getStoredProfile } from '../../../test/onboardingSteps';
 import { renderSignedInApp, type TestApp } from '../../../test/renderApp';
-import { enterText, pressButton, pressControl, signIn, submitText } from '../../../test/userSteps';
+import { pressButton, pressControl, signIn, submitText } from '../../../test/userSteps';
 
 let app: TestApp;
 

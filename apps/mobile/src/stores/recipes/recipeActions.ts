@@ -40,15 +40,14 @@ function findDraft(session: Session, recipeId: string): RecipeFields | undefined
   return session.values.getValue(SUGGESTION_BATCH).draftById[recipeId];
 }
 
-/** Returns the record or the unsaved suggestion that has `recipeId`. */
-export function findRecipe(session: Session, recipeId: string): RecipeFields | undefined {
-  return getRecords(session).get(recipeId) ?? findDraft(session, recipeId);
-}
-
 /** Returns the records and the unsaved suggestions, by id. */
 export function getRecipesById(session: Session): Map<string, RecipeFields> {
   const { draftById } = session.values.getValue(SUGGESTION_BATCH);
   return new Map([...Object.entries(draftById), ...getRecords(session)]);
+}
+
+export function findRecipe(session: Session, recipeId: string): RecipeFields | undefined {
+  return getRecipesById(session).get(recipeId);
 }
 
 /** True when saving `recipeId`, or a new recipe without it, would pass the free tier's limit. */
