@@ -123,6 +123,7 @@ const OTHER_ENTRIES: GrammarEntry[] = [
   ['tesco, sainsburys, asda, aldi, lidl, morrisons, waitrose, trader joes', { kind: 'generic' }],
   // Here "gf" can mean girlfriend, and "tea" is the evening meal.
   ['my gf, his gf, her gf, gf cooked, gf baked, for tea, had like', { kind: 'stop_word' }],
+  ['long grain, medium grain, short grain', { kind: 'descriptor' }],
   ['raw, uncooked, dry, dried', { kind: 'uncooked' }],
   ['flavour, flavor, flavoured, flavored', { kind: 'flavor' }],
   [

@@ -24,6 +24,7 @@ describe('assessRecipe', () => {
     ['200 g kale, tough stems removed', 'no_gluten_ingredients'],
     ['50 g fried onions', 'may_contain'],
     ['1 jalapeño, seeds and ribs removed', 'no_gluten_ingredients'],
+    ['1 cup long-grain white rice', 'no_gluten_ingredients'],
     ['2 celery ribs', 'no_gluten_ingredients'],
     ['300 g risotto rice, such as arborio', 'no_gluten_ingredients'],
     ['For the sauce:', 'no_gluten_ingredients'],
@@ -82,6 +83,7 @@ describe('assessRecipe', () => {
     'Roll out the dough and cover with plastic wrap.',
     'Pour the batter into a loaf tin and let the cake cool.',
     'Blend to a paste.',
+    'Rub in the butter until it resembles fine breadcrumbs.',
     'Melt the butter before it turns bitter.',
     'Serve with gluten-free bread.',
   ])('finds no gluten in the step "%s"', (step) => {

@@ -18,19 +18,26 @@ const AMBIGUOUS_WORD_PATTERN =
 /** Matches the text before an accompaniment: "serve on hot ", "serve with butter and ". */
 const ACCOMPANIMENT_PATTERN =
   /(?:\b(?:with|on|onto|over|alongside|(?:serve|pile|spoon|stuff) (?:in|into))|\bserve\b[^.]* with [^.]*(?: and| or|,))(?: (?!(?:the|each|and|then|to|until)\b)[a-z]+){0,2} $/i;
+/** Matches the text before a comparison: "until it resembles fine ". */
+const COMPARISON_PATTERN = /\b(?:resembles?|looks? like|texture of)(?: fine| coarse)? $/i;
 /** Bounds the backtracking of `ACCOMPANIMENT_PATTERN`. */
 const CONTEXT_LENGTH = 80;
 const CONTAINER_PATTERN = /^ (?:tin|pan|tray|sheet|case|brush|cutter|rack)s?\b/i;
 /** Matches the text after a verb: "flour the tin". */
 const OBJECT_PATTERN = /^ (?:the|an?|your|two|both|\d+)\b/i;
 
-function isAccompaniment({ start }: FoodMention, step: string): boolean {
-  return ACCOMPANIMENT_PATTERN.test(step.slice(Math.max(0, start - CONTEXT_LENGTH), start));
+function getPrecedingText({ start }: FoodMention, step: string): string {
+  return step.slice(Math.max(0, start - CONTEXT_LENGTH), start);
+}
+
+function isAccompaniment(mention: FoodMention, step: string): boolean {
+  return ACCOMPANIMENT_PATTERN.test(getPrecedingText(mention, step));
 }
 
 function namesFood(mention: FoodMention, step: string, title: string): boolean {
   if (HOMONYM_PATTERN.test(mention.text)) return false;
   if (CONTAINER_PATTERN.test(step.slice(mention.end))) return false;
+  if (COMPARISON_PATTERN.test(getPrecedingText(mention, step))) return false;
   if (step.endsWith('plastic ', mention.start)) return false;
   const dishName = title.replace(/ \(.*/, '');
   const isTitleDish =
