@@ -9,7 +9,7 @@ import { ApiError } from '../../http/ApiError';
 import type { App } from '../../http/App';
 import { prepareProductLookup } from './productLookup';
 import { requireBarcode } from './requireBarcode';
-import { type NewSubmission, saveSubmission } from './submissions';
+import { MAX_SUBMISSIONS_PER_ACCOUNT, type NewSubmission, saveSubmission } from './submissions';
 
 const productParamsSchema = z.object({ barcode: z.string() });
 
@@ -50,7 +50,10 @@ export function registerProductRoutes(app: App, { database }: { database: Databa
         const message = 'ingredientsText has no ingredient list in a supported language';
         throw new ApiError('invalid_request', message);
       }
-      await saveSubmission(database, submission);
+      if (!(await saveSubmission(database, submission))) {
+        const message = `The limit is ${MAX_SUBMISSIONS_PER_ACCOUNT} submissions per account`;
+        throw new ApiError('storage_limit_reached', message);
+      }
       return lookUpProduct(submission.barcode, account.id);
     },
   );
