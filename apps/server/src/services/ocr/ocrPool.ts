@@ -6,7 +6,7 @@ import { startTesseractWorker, type TesseractWorker } from './tesseractWorker';
 import type { RecognizeLines } from './types';
 
 export interface OcrLimits {
-  /** The number of jobs that run at once. Each occupies one CPU core. */
+  /** The number of jobs that run at once, and of the English workers that they share. */
   concurrency: number;
   /** The number of jobs that may wait for a slot. */
   maxQueueLength: number;

@@ -91,8 +91,10 @@ export async function startTesseractWorker(language: Language): Promise<Tesserac
     markStopped(new OcrUnavailableError(`The "${language}" OCR worker exited: code ${exitCode}`));
   });
 
+  let currentLayout: OcrOptions['layout'] | undefined;
   async function runRecognition(image: Buffer, layout: OcrOptions['layout']): Promise<OcrLine[]> {
-    await tesseract.setParameters(LAYOUT_PARAMETERS[layout]);
+    if (layout !== currentLayout) await tesseract.setParameters(LAYOUT_PARAMETERS[layout]);
+    currentLayout = layout;
     const { data } = await tesseract.recognize(image, {}, { text: false, blocks: true });
     return extractLines(data);
   }

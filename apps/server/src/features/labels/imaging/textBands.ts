@@ -27,12 +27,17 @@ const MIN_COLLINEAR_HEIGHT_RATIO = 0.6;
 const MAX_COLLINEAR_OFFSET = 0.45;
 
 export function measureLevels(image: GrayImage, band: TextBand): GrayLevels {
-  const levels = Uint8Array.from(
-    divideInterval(band, SAMPLE_COLUMN_COUNT).flatMap((x) => {
-      const y = getValueAt(band.baseline, x);
-      return SAMPLE_HEIGHTS.map((height) => samplePixel(image, x, y - height * band.textHeight));
-    }),
-  ).sort();
+  const columns = divideInterval(band, SAMPLE_COLUMN_COUNT);
+  const levels = new Uint8Array(columns.length * SAMPLE_HEIGHTS.length);
+  let index = 0;
+  for (const x of columns) {
+    const y = getValueAt(band.baseline, x);
+    for (const height of SAMPLE_HEIGHTS) {
+      levels[index] = samplePixel(image, x, y - height * band.textHeight);
+      index += 1;
+    }
+  }
+  levels.sort();
   if (band.polarity === 'light') levels.reverse();
 
   const getLevel = (quantile: number): number => levels[Math.floor(levels.length * quantile)] ?? 0;

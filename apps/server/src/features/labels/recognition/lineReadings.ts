@@ -1,4 +1,5 @@
 import type { Language } from '@platesift/domain/labels';
+import { chunk, sumBy } from 'es-toolkit';
 import type { RecognizeLines } from '../../../services/ocr/types';
 import { getWidth, type Interval } from '../imaging/geometry';
 import { encodePgm, type GrayImage } from '../imaging/grayImage';
@@ -31,6 +32,13 @@ const MAX_PASS_LENGTH = 4000;
 /** Gravel or fabric yields hundreds of lines, none of which is legible. */
 const MAX_ILLEGIBLE_LENGTH = 700;
 
+/** Uses a second worker if one is idle, and otherwise prepares a line while another is read. */
+const PARALLEL_LINE_COUNT = 2;
+
+function sumLengths(lines: TextLine[]): number {
+  return sumBy(lines, (line) => getWidth(line) / line.textHeight);
+}
+
 async function readLine(pass: LinePass, line: TextLine): Promise<LineReading> {
   const { recognizeLines, image, language, format } = pass;
   const lineImage = renderLineImage(image, line, format);
@@ -58,15 +66,16 @@ export async function readLines(
   maxIllegibleLength = MAX_ILLEGIBLE_LENGTH,
 ): Promise<LineReading[]> {
   const readings: LineReading[] = [];
-  let totalLength = 0;
-  let illegibleLength = 0;
-  for (const line of lines) {
-    if (totalLength > MAX_PASS_LENGTH || illegibleLength > maxIllegibleLength) break;
-    const reading = await readLine(pass, line);
-    readings.push(reading);
-    const length = getWidth(line) / line.textHeight;
-    totalLength += length;
-    if (!isLegible(reading.words)) illegibleLength += length;
+  const illegibleReadings: LineReading[] = [];
+  for (const batch of chunk(lines, PARALLEL_LINE_COUNT)) {
+    const batchReadings = await Promise.all(batch.map((line) => readLine(pass, line)));
+    readings.push(...batchReadings);
+    illegibleReadings.push(...batchReadings.filter(({ words }) => !isLegible(words)));
+    if (
+      sumLengths(readings) > MAX_PASS_LENGTH ||
+      sumLengths(illegibleReadings) > maxIllegibleLength
+    )
+      break;
   }
   const skippedLines = lines.slice(readings.length);
   return [
