@@ -105,6 +105,7 @@ describe('similar terms', () => {
     'Vinaigre de vin, moût cuit',
     'Pomodori, un filo di olio, pepe in grani',
     'Kamillebloemen, munt',
+    'Reis, Zucker, Salz. FARRIMIÉ',
     'Semoule de maïs, farine de graines de caroube',
     'Buchweizenmehl, Reisvollkornmehl, Johannisbrotkernmehl',
     'Schweineschmalz, Trägerstoff: Maltodextrin, Kokos geraspelt',

@@ -54,6 +54,10 @@ function isCompoundingTerm(term: Term | undefined): term is Term {
   return term !== undefined && (term.languages.has('de') || term.languages.has('nl'));
 }
 
+function isUnflaggedFood({ roles }: Term): boolean {
+  return roles.has('food') && !SOURCE_ROLES.some((role) => roles.has(role));
+}
+
 /** Returns the last part of a German or Dutch compound whose parts are all known. */
 function findCompoundHead(word: string): Term | undefined {
   if (word.length > MAX_COMPOUND_LENGTH) return undefined;
@@ -69,7 +73,7 @@ function findCompoundHead(word: string): Term | undefined {
     if (!endsKnownPart) continue;
     const head = findSimpleTerm(word.slice(end));
     const isLongHead = word.length - end >= MIN_COMPOUND_HEAD_LENGTH;
-    if (isCompoundingTerm(head) && (isLongHead || head.roles.has('food'))) return head;
+    if (isCompoundingTerm(head) && (isLongHead || isUnflaggedFood(head))) return head;
     partStarts.push(end);
   }
   return undefined;

@@ -33,8 +33,8 @@ export const GERMAN_LEXICON: Lexicon = {
     modifiziert nativ Natur natürlich ökologisch pasteurisiert pflanzlich rein roh Rohr rot sauer
     schwarz See Speise stark Streifen Stück süß teilweise veränderlich weiß weich wild zart
     zerkleinert zweifach`,
-  prose: `abführend auch auf bei bis bitte Chemie davon Deutschland durchschnittlich Ende für
-    gekühlt geöffnet gesättigt geschützt haltbar hergestellt ich innerhalb ist Kohlenhydrate kühl
+  prose: `abführend auch auf bei bis bitte davon Deutschland durchschnittlich Ende für gekühlt
+    geöffnet gesättigt geschützt haltbar hergestellt ich innerhalb ist Kohlenhydrate kühl
     Kühlschrank lecker Licht Minuten nach Packung Portion pro Produkt Qualität schütteln
     Schutzatmosphäre schützen Sie siehe sind Tag trocken übermäßig unser unter verarbeitet
     verbrauchen verpackt Verzehr vor Wärme werden wir wird wirken zu zum`,
