@@ -139,6 +139,16 @@ export const scenarios: Scenario[] = [
     ],
     'Contains gluten',
   ),
+  createScenario(
+    'product-result-typing-error',
+    [
+      selectLabelMode,
+      (page) => pressButton(page, 'Type the label'),
+      (page) => enterText(page, 'Ingredients', 'Sugar, wheta starch, cocoa, salt'),
+      (page) => pressButton(page, 'Check this whole list'),
+    ],
+    'Edit the list',
+  ),
   createScenario('scan-history-list', [openHistory], 'Dark soy sauce', ACCOUNT_WITH_SCANS),
   createScenario(
     'scan-history-no-match',

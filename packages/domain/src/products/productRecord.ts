@@ -71,11 +71,11 @@ function createReports(submissions: ProductSubmission[]): Report[] {
 }
 
 /** False for an unreadable label, which must not replace the account's earlier submission. */
-export function isUsableSubmission(
-  submission: Pick<ProductSubmission, 'ingredientsText' | 'source' | 'incompleteCause'>,
-): boolean {
-  const { ingredientsText, source, incompleteCause } = submission;
-  return assessLabelText(ingredientsText, { source, incompleteCause }).outcome !== 'unreadable';
+export function isUsableSubmission({
+  ingredientsText,
+  incompleteCause,
+}: Pick<ProductSubmission, 'ingredientsText' | 'incompleteCause'>): boolean {
+  return getSharedOutcome(ingredientsText, { incompleteCause }) !== 'unreadable';
 }
 
 /** Returns the reports that no other exceeds in severity, in their order. */

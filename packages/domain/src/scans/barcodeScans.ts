@@ -1,8 +1,12 @@
-import { maxBy, pick } from 'es-toolkit';
+import { groupBy, maxBy, orderBy, pick } from 'es-toolkit';
 import type { ProductResponse } from '../contracts/labels';
 import { getSeverityRank, isWarning } from '../gluten';
 import { deriveProductRecord, RECENT_SUBMISSION_AGE_MS } from '../products';
-import { productRecordSummarySchema, type ProductScanFields } from '../records';
+import {
+  type ProductRecordSummary,
+  productRecordSummarySchema,
+  type ProductScanFields,
+} from '../records';
 import { addStoredAssessment, createEmptyReading } from './labelScans';
 import {
   getStoredReport,
@@ -25,6 +29,10 @@ interface BarcodeScanInput {
 
 const VIEWER_ID = 'viewer';
 
+function isOutdated({ updatedAt }: ProductRecordSummary, nowMs: number): boolean {
+  return nowMs - updatedAt > RECENT_SUBMISSION_AGE_MS;
+}
+
 /** Derives the record that the server would return if the user were the only submitter. */
 function deriveOwnReport({ barcode, scans, nowMs }: BarcodeScanInput): SharedReport | null {
   const scan = findOwnReading(scans, barcode);
@@ -34,11 +42,18 @@ function deriveOwnReport({ barcode, scans, nowMs }: BarcodeScanInput): SharedRep
 }
 
 function findLastKnownReport({ barcode, scans, nowMs }: BarcodeScanInput): SharedReport | null {
-  const reports = findBarcodeScans(scans, barcode).flatMap((scan) => getStoredReport(scan) ?? []);
-  const report = maxBy(reports, ({ updatedAt }) => updatedAt);
+  // Among scans with the same record, only a lookup has the shared text.
+  const [scan] = orderBy(
+    findBarcodeScans(scans, barcode),
+    [
+      ({ productRecord }) => productRecord?.updatedAt ?? 0,
+      ({ source }) => source === 'product_record',
+    ],
+    ['desc', 'desc'],
+  );
+  const report = scan && getStoredReport(scan);
   if (!report) return null;
-  const isOutdated = nowMs - report.updatedAt > RECENT_SUBMISSION_AGE_MS;
-  return isOutdated ? { ...report, incompleteCause: 'outdated_record' } : report;
+  return isOutdated(report, nowMs) ? { ...report, incompleteCause: 'outdated_record' } : report;
 }
 
 /** The user's own reading can confirm a product or add a warning, but never removes one. */
@@ -56,25 +71,66 @@ function mergeReports(shared: SharedReport, own: SharedReport): SharedReport {
   };
 }
 
+function resolveReport(input: BarcodeScanInput): SharedReport | null {
+  const { lookup } = input;
+  const product = lookup.status === 'found' ? lookup.product : null;
+  const shared = lookup.status === 'unavailable' ? findLastKnownReport(input) : product;
+  const own = deriveOwnReport(input);
+  return shared && own ? mergeReports(shared, own) : (shared ?? own);
+}
+
 /** Resolves a barcode from the server's answer and the user's earlier scans. */
 export function createBarcodeScan(input: BarcodeScanInput): ProductScanFields {
   const { barcode, lookup, scans, nowMs } = input;
-  const isUnavailable = lookup.status === 'unavailable';
-  const product = lookup.status === 'found' ? lookup.product : null;
-  const shared = isUnavailable ? findLastKnownReport(input) : product;
-  const own = deriveOwnReport(input);
-  const report = shared && own ? mergeReports(shared, own) : (shared ?? own);
+  const report = resolveReport(input);
+  const sharedName = lookup.status === 'found' ? lookup.product.name : null;
   const namedScan = findBarcodeScans(scans, barcode).find((scan) => scan.productName !== null);
 
   return addStoredAssessment({
-    ...createEmptyReading(isUnavailable ? 'not_read' : 'unknown_product'),
+    ...createEmptyReading(lookup.status === 'unavailable' ? 'not_read' : 'unknown_product'),
     ...(report && pick(report, ['ingredientsText', 'incompleteCause'])),
     barcode,
-    productName: namedScan?.productName || product?.name || null,
+    productName: namedScan?.productName || sharedName || null,
     productRecord: report && productRecordSummarySchema.parse(report),
     source: 'product_record',
     labelPhotoKeys: [],
     hasConfirmedClaim: false,
     scannedAt: nowMs,
   });
+}
+
+function expireLookup<Scan extends ProductScanFields>(scan: Scan, nowMs: number): Scan {
+  const { source, productRecord } = scan;
+  const isExpired =
+    source === 'product_record' && productRecord && isOutdated(productRecord, nowMs);
+  return isExpired ? { ...scan, incompleteCause: 'outdated_record' } : scan;
+}
+
+/** `scans` are all the scans that have the barcode of `scan`. */
+function addLatestWarning<Scan extends ProductScanFields>(
+  scan: Scan,
+  scans: Scan[],
+  nowMs: number,
+): Scan {
+  const { barcode, verdict, ingredientsText } = scan;
+  const isOtherWarning = (other: Scan): boolean =>
+    isWarning(other.verdict) &&
+    (other.verdict !== verdict || other.ingredientsText !== ingredientsText);
+  if (barcode === null || verdict === 'contains' || !scans.some(isOtherWarning)) return scan;
+
+  const report = resolveReport({ barcode, lookup: { status: 'unavailable' }, scans, nowMs });
+  if (!report || !isWarning(report.verdict)) return scan;
+  const productRecord = summarizeProductRecord(report, scan);
+  return productRecord.hasConflict ? { ...scan, productRecord } : scan;
+}
+
+/**
+ * Returns `scans` as screens show them at `nowMs`. A lookup stops reassuring when its record is
+ * outdated, and any scan does when the last known report for its barcode is a warning.
+ */
+export function refreshScans<Scan extends ProductScanFields>(scans: Scan[], nowMs: number): Scan[] {
+  const barcodeGroups = Object.values(groupBy(scans, ({ barcode }) => barcode ?? ''));
+  return barcodeGroups.flatMap((group) =>
+    group.map((scan) => addLatestWarning(expireLookup(scan, nowMs), group, nowMs)),
+  );
 }

@@ -1,4 +1,4 @@
-export { createBarcodeScan, type ProductLookup } from './barcodeScans';
+export { createBarcodeScan, type ProductLookup, refreshScans } from './barcodeScans';
 export { createScanEntryFields, getScanTitle } from './diaryEntries';
 export {
   addStoredAssessment,

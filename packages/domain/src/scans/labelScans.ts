@@ -1,6 +1,6 @@
 import { assessScan, getSeverityRank, getStoredAssessment } from '../gluten';
 import { DEFAULT_DIET_SETTINGS, type IncompleteCause, type ProductScanFields } from '../records';
-import { getStoredReport, summarizeProductRecord } from './reports';
+import { getStoredReport, hasAdditionalWarning, summarizeProductRecord } from './reports';
 
 export type LabelReading = Pick<
   ProductScanFields,
@@ -19,11 +19,22 @@ export function addStoredAssessment(scan: UnassessedScan): ProductScanFields {
   return { ...scan, ...getStoredAssessment(assessScan(scan, DEFAULT_DIET_SETTINGS)) };
 }
 
+/** A whole list in one photo may lack the advisory that the user photographed or typed before. */
+function omitsPreviousWarning(label: NewLabel, previous: ProductScanFields): boolean {
+  return (
+    label.source === 'ocr' &&
+    previous.source !== 'product_record' &&
+    hasAdditionalWarning(previous, label)
+  );
+}
+
 /** `previous` is an earlier scan of the same product, whose barcode, name and record carry over. */
 export function createLabelScan(label: NewLabel, previous?: ProductScanFields): ProductScanFields {
   const sharedReport = previous && getStoredReport(previous);
+  const needsConfirmation = previous && omitsPreviousWarning(label, previous);
   return addStoredAssessment({
     ...label,
+    incompleteCause: label.incompleteCause ?? (needsConfirmation ? 'warning_missing' : null),
     barcode: previous?.barcode ?? null,
     productName: previous?.productName ?? null,
     productRecord: sharedReport ? summarizeProductRecord(sharedReport, label) : null,

@@ -44,5 +44,7 @@ export function summarizeProductRecord(shared: SharedReport, own: Report): Produ
 /** Returns the shared record as it was stored with `scan`. */
 export function getStoredReport(scan: ProductScanFields): SharedReport | null {
   if (!scan.productRecord) return null;
-  return { ...scan.productRecord, ...pick(scan, ['ingredientsText', 'incompleteCause']) };
+  const { ingredientsText } = scan;
+  const { incompleteCause } = assessLabelText(ingredientsText, scan);
+  return { ...scan.productRecord, ingredientsText, incompleteCause };
 }

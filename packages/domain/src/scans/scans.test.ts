@@ -15,6 +15,7 @@ import {
   isSubmittable,
   isSupersededBy,
   type ProductLookup,
+  refreshScans,
   replaceLabelText,
 } from '.';
 
@@ -126,6 +127,31 @@ describe('createLabelScan', () => {
 
     expect(getOutcome(scan, OATS_SETTINGS)).toBe(expectedOutcome);
   });
+
+  it('needs confirmation when a complete photo lacks the warning of the previous scan', () => {
+    const scan = createLabelScan(createScan(CLEAN_TEXT), createScan(ADVISORY_TEXT));
+
+    expect(scan.incompleteCause).toBe('warning_missing');
+  });
+});
+
+describe('refreshScans', () => {
+  const cleanLookup = scanBarcode(createLookup(CLEAN_TEXT, { updatedAt: NOW_MS - 1 }));
+  const oldLookup = scanBarcode(createLookup(CLEAN_TEXT, { updatedAt: TWO_YEARS_AGO_MS }));
+  const wheatLookup = scanBarcode(createLookup(WHEAT_TEXT));
+  const advisoryLookup = scanBarcode(createLookup(ADVISORY_TEXT));
+  const oatsScan = createScan(OATS_TEXT, { productRecord: advisoryLookup.productRecord });
+  const correction = createScan(CLEAN_TEXT, { scannedAt: NOW_MS });
+
+  it.each([
+    ['an outdated lookup', 'unreadable', [oldLookup]],
+    ['a lookup before a shared warning', 'contains', [cleanLookup, wheatLookup]],
+    ['a label without a lookup', 'contains', [createScan(CLEAN_TEXT), wheatLookup]],
+    ['accepted oats beside a shared advisory', 'may_contain', [oatsScan, advisoryLookup]],
+    ['a correction of a warning', 'no_gluten_ingredients', [correction, createScan(WHEAT_TEXT)]],
+  ])('shows %s as %s', (_, expectedOutcome, scans) => {
+    expect(getOutcome(refreshScans(scans, NOW_MS)[0]!, OATS_SETTINGS)).toBe(expectedOutcome);
+  });
 });
 
 describe('isSupersededBy', () => {
@@ -165,6 +191,7 @@ describe('isSubmittable', () => {
     ['a partial warning', false, createScan(WHEAT_TEXT, { incompleteCause: 'cropped' })],
     ['a shared text', false, createScan(CLEAN_TEXT, { source: 'product_record' })],
     ['a text without a list', false, createScan('xq7 lllI', { source: 'typed' })],
+    ['a typing error', false, createScan('Rice, wheta, salt', { source: 'typed' })],
     ['an old reading', false, createScan(CLEAN_TEXT, { scannedAt: TWO_YEARS_AGO_MS })],
   ])('for %s is %s', (_, expected, scan) => {
     expect(isSubmittable(scan, [scan], NOW_MS)).toBe(expected);

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { orderBy } from 'es-toolkit';
-import { isUsableSubmission } from '../products';
+import { assessLabelText } from '../gluten';
 import type { ProductScanFields } from '../records';
 
 /** The server dates a submission on arrival, so an older scan would pass as a current recipe. */
@@ -9,8 +9,8 @@ const MAX_SUBMISSION_DELAY_MS = 30 * millisecondsInDay;
 type OwnReading = ProductScanFields & { source: 'ocr' | 'typed' };
 
 function isUsableOwnReading(scan: ProductScanFields): scan is OwnReading {
-  const { source } = scan;
-  return source !== 'product_record' && isUsableSubmission({ ...scan, source });
+  if (scan.source === 'product_record') return false;
+  return assessLabelText(scan.ingredientsText, scan).outcome !== 'unreadable';
 }
 
 /** Returns the scans of `barcode`, the newest first. */

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { DeletedScanScreen } from '@/features/scans/DeletedScanScreen';
-import { useRecord } from '@/features/session/useRecords';
+import { useScanHistory } from '@/features/scans/useScanHistory';
 import type { StackScreenProps } from '@/navigation/routes';
 import { ScanResult } from './ScanResult';
 
 export function ProductResultScreen({ route }: StackScreenProps<'ProductResult'>): ReactNode {
   const { scanId, canRequestRetake = false } = route.params;
-  const scan = useRecord('scans', scanId);
+  const scan = useScanHistory().find(({ id }) => id === scanId);
 
   if (!scan) return <DeletedScanScreen />;
   return <ScanResult key={scanId} scan={scan} canRequestRetake={canRequestRetake} />;

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { listScans } from '@/stores/scans/scanRecords';
 import { renderSignedInApp } from '../../../test/renderApp';
-import { createScanRecord, openSavedScan } from '../../../test/scanSteps';
+import { createBarcode, createScanRecord, openSavedScan } from '../../../test/scanSteps';
 import { enterText, openTab, pressButton, pressControl } from '../../../test/userSteps';
 
 const PARTIAL_SCAN = { source: 'ocr', incompleteCause: 'end_missing' } as const;
@@ -23,7 +23,7 @@ describe('product result', () => {
     await renderResult({ ingredientsText: 'Rye, salt' });
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-      'Contains gluten. Rye is on the label.',
+      'Contains gluten. The label lists rye.',
     );
   });
 
@@ -62,6 +62,23 @@ describe('product result', () => {
     expect([...app.session.records.state.getState().entries.records.values()]).toMatchObject([
       { text: 'Snack', copiedRisk: { glutenRisk: expectedRisk }, analysisRequestId: null },
     ]);
+  });
+
+  it('names a mistyped gluten term instead of reassuring', async () => {
+    await renderResult({ ingredientsText: 'Sugar, wheta starch, salt' });
+
+    expect(screen.getByText('Unknown')).toBeOnTheScreen();
+    expect(screen.getByText(/Did you mean “wheat”/)).toBeOnTheScreen();
+    expect(screen.getByText('Edit the list')).toBeOnTheScreen();
+  });
+
+  it('stops reassuring when a later scan of the barcode finds gluten', async () => {
+    const barcode = createBarcode();
+    const { session } = await renderResult({ barcode });
+
+    await act(() => createScanRecord(session, { barcode, ingredientsText: 'Rye, salt' }));
+
+    expect(await screen.findByText('Another scan of this product found gluten.')).toBeOnTheScreen();
   });
 
   it('says when another device has deleted the scan', async () => {

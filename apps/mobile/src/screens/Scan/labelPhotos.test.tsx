@@ -194,11 +194,20 @@ describe('without the server', () => {
     expect(screen.getByText(CONFIRMATION_QUESTION)).toBeOnTheScreen();
   });
 
-  it('reads on the device when the server is busy', async () => {
+  it('retries after a server error', async () => {
+    const app = await renderLabelScanner();
+    app.device.network.handleNextRequest('/ai/read-label', respondWithError(500, 'internal_error'));
+
+    await takeLabelPhoto(app, WHEAT_LABEL);
+
+    expect(await screen.findByText('Contains gluten')).toBeOnTheScreen();
+  });
+
+  it('reads on the device when the server stays busy', async () => {
     const app = await renderLabelScanner();
     app.device.textRecognizer.recognizeText.mockResolvedValue(WHEAT_LABEL);
     const handleRequest = respondWithError(503, 'recognition_unavailable');
-    app.device.network.handleNextRequest('/ai/read-label', handleRequest);
+    app.device.network.handlerByUrl.set('/ai/read-label', handleRequest);
 
     await pressButton('Take photo');
 
@@ -225,9 +234,11 @@ describe('without the server', () => {
 describe('free allowance', () => {
   it('does not charge again for a reading whose response was lost', async () => {
     const app = await renderLabelScanner({ usedCallCount: 9 });
-    app.device.network.handleNextRequest('/ai/read-label', dropResponse);
+    app.device.network.handlerByUrl.set('/ai/read-label', dropResponse);
     await takeLabelPhoto(app, WHEAT_LABEL);
+    await screen.findByText('Unknown');
 
+    app.device.network.handlerByUrl.clear();
     await pressButton('Read again');
 
     expect(await screen.findByText('Contains gluten')).toBeOnTheScreen();

@@ -7,7 +7,8 @@ import { SearchField } from '@/components/forms/SearchField';
 import { Column } from '@/components/layout/Column';
 import { Screen } from '@/components/layout/Screen';
 import { CardList } from '@/components/lists/CardList';
-import { useProfile, useRecords } from '@/features/session/useRecords';
+import { useScanHistory } from '@/features/scans/useScanHistory';
+import { useProfile } from '@/features/session/useRecords';
 import { OUTCOME_DISPLAYS } from '@/features/verdict/outcomeDisplays';
 import type { StackScreenProps } from '@/navigation/routes';
 import { filterScans } from '@/stores/scans/scanHistory';
@@ -23,12 +24,12 @@ const FILTER_OUTCOMES: (LabelOutcome | null)[] = [
 ];
 
 export function ScanHistoryScreen({ navigation }: StackScreenProps<'ScanHistory'>): ReactNode {
-  const scans = useRecords('scans');
+  const scans = useScanHistory();
   const profile = useProfile();
   const [query, setQuery] = useState('');
   const [outcome, setOutcome] = useState<LabelOutcome | null>(null);
 
-  if (scans.size === 0) {
+  if (scans.length === 0) {
     return (
       <Screen title="Scan history" onBack={navigation.goBack}>
         <EmptyState

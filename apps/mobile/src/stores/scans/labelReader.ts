@@ -3,6 +3,7 @@ import { MAX_LABEL_TEXT_LENGTH } from '@platesift/domain/records';
 import { compact, pick } from 'es-toolkit';
 import { ApiError, hasErrorCode } from '../../api/ApiError';
 import { requestLabelReading } from '../../api/labels';
+import { createRequestRetrier } from '../../api/retry';
 import type { Session } from '../../runtime/session';
 import type { TextRecognizer } from '../../services/textRecognition';
 import { getEntitlement } from '../subscription/entitlement';
@@ -11,6 +12,8 @@ import { isServerUnavailable } from './serverErrors';
 /** The upload and the reading together get this long before the device reads the photos. */
 const BASE_SERVER_TIMEOUT_MS = 12_000;
 const SERVER_TIMEOUT_PER_PHOTO_MS = 8000;
+/** Shorter than the session's delay, because the device can read the photos instead. */
+const INITIAL_RETRY_DELAY_MS = 250;
 
 export type ReadingStage = 'uploading' | 'server_ocr' | 'device_ocr';
 
@@ -43,10 +46,14 @@ async function readOnServer(
     for (const photoKey of photoKeys) await photos.uploadPhoto(photoKey, controller.signal);
     onStageChange('server_ocr');
     const request = { photoKeys, barcode: barcode ?? undefined };
-    const response = await requestLabelReading(api, request, scanId, controller.signal);
+    const retryRequest = createRequestRetrier(INITIAL_RETRY_DELAY_MS, controller.signal);
+    const response = await retryRequest(() =>
+      requestLabelReading(api, request, scanId, controller.signal),
+    );
     return pick(response, ['ingredientsText', 'incompleteCause', 'uncertainRanges']);
   } catch (error) {
-    throw controller.signal.aborted && !signal.aborted ? new ApiError('timeout') : error;
+    if (!controller.signal.aborted) throw error;
+    throw new ApiError(signal.aborted ? 'canceled' : 'timeout');
   } finally {
     clearTimeout(timer);
   }
@@ -77,6 +84,8 @@ export async function readLabelPhotos(
   label: LabelPhotos,
   options: ReadingOptions,
 ): Promise<LabelReading> {
+  // Read before the request, which may use the last call even if its response is lost.
+  const { remainingCallCount } = getEntitlement(session);
   try {
     return await readOnServer(session, label, options);
   } catch (error) {
@@ -87,7 +96,7 @@ export async function readLabelPhotos(
       return createEmptyReading(hasAllPhotos ? 'no_text' : 'not_read');
     }
     if (!isServerUnavailable(error)) throw error;
-    if (getEntitlement(session).remainingCallCount === 0) throw new ApiError('ai_quota_exceeded');
+    if (remainingCallCount === 0) throw new ApiError('ai_quota_exceeded');
     return hasAllPhotos ? readOnDevice(photoUris, options) : createEmptyReading('not_read');
   }
 }

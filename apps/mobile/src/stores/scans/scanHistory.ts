@@ -1,6 +1,7 @@
 import type { LabelOutcome } from '@platesift/domain/contracts/labels';
 import { assessScan } from '@platesift/domain/gluten';
 import type { DietSettings } from '@platesift/domain/records';
+import { refreshScans } from '@platesift/domain/scans';
 import { normalizeText, tokenizeWords } from '@platesift/domain/text';
 import { memoize, orderBy } from 'es-toolkit';
 import memoizeOne from 'memoize-one';
@@ -20,8 +21,10 @@ export function getScanOutcome(scan: Scan, settings: DietSettings): LabelOutcome
   return getOutcomeCache(settings)(scan);
 }
 
-const sortScans = memoizeOne((scans: ReadonlyMap<string, Scan>) =>
-  orderBy([...scans.values()], ['scannedAt'], ['desc']),
+/** Returns the scans as screens show them at `nowMs`, the newest first. */
+export const getScanHistory = memoizeOne(
+  (scans: ReadonlyMap<string, Scan>, nowMs: number): Scan[] =>
+    orderBy(refreshScans([...scans.values()], nowMs), ['scannedAt'], ['desc']),
 );
 
 const createSearchTexts = memoizeOne((scans: Scan[]) =>
@@ -37,12 +40,12 @@ function searchScans(scans: Scan[], query: string): Scan[] {
   return scans.filter((_, index) => words.every(({ text }) => searchTexts[index]?.includes(text)));
 }
 
-/** Returns the scans with `outcome` that contain every word of `query`, the newest first. */
+/** Returns the scans with `outcome` that contain every word of `query`. */
 export function filterScans(
-  scans: ReadonlyMap<string, Scan>,
+  scans: Scan[],
   { query, outcome }: ScanFilter,
   settings: DietSettings,
 ): Scan[] {
-  const matches = searchScans(sortScans(scans), query);
+  const matches = searchScans(scans, query);
   return outcome ? matches.filter((scan) => getScanOutcome(scan, settings) === outcome) : matches;
 }

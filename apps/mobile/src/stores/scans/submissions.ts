@@ -37,7 +37,8 @@ async function submitScan(context: SubmissionContext, scanId: string): Promise<v
     await context.records.updateRecord('scans', scanId, () => ({ productRecord }));
   } catch (error) {
     const isPermanent =
-      hasErrorCode(error, 'invalid_request', 'not_found') || error instanceof RecordNotFoundError;
+      hasErrorCode(error, 'invalid_request', 'not_found', 'storage_limit_reached') ||
+      error instanceof RecordNotFoundError;
     if (!isPermanent) throw error;
   }
 }
