@@ -61,6 +61,12 @@ describe('applyEntryInput', () => {
     ]);
   });
 
+  it('is not low risk when the new text names no food', () => {
+    const entry = createMeal('rice', { confirmedIngredients: [RICE, resolveFoodName('onion')] });
+
+    expect(getRisk(editEntry(entry, { text: 'Dinner' }))).toBe('unknown');
+  });
+
   it('keeps a recipe’s ingredient that its new title omits', () => {
     const confirmedIngredients = [resolveFoodName('barley'), resolveFoodName('lamb')];
     const entry = createMeal('Lamb with barley', { recipeId: 'recipe', confirmedIngredients });

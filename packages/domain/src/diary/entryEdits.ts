@@ -1,5 +1,5 @@
 import { differenceBy, uniqBy } from 'es-toolkit';
-import { limitIngredients, parseMealIngredients } from '../meals';
+import { assessMealIngredients, limitIngredients, parseMealIngredients } from '../meals';
 import type { DiaryEntryFields, FoodReference } from '../records';
 import { createEntryFields, isFoodEntry } from './entryFields';
 import type { EntryInput } from './entryForm';
@@ -19,6 +19,17 @@ function findAddedIngredients(entry: DiaryEntryFields): FoodReference[] {
     [...parsed, ...glutenFreeVariants],
     getVariantKey,
   );
+}
+
+/** Returns the ingredients of `newText` and those added to `entry`, or null if none of the latter applies. */
+function mergeAddedIngredients(entry: DiaryEntryFields, newText: string): FoodReference[] | null {
+  const added = findAddedIngredients(entry);
+  if (added.length === 0) return null;
+  const parsed = parseMealIngredients(newText);
+  // Beside a text such as "Dinner", low-risk additions would be assessed as the whole meal.
+  const isIncomplete = parsed.length === 0 && entry.recipeId === null;
+  if (isIncomplete && assessMealIngredients(added).glutenRisk === 'low') return null;
+  return limitIngredients(uniqBy([...parsed, ...added], getVariantKey));
 }
 
 /** True when `input` describes other food than `entry`, so that its analysis no longer applies. */
@@ -43,15 +54,10 @@ export function applyEntryInput(entry: DiaryEntryFields, input: EntryInput): Dia
   if (keepsPhoto && entry.text === input.text)
     return { ...entry, ...input, analysisRequestId: null };
 
-  const addedIngredients = findAddedIngredients(entry);
-  const ingredients = uniqBy(
-    [...parseMealIngredients(input.text), ...addedIngredients],
-    getVariantKey,
-  );
   return createEntryFields({
     ...input,
     recipeId: entry.recipeId,
-    confirmedIngredients: addedIngredients.length > 0 ? limitIngredients(ingredients) : null,
+    confirmedIngredients: mergeAddedIngredients(entry, input.text),
     copiedRisk: entry.copiedRisk?.glutenRisk === 'low' ? null : entry.copiedRisk,
   });
 }

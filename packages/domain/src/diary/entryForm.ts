@@ -41,7 +41,7 @@ export const EMPTY_ENTRY_DRAFT: EntryDraft = {
   stoolType: null,
 };
 
-export function hasTextOrPhoto({ text, photoKey }: Pick<EntryDraft, 'text' | 'photoKey'>): boolean {
+function hasTextOrPhoto({ text, photoKey }: Pick<EntryDraft, 'text' | 'photoKey'>): boolean {
   return text.trim() !== '' || photoKey !== null;
 }
 

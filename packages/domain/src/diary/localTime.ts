@@ -4,7 +4,7 @@ import type { DiaryEntryFields } from '../records';
 export type EntryTime = Pick<DiaryEntryFields, 'occurredAt' | 'utcOffsetMinutes'>;
 
 /** A time zone is a function, not an IANA name, because `Intl` in Hermes rejects some names. */
-export interface TimeZone {
+interface TimeZone {
   getUtcOffsetMinutes(timeMs: number): number;
 }
 

@@ -53,7 +53,7 @@ export function EntryEditorScreen({
       )}
       {entry?.confirmedIngredients && (
         <Disclaimer>
-          New words or a new photo are checked afresh. Ingredients that you added stay.
+          New words or a new photo are checked afresh. Look over the ingredients afterwards.
         </Disclaimer>
       )}
     </EntryFormScreen>

@@ -39,7 +39,7 @@ export function FoodDetails({ entry, onChangeTypedFood }: FoodDetailsProps): Rea
         excludedIngredients={findExcludedIngredients(ingredients, profile)}
       />
       <MacroSummary macros={macros} note={hasPartialMacros ? PARTIAL_MACROS_NOTE : undefined} />
-      <Disclaimer>For information only. Check the packaging, or ask how it was made.</Disclaimer>
+      <Disclaimer>A guide only. Check the packaging, or ask how it was made.</Disclaimer>
     </>
   );
 }

@@ -6,7 +6,7 @@ import type { Collection } from '../recordShards';
 export type LocalEntry = LocalRecord<'entries'>;
 type EntryMap = ReadonlyMap<string, LocalEntry>;
 
-export interface UnsyncedEntries {
+interface UnsyncedEntries {
   /** The number of edits and deletions that wait for the server. */
   changeCount: number;
   photoCount: number;

@@ -35,7 +35,7 @@ function renderDescription({ entry, ingredients }: ExportedEntry, settings: Diet
 
 function renderRisk({ entry, risk }: ExportedEntry, settings: DietSettings): Html | null {
   if (!isFoodEntry(entry)) return null;
-  if (!risk) return html`<small>Not analysed</small>`;
+  if (!risk) return html`<small>Gluten not checked</small>`;
   const { label, tone } = GLUTEN_RISKS[risk.glutenRisk];
   const isProminent = risk.glutenRisk !== 'low' && isRiskProminent(risk.glutenRisk, settings);
   return isProminent
