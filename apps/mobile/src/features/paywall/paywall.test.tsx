@@ -194,7 +194,7 @@ describe('a meal saved with no calls left', () => {
 
     await pressButton(/^Subscribe/);
 
-    expect(await screen.findByText('High gluten risk')).toBeOnTheScreen();
+    expect(await screen.findByText('kcal · estimate')).toBeOnTheScreen();
     expect(listEntries(session)).toMatchObject([{ mutationId }]);
   });
 
