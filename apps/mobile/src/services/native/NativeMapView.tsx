@@ -1,4 +1,5 @@
 import {
+  Fragment,
   type ReactNode,
   useEffect,
   useEffectEvent,
@@ -16,7 +17,7 @@ import MapView, {
 import { useReducedMotion } from 'react-native-reanimated';
 import { getPinZIndex, PinIcon } from '@/components/media/PinIcon';
 import { useTheme } from '@/theme/ThemeProvider';
-import type { MapViewProps } from '../map';
+import type { MapPin, MapViewProps } from '../map';
 import { fromNativeRegion, toNativeRegion } from './mapRegions';
 
 const MOVE_DURATION_MS = 400;
@@ -48,6 +49,7 @@ function ThemedMapView({
   const wasTouchedRef = useRef(false);
   const [isReady, setIsReady] = useState(false);
   const isMotionReduced = useReducedMotion();
+  const selectedPin = pins.find(({ id }) => id === selectedPinId);
 
   function resetRegion(): void {
     wasTouchedRef.current = false;
@@ -95,25 +97,40 @@ function ThemedMapView({
         onRegionChangeComplete={handleMoveEnd}
         onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && selectPin(null)}
       >
-        {pins.map((pin) => {
-          const isSelected = pin.id === selectedPinId;
-          return (
-            // Android redraws a marker's bitmap reliably only when the marker is mounted.
-            <Marker
-              key={`${pin.id} ${pin.tone} ${pin.isMinimized} ${isSelected}`}
-              coordinate={{ latitude: pin.lat, longitude: pin.lon }}
-              anchor={CENTER_ANCHOR}
-              zIndex={getPinZIndex(pin, isSelected)}
-              accessibilityLabel={pin.accessibilityLabel}
-              stopPropagation
-              onPress={() => selectPin(pin.id)}
-            >
-              <PinIcon {...pin} isSelected={isSelected} />
-            </Marker>
-          );
-        })}
+        {/* Android loses track of a marker when another is inserted before it. Markers are therefore
+            only appended: a change replaces them all, and the selected pin is an extra marker. */}
+        <Fragment key={JSON.stringify(pins)}>
+          {pins.map((pin) => (
+            <PinMarker key={pin.id} pin={pin} isSelected={false} onSelect={selectPin} />
+          ))}
+          {selectedPin && (
+            <PinMarker key={selectedPin.id} pin={selectedPin} isSelected onSelect={selectPin} />
+          )}
+        </Fragment>
       </MapView>
     </View>
+  );
+}
+
+interface PinMarkerProps {
+  pin: MapPin;
+  isSelected: boolean;
+  onSelect: (pinId: string) => void;
+}
+
+/** Android draws the marker's bitmap reliably only on mount, so a changed `pin` needs a new key. */
+function PinMarker({ pin, isSelected, onSelect }: PinMarkerProps): ReactNode {
+  return (
+    <Marker
+      coordinate={{ latitude: pin.lat, longitude: pin.lon }}
+      anchor={CENTER_ANCHOR}
+      zIndex={getPinZIndex(pin, isSelected)}
+      accessibilityLabel={pin.accessibilityLabel}
+      stopPropagation
+      onPress={() => onSelect(pin.id)}
+    >
+      <PinIcon {...pin} isSelected={isSelected} />
+    </Marker>
   );
 }
 

@@ -3,6 +3,7 @@ import { createRef } from 'react';
 import { Text } from 'react-native';
 import { UiProvider } from '@/components/layout/UiProvider';
 import type { CameraHandle } from '../camera';
+import type { MapViewProps } from '../map';
 import { NativeCamera } from './NativeCamera';
 import { NativeDateTimeField } from './NativeDateTimeField';
 import { NativeDayPager } from './NativeDayPager';
@@ -115,7 +116,7 @@ describe('NativeMapView', () => {
     accessibilityLabel: 'Green Loaf',
   } as const;
 
-  function createMap(lat: number) {
+  function createMap(lat: number, props?: Partial<MapViewProps>) {
     return (
       <NativeMapView
         region={{ lat, lon: 0, radiusMeters: 2000 }}
@@ -125,8 +126,13 @@ describe('NativeMapView', () => {
         insets={{ top: 0, bottom: 0 }}
         onSelectPin={onSelectPin}
         onUserMove={onUserMove}
+        {...props}
       />
     );
+  }
+
+  function listMarkers() {
+    return screen.UNSAFE_root.findAll(({ type }) => String(type) === 'Marker');
   }
 
   beforeEach(() => {
@@ -159,6 +165,21 @@ describe('NativeMapView', () => {
     emitEvent('MapView', 'regionChangeComplete', movedRegion, {});
 
     expect(onUserMove).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['appends a marker for the selected pin', { selectedPinId: 'v1' }, [true, false]],
+    [
+      'replaces all markers when a pin is inserted',
+      { pins: [{ ...pin, id: 'v0' }, pin] },
+      [false, false],
+    ],
+  ])('%s', (_, props, expectedReuse) => {
+    const [originalMarker] = listMarkers();
+
+    screen.rerender(createMap(51.5, props));
+
+    expect(listMarkers().map((marker) => marker === originalMarker)).toEqual(expectedReuse);
   });
 
   it('keeps a pin selected when its press also reaches the map', () => {
