@@ -35,19 +35,27 @@ const PERMISSION_BY_NAME: Record<PermissionName, NativePermission> = {
   },
 };
 
-export const permissions: PermissionService = {
-  async getStatus(name) {
-    const { status } = await PERMISSION_BY_NAME[name].getResponse();
-    return status;
-  },
+export function createPermissionService(): PermissionService {
+  const requestedNames = new Set<PermissionName>();
 
-  async requestPermission(name) {
-    const permission = PERMISSION_BY_NAME[name];
-    // On Android a needless request still pauses the activity, which the app sees as backgrounding.
-    const response = await permission.getResponse();
-    const { status } = response.granted ? response : await permission.showPrompt();
-    return status;
-  },
+  return {
+    async getStatus(name) {
+      const { status, canAskAgain } = await PERMISSION_BY_NAME[name].getResponse();
+      // Android also reports "denied" for an expired "Only this time" grant, and for notifications
+      // before their first prompt.
+      const needsPrompt = status === 'denied' && canAskAgain && !requestedNames.has(name);
+      return needsPrompt ? 'undetermined' : status;
+    },
 
-  openSettings,
-};
+    async requestPermission(name) {
+      const permission = PERMISSION_BY_NAME[name];
+      // On Android a needless request still pauses the activity, which the app sees as backgrounding.
+      const response = await permission.getResponse();
+      const { status } = response.granted ? response : await permission.showPrompt();
+      requestedNames.add(name);
+      return status;
+    },
+
+    openSettings,
+  };
+}

@@ -16,7 +16,7 @@ import { NativeDayPager } from './NativeDayPager';
 import { NativeMapView } from './NativeMapView';
 import { network } from './network';
 import { handleForegroundNotifications, notifications } from './notifications';
-import { permissions } from './permissions';
+import { createPermissionService } from './permissions';
 import { openPhotoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
 import { createSpeechRecognizer } from './speech';
@@ -43,7 +43,7 @@ export function startNativeApp({ apiUrl, purchases, reportError }: NativeAppOpti
   handleForegroundNotifications();
 
   startApp(runtime, {
-    permissions,
+    permissions: createPermissionService(),
     photoPicker,
     speech: createSpeechRecognizer(),
     location,
