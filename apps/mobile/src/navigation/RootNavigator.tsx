@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { PROFILE_ID } from '@platesift/domain/records';
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { SheetProvider } from '@/components/overlays/SheetProvider';
 import { PaywallSheet } from '@/features/paywall/PaywallSheet';
 import { TimerWatcher } from '@/features/recipes/timers/TimerWatcher';
 import { useRecord } from '@/features/session/useRecords';
@@ -56,11 +56,10 @@ function RootNavigator({ screens, children }: RootNavigatorProps): ReactNode {
 
   return (
     <NavigationContainer theme={theme}>
-      {/* Sheets render in this provider, so all contexts that they use must be outside it. */}
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>{screens}</Stack.Navigator>
         {children}
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

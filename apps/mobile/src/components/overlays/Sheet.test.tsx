@@ -1,9 +1,10 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, View } from 'react-native';
 import { Button } from '@/components/buttons/Button';
 import { SnackbarProvider, useSnackbar } from '@/components/feedback/SnackbarProvider';
 import { Text } from '@/components/text/Text';
 import { Sheet } from './Sheet';
+import { SheetContainer, SheetProvider } from './SheetProvider';
 
 function renderSheet({ isOpen = true, isDismissible = true } = {}) {
   const onClose = jest.fn();
@@ -60,4 +61,21 @@ it.each([
 
   expect(handleBackPress()).toBe(true);
   expect(onClose).toHaveBeenCalledTimes(closeCount);
+});
+
+it('hides the screens from TalkBack only while a sheet is presented', () => {
+  function Example({ isPresented }: { isPresented: boolean }) {
+    return (
+      <SheetProvider>
+        <Text>Diary</Text>
+        <View>{isPresented && <SheetContainer />}</View>
+      </SheetProvider>
+    );
+  }
+  render(<Example isPresented />);
+  expect(screen.queryByText('Diary')).toBeNull();
+
+  screen.rerender(<Example isPresented={false} />);
+
+  expect(screen.getByText('Diary')).toBeOnTheScreen();
 });

@@ -4,8 +4,8 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/buttons/IconButton';
 import { useDismissSnackbar } from '@/components/feedback/SnackbarProvider';
@@ -17,6 +17,7 @@ import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { IsOnSurfaceContext } from '@/theme/fillColor';
 import { ThemeProvider, useTheme } from '@/theme/ThemeProvider';
 import { GUTTER, radii, spacing } from '@/theme/tokens';
+import { SheetContainer } from './SheetProvider';
 
 interface OpenSheetProps {
   /** Called when the user dismisses the sheet. It must set `isOpen` to false. */
@@ -26,7 +27,7 @@ interface OpenSheetProps {
   children: ReactNode;
 }
 
-/** A modal bottom sheet as tall as its content. */
+/** A modal bottom sheet as tall as its content. It does not scroll to a focused text field. */
 export function Sheet({ isOpen, ...sheetProps }: OpenSheetProps & { isOpen: boolean }): ReactNode {
   // Each opening mounts a new modal: one that is dismissed while not presented never opens again.
   return isOpen && <OpenSheet {...sheetProps} />;
@@ -73,7 +74,7 @@ function OpenSheet({ onClose, title, isDismissible = true, children }: OpenSheet
       topInset={insets.top + spacing.lg}
       // The default, true, merges all content into one VoiceOver element.
       accessible={false}
-      containerComponent={ModalContainer}
+      containerComponent={SheetContainer}
       backdropComponent={isDismissible ? ClosingBackdrop : BlockingBackdrop}
       backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
       handleIndicatorStyle={[styles.handle, { backgroundColor: colors.border }]}
@@ -108,14 +109,6 @@ function OpenSheet({ onClose, title, isDismissible = true, children }: OpenSheet
   );
 }
 
-function ModalContainer({ children }: PropsWithChildren): ReactNode {
-  return (
-    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
-      {children}
-    </View>
-  );
-}
-
 function ClosingBackdrop(props: BottomSheetBackdropProps): ReactNode {
   return (
     <BottomSheetBackdrop
@@ -140,7 +133,6 @@ function BlockingBackdrop(props: BottomSheetBackdropProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { pointerEvents: 'box-none' },
   background: {
     borderRadius: 0,
     borderTopLeftRadius: radii.sheet,
