@@ -38,6 +38,14 @@ export function StaplesRow(): ReactNode {
         <Text variant="detail" color="mutedText">
           These are remembered, and every suggestion can use them.
         </Text>
+        <FoodAutocomplete
+          label="Add a staple"
+          isLabelHidden
+          placeholder="Add a staple"
+          ingredientsOnly
+          addedFoods={staples}
+          onAdd={(food) => setStaples(addPantryItems(staples, splitTypedFood(food)))}
+        />
         <ChipGroup>
           {addPantryItems(getStapleOptions(), staples).map((option) => (
             <Chip
@@ -48,14 +56,6 @@ export function StaplesRow(): ReactNode {
             />
           ))}
         </ChipGroup>
-        <FoodAutocomplete
-          label="Add a staple"
-          isLabelHidden
-          placeholder="Add a staple"
-          ingredientsOnly
-          addedFoods={staples}
-          onAdd={(food) => setStaples(addPantryItems(staples, splitTypedFood(food)))}
-        />
       </Sheet>
     </>
   );

@@ -6,6 +6,7 @@ import { Button } from '@/components/buttons/Button';
 import { Chip } from '@/components/chips/Chip';
 import { ChipGroup } from '@/components/chips/ChipGroup';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
 const resolver = zodResolver(symptomFormSchema);
 
@@ -18,10 +19,12 @@ interface OtherSymptomFormProps {
 export function OtherSymptomForm({ listedSymptoms, onAdd }: OtherSymptomFormProps): ReactNode {
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { symptom: '' } });
   const submitForm = handleSubmit(({ symptom }) => onAdd(symptom));
+  // On a small phone, several rows of chips would push the field under the keyboard.
+  const isKeyboardOpen = useKeyboardHeight() > 0;
 
   return (
     <>
-      <ChipGroup>
+      <ChipGroup isScrollable={isKeyboardOpen}>
         {getOtherSymptoms(listedSymptoms).map((symptom) => (
           <Chip key={symptom} label={symptom} onPress={() => onAdd(symptom)} />
         ))}
