@@ -96,7 +96,8 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
   },
-  label: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  // iOS does not scale a fixed lineHeight, and shrinks the text to 4 points if that does not fit.
+  label: { lineHeight: undefined, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   thumbFrame: { position: 'absolute', top: 0, bottom: 0, padding: THUMB_INSET },
   thumb: { flex: 1, borderRadius: radii.control - THUMB_INSET, borderCurve: 'continuous' },
 });

@@ -20,7 +20,8 @@ export const exporter: Exporter = {
 
   async sharePdf(fileName, html) {
     const file = getExportFile(fileName);
-    const { uri: printedUri } = await printToFileAsync({ html, ...A4_PAGE });
+    // Without `textZoom`, Android applies the system's font scale to the document.
+    const { uri: printedUri } = await printToFileAsync({ html, textZoom: 100, ...A4_PAGE });
     await new File(printedUri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
