@@ -76,6 +76,8 @@ export function createAppConfig({
       package: appId,
       // The diary is health data, and the server already holds its backup.
       allowBackup: false,
+      // Without it, Android 12 and later can delay a cooking timer's notification by minutes.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
       blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
       adaptiveIcon: {
         foregroundImage: `${assetDirectory}/adaptive-icon.png`,
