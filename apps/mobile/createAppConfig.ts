@@ -87,6 +87,8 @@ export function createAppConfig({
     },
     plugins: [
       ...PERMISSION_PLUGINS,
+      // Android would otherwise mirror the English screens when the system language is right-to-left.
+      ['expo-localization', { supportsRTL: false }],
       ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
       [
         'expo-splash-screen',
