@@ -15,6 +15,7 @@ export { findMostSpecificFood, resolveFoodName, toUnrecognizedReference } from '
 export type { Connector } from './parsing/grammar';
 export {
   findFoodsInText,
+  type FoodTerm,
   getTermFoods,
   isGenericFoodWord,
   scanTerms,

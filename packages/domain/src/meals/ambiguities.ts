@@ -6,6 +6,8 @@ const AROMATIC_FOOD_IDS = new Set(['garlic', 'ginger', 'lemon', 'lime']);
 /** The categories of the foods that a chilli stew is served on. */
 const STARCH_CATEGORIES = new Set<Food['category']>(['rootVegetables', 'grains', 'sideDishes']);
 
+const BREAD_COLORS = new Set<string | undefined>(['white', 'brown']);
+
 const DIET_MODIFIERS = new Set(['diet', 'sugar free', 'zero sugar']);
 const DIET_DRINK_IDS_BY_FOOD_ID = new Map([
   ['cola', 'diet-cola'],
@@ -25,7 +27,7 @@ function isAromatic({ id, category }: Food): boolean {
 function isChiliSeasoning([mainFood, ...otherFoods]: Food[]): boolean {
   if (!mainFood || mainFood.id === 'chilli' || STARCH_CATEGORIES.has(mainFood.category))
     return false;
-  return isAromatic(mainFood) || otherFoods.some(isAromatic);
+  return mainFood.category === 'shellfish' || isAromatic(mainFood) || otherFoods.some(isAromatic);
 }
 
 export function disambiguateChili(terms: Term[]): Term[] {
@@ -52,11 +54,13 @@ export function resolveDietDrinks(phrase: Phrase): Phrase {
 function isUnnamedFood(term: Term, { connector, terms }: Phrase): boolean {
   if (term.kind !== 'unit') return isGenericFoodWord(term);
   if (term.unit === 'pint' || (connector !== 'comma' && connector !== 'on')) return true;
-  return isGenericFoodWord(term) && terms[0]?.kind !== 'number';
+  const isBread = connector === 'on' && term.unit === 'slice';
+  return isBread || (isGenericFoodWord(term) && terms[0]?.kind !== 'number');
 }
 
-/** True for the adjectives without a noun in "tuna on brown" and "wine and a sweet". */
+/** True for the adjectives without a noun in "tuna on brown", "white with jam" and "a sweet". */
 function lacksNoun({ connector, terms }: Phrase): boolean {
+  if (connector === 'sentence' && BREAD_COLORS.has(terms.at(-1)?.text)) return true;
   const lastKind = terms.at(-1)?.kind;
   return (
     (lastKind === 'descriptor' || lastKind === 'size') &&

@@ -30,6 +30,11 @@ describe('gluten risk of a text', () => {
     '🥗🍕',
     'cream of mushroom',
     'toasted ham and cheese',
+    'crossiant',
+    'Cinnabon',
+    'methi thepla',
+    'crisp sambo',
+    'lamington',
   ])('is high for the gluten food in "%s"', (text) => {
     expect(analyzeMealText(text).glutenRisk).toBe('high');
   });
@@ -88,6 +93,16 @@ describe('gluten risk of a text', () => {
     'chilli with lime and sour cream',
     'jacket potato with chilli and coriander',
     'GF toast fried haddock',
+    'liver and onions',
+    'rice, fried',
+    'peanuts, dry roasted',
+    'coconut prawns',
+    'parmesan chicken',
+    'honey pork',
+    'chilli fish',
+    'fried banana',
+    'tinned mince',
+    'jowar roti',
   ])('is possible for "%s"', (text) => {
     expect(analyzeMealText(text).glutenRisk).toBe('possible');
   });
@@ -100,6 +115,9 @@ describe('gluten risk of a text', () => {
     'lemon slice',
     'salad and 🍱',
     'tuna on brown',
+    'brown with butter',
+    'eggs on 2 slices',
+    'coconog',
     "tea at mum's",
     'ate at the pub, then a cider',
     'plum crisp',
@@ -140,6 +158,9 @@ describe('gluten risk of a text', () => {
     'beef with black beans',
     'fried eggs and tomatoes',
     'tea at 4',
+    'chicjen and avacado',
+    'grilled prawns with chilli',
+    'small latte to go',
   ])('is low for "%s"', (text) => {
     expect(analyzeMealText(text).glutenRisk).toBe('low');
   });

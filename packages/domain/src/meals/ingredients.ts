@@ -22,6 +22,7 @@ import {
   resolvePlantMilk,
 } from './dishes';
 import type { Phrase } from './phrases';
+import { findUnnamedProductRanges } from './unnamedProducts';
 
 /** After these connectors, a phrase can change the components of the dish before it. */
 const MODIFYING_CONNECTORS = new Set<Connector>(['with', 'on', 'made_with']);
@@ -108,9 +109,10 @@ export function getIngredients(phrases: Phrase[], text: string): FoodReference[]
   const foods = getMealParts(phrases).map(({ food, isGlutenFree, qualifier }) =>
     qualifyReference(isGlutenFree ? toGlutenFreeReference(food) : toFoodReference(food), qualifier),
   );
-  const unrecognizedFoods = phrases
-    .flatMap(findUnknownRanges)
-    .map(({ start, end }) => toUnrecognizedReference(text.slice(start, end)));
+  const unrecognizedFoods = [
+    ...phrases.flatMap(findUnknownRanges),
+    ...findUnnamedProductRanges(phrases, text),
+  ].map(({ start, end }) => toUnrecognizedReference(text.slice(start, end)));
   return [
     ...uniqBy(foods, ({ name, isGlutenFree }) => `${name} ${isGlutenFree}`),
     ...uniqBy(unrecognizedFoods, ({ name }) => name.toLowerCase()),

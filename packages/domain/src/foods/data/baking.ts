@@ -129,7 +129,7 @@ export const BAKING: FoodDefinition[] = [
   {
     id: 'tapioca',
     name: 'tapioca',
-    aliases: ['tapioca flour', 'tapioca starch', 'arrowroot', 'cassava flour', 'sago'],
+    aliases: ['tapioca flour', 'tapioca starch', 'arrowroot', 'cassava flour', 'sago', 'sabudana'],
     per100g: { usdaId: 'sr28:20068', kcal: 358, proteinG: 0.2, carbsG: 88.7, fatG: 0 },
     portions: { serving: 30 },
   },

@@ -4,7 +4,7 @@ export const BREAKFASTS: FoodDefinition[] = [
   {
     id: 'scrambled-eggs',
     name: 'scrambled eggs',
-    aliases: ['egg scramble'],
+    aliases: ['egg scramble', 'egg bhurji'],
     componentIds: ['egg', 'butter'],
     per100g: { usdaId: 'fndds:32130010', kcal: 192, proteinG: 11.6, carbsG: 0.9, fatG: 15.8 },
     portions: { serving: 110, piece: 55 },
@@ -116,7 +116,7 @@ export const BREAKFASTS: FoodDefinition[] = [
   {
     id: 'french-toast',
     name: 'French toast',
-    aliases: ['eggy bread', 'french toast stick'],
+    aliases: ['eggy bread', 'french toast stick', 'egg in a hole', 'egg in a basket'],
     componentIds: ['bread', 'egg', 'milk'],
     per100g: { usdaId: 'fndds:55301000', kcal: 273, proteinG: 10.4, carbsG: 32.3, fatG: 11.4 },
     portions: { serving: 130, piece: 65, slice: 65 },

@@ -12,7 +12,7 @@ export const BRITISH_DISHES: FoodDefinition[] = [
   {
     id: 'fried-fish',
     name: 'fried fish',
-    aliases: ['battered fish', 'fried catfish', 'fried cod'],
+    aliases: ['battered fish', 'fried catfish', 'fried cod', 'whitebait'],
     componentIds: ['white-fish', 'batter'],
     per100g: { usdaId: 'fndds:26100140', kcal: 269, proteinG: 16.1, carbsG: 11.7, fatG: 17.2 },
     portions: { serving: 150 },
@@ -102,6 +102,14 @@ export const BRITISH_DISHES: FoodDefinition[] = [
     portions: { serving: 230 },
   },
   {
+    id: 'liver-and-onions',
+    name: 'liver and onions',
+    aliases: ['liver and bacon'],
+    componentIds: ['liver', 'onion', 'gravy'],
+    per100g: { usdaId: 'fndds:27460750', kcal: 129, proteinG: 16.7, carbsG: 7, fatG: 3.6 },
+    portions: { serving: 180 },
+  },
+  {
     id: 'shepherds-pie',
     name: "shepherd's pie",
     componentIds: ['lamb-mince', 'mashed-potato', 'onion', 'carrot', 'gravy'],
@@ -146,6 +154,10 @@ export const BRITISH_DISHES: FoodDefinition[] = [
       'jamaican patty',
       'chicken and mushroom slice',
       'cheese and onion slice',
+      'egg puff',
+      'veg puff',
+      'curry puff',
+      'bridie',
     ],
     componentIds: ['pastry'],
     per100g: { usdaId: 'fndds:58126100', kcal: 260, proteinG: 10.3, carbsG: 27.9, fatG: 11.9 },
@@ -243,7 +255,7 @@ export const BRITISH_DISHES: FoodDefinition[] = [
   {
     id: 'ready-meal',
     name: 'ready meal',
-    aliases: ['frozen meal', 'frozen dinner', 'tv dinner', 'microwave meal'],
+    aliases: ['frozen meal', 'frozen dinner', 'tv dinner', 'microwave meal', 'lean cuisine'],
     gluten: 'check_label',
     per100g: { usdaId: 'fndds:28101000', kcal: 146, proteinG: 6.8, carbsG: 10.9, fatG: 8.4 },
     portions: { serving: 312 },

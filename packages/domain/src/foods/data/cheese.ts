@@ -19,6 +19,8 @@ export const CHEESE: FoodDefinition[] = [
       'colby',
       'monterey jack',
       'pepper jack',
+      'cathedral city',
+      'tasty cheese',
     ],
     parentId: 'cheese',
     families: ['milk'],

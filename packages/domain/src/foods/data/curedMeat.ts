@@ -100,6 +100,7 @@ export const CURED_MEAT: FoodDefinition[] = [
       'cumberland sausage',
       'italian sausage',
       'saveloy',
+      'snag',
     ],
     sourceId: 'pork',
     gluten: 'check_label',
@@ -129,7 +130,7 @@ export const CURED_MEAT: FoodDefinition[] = [
   {
     id: 'burger-patty',
     name: 'burger patty',
-    aliases: ['patty', 'beef patty', 'hamburger patty', 'bunless burger'],
+    aliases: ['patty', 'beef patty', 'hamburger patty', 'bunless burger', 'rissole'],
     sourceId: 'beef',
     gluten: 'check_label',
     families: ['meat'],

@@ -111,7 +111,14 @@ export const DAIRY: FoodDefinition[] = [
   {
     id: 'greek-yoghurt',
     name: 'Greek yoghurt',
-    aliases: ['greek yogurt', 'greek style yoghurt', 'greek style yogurt', 'skyr', 'greek yog'],
+    aliases: [
+      'greek yogurt',
+      'greek style yoghurt',
+      'greek style yogurt',
+      'skyr',
+      'greek yog',
+      'fage',
+    ],
     parentId: 'yoghurt',
     families: ['milk'],
     fodmapGroups: ['lactose'],

@@ -113,7 +113,7 @@ export const FISH: FoodDefinition[] = [
   {
     id: 'sea-bass',
     name: 'sea bass',
-    aliases: ['bass', 'seabass', 'sea bream', 'bream'],
+    aliases: ['bass', 'seabass', 'sea bream', 'bream', 'barramundi'],
     parentId: 'white-fish',
     families: ['fish'],
     per100g: { usdaId: 'fndds:26141120', kcal: 161, proteinG: 22.9, carbsG: 0, fatG: 7 },

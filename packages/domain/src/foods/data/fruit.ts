@@ -202,7 +202,7 @@ export const FRUIT: FoodDefinition[] = [
   {
     id: 'melon',
     name: 'melon',
-    aliases: ['cantaloupe', 'honeydew', 'galia', 'melon slice'],
+    aliases: ['cantaloupe', 'honeydew', 'galia', 'melon slice', 'rockmelon', 'muskmelon'],
     per100g: { usdaId: 'fndds:63109010', kcal: 38, proteinG: 0.8, carbsG: 8.2, fatG: 0.2 },
     portions: { serving: 150, piece: 1000, slice: 100 },
   },

@@ -4,7 +4,7 @@ export const GRAINS: FoodDefinition[] = [
   {
     id: 'rice',
     name: 'rice',
-    aliases: ['white rice', 'long grain rice', 'jasmine rice'],
+    aliases: ['white rice', 'long grain rice', 'jasmine rice', 'chawal'],
     per100g: { usdaId: 'fndds:56205008', kcal: 129, proteinG: 2.7, carbsG: 28, fatG: 0.3 },
     portions: { serving: 160, cup: 158 },
     uncookedPer100g: { usdaId: 'sr28:20044', kcal: 365, proteinG: 7.1, carbsG: 80, fatG: 0.7 },
@@ -94,6 +94,7 @@ export const GRAINS: FoodDefinition[] = [
   {
     id: 'millet',
     name: 'millet',
+    aliases: ['jowar', 'bajra', 'ragi'],
     per100g: { usdaId: 'fndds:56202000', kcal: 118, proteinG: 3.5, carbsG: 23.6, fatG: 1 },
     portions: { serving: 170 },
     uncookedPer100g: { usdaId: 'sr28:20031', kcal: 378, proteinG: 11, carbsG: 72.8, fatG: 4.2 },
@@ -174,7 +175,7 @@ export const GRAINS: FoodDefinition[] = [
   {
     id: 'bulgur',
     name: 'bulgur',
-    aliases: ['bulgur wheat', 'bulghur', 'bulgar', 'freekeh'],
+    aliases: ['bulgur wheat', 'bulghur', 'bulgar', 'freekeh', 'dalia'],
     gluten: 'wheat',
     glutenFreeSubstituteId: 'quinoa',
     fodmapGroups: ['fructans'],

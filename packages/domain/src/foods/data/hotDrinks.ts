@@ -92,6 +92,7 @@ export const HOT_DRINKS: FoodDefinition[] = [
       'breakfast tea',
       'oolong',
       'builders tea',
+      'barrys tea',
     ],
     families: ['caffeine'],
     per100g: { usdaId: 'fndds:92302000', kcal: 1, proteinG: 0, carbsG: 0.3, fatG: 0 },

@@ -24,7 +24,17 @@ export const INDIAN_DISHES: FoodDefinition[] = [
   {
     id: 'vegetable-curry',
     name: 'vegetable curry',
-    aliases: ['veg curry', 'veggie curry', 'sabzi', 'saag', 'aloo chana', 'aloo palak'],
+    aliases: [
+      'veg curry',
+      'veggie curry',
+      'sabzi',
+      'saag',
+      'aloo chana',
+      'aloo palak',
+      'baingan bharta',
+      'sabji',
+      'subzi',
+    ],
     componentIds: ['curry', 'vegetables'],
     per100g: { usdaId: 'fndds:75440600', kcal: 86, proteinG: 1.6, carbsG: 8.8, fatG: 5.3 },
     portions: { serving: 300 },
@@ -152,7 +162,7 @@ export const INDIAN_DISHES: FoodDefinition[] = [
   {
     id: 'dosa',
     name: 'dosa',
-    aliases: ['uttapam', 'masala dosa'],
+    aliases: ['uttapam', 'masala dosa', 'appam', 'chilla', 'cheela'],
     componentIds: ['rice', 'lentils'],
     gluten: 'check_label',
     per100g: { usdaId: 'fndds:55702100', kcal: 210, proteinG: 5.7, carbsG: 37, fatG: 4 },
@@ -179,6 +189,7 @@ export const INDIAN_DISHES: FoodDefinition[] = [
   {
     id: 'samosa',
     name: 'samosa',
+    aliases: ['kachori'],
     componentIds: ['potato', 'peas', 'onion'],
     gluten: 'wheat',
     fodmapGroups: ['fructans'],
@@ -206,7 +217,7 @@ export const INDIAN_DISHES: FoodDefinition[] = [
   {
     id: 'chaat',
     name: 'chaat',
-    aliases: ['bhel puri', 'pani puri'],
+    aliases: ['bhel puri', 'pani puri', 'bhel'],
     componentIds: ['potato', 'chickpeas'],
     gluten: 'wheat',
     fodmapGroups: ['fructans'],

@@ -12,7 +12,7 @@ export const ITALIAN_DISHES: FoodDefinition[] = [
   {
     id: 'pepperoni-pizza',
     name: 'pepperoni pizza',
-    aliases: ['meat pizza'],
+    aliases: ['meat pizza', 'meat feast', 'meat lovers'],
     parentId: 'pizza',
     componentIds: ['pizza-base', 'mozzarella', 'tomato', 'pepperoni'],
     per100g: { usdaId: 'fndds:58106540', kcal: 282, proteinG: 11.7, carbsG: 32, fatG: 11.9 },
@@ -85,7 +85,15 @@ export const ITALIAN_DISHES: FoodDefinition[] = [
   {
     id: 'macaroni-cheese',
     name: 'macaroni cheese',
-    aliases: ['mac and cheese', 'macaroni and cheese', 'mac cheese', 'easy mac', 'mac n cheese'],
+    aliases: [
+      'mac and cheese',
+      'macaroni and cheese',
+      'mac cheese',
+      'easy mac',
+      'mac n cheese',
+      'shells and cheese',
+      'kraft dinner',
+    ],
     componentIds: ['pasta', 'cheese-sauce', 'cheese'],
     per100g: { usdaId: 'fndds:58145110', kcal: 223, proteinG: 8.7, carbsG: 23.1, fatG: 10.5 },
     portions: { serving: 230 },
@@ -115,7 +123,16 @@ export const ITALIAN_DISHES: FoodDefinition[] = [
   {
     id: 'chicken-parmigiana',
     name: 'chicken parmigiana',
-    aliases: ['chicken parmesan', 'chicken parm', 'parmo', 'veal parmesan'],
+    aliases: [
+      'chicken parmesan',
+      'chicken parm',
+      'parmo',
+      'veal parmesan',
+      'chicken parmi',
+      'parmi',
+      'chicken parma',
+      'parmy',
+    ],
     componentIds: ['chicken', 'breadcrumbs', 'tomato', 'cheese'],
     per100g: { usdaId: 'fndds:27146300', kcal: 174, proteinG: 16.2, carbsG: 8.3, fatG: 8.3 },
     portions: { serving: 209 },

@@ -320,7 +320,7 @@ export const MEAT: FoodDefinition[] = [
   {
     id: 'venison',
     name: 'venison',
-    aliases: ['deer', 'bison', 'venison steak'],
+    aliases: ['deer', 'bison', 'venison steak', 'kangaroo', 'kangaroo steak'],
     families: ['meat'],
     per100g: { usdaId: 'fndds:23321000', kcal: 167, proteinG: 28.1, carbsG: 0, fatG: 5.3 },
     portions: { serving: 85 },

@@ -178,7 +178,7 @@ export const MEDITERRANEAN_DISHES: FoodDefinition[] = [
   {
     id: 'fricassee',
     name: 'fricassée',
-    aliases: ['a la king'],
+    aliases: ['a la king', 'chipped beef'],
     componentIds: ['white-sauce', 'onion'],
     per100g: { usdaId: 'fndds:27142100', kcal: 121, proteinG: 10.7, carbsG: 3.5, fatG: 7.2 },
     portions: { serving: 280 },

@@ -4,7 +4,15 @@ export const PREPARATIONS: FoodDefinition[] = [
   {
     id: 'batter',
     name: 'batter',
-    aliases: ['battered', 'beer battered', 'tempura', 'coated', 'coating', 'southern fried'],
+    aliases: [
+      'battered',
+      'beer battered',
+      'tempura',
+      'coated',
+      'coating',
+      'southern fried',
+      'manchurian',
+    ],
     gluten: 'wheat',
     fodmapGroups: ['fructans'],
     per100g: { usdaId: 'fndds:99995000', kcal: 201, proteinG: 6.6, carbsG: 40.1, fatG: 1.6 },

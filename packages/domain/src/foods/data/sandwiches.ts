@@ -4,7 +4,7 @@ export const SANDWICHES: FoodDefinition[] = [
   {
     id: 'sandwich',
     name: 'sandwich',
-    aliases: ['sarnie', 'butty', 'sanger'],
+    aliases: ['sarnie', 'butty', 'sanger', 'sambo', 'sanga', 'sando'],
     componentIds: ['bread'],
     per100g: { usdaId: 'fndds:27500050', kcal: 287, proteinG: 12.8, carbsG: 33.8, fatG: 12 },
     portions: { serving: 150 },
@@ -29,7 +29,7 @@ export const SANDWICHES: FoodDefinition[] = [
   {
     id: 'wrap',
     name: 'wrap',
-    aliases: ['sandwich wrap', 'wrap sandwich'],
+    aliases: ['sandwich wrap', 'wrap sandwich', 'kathi roll', 'chicken frankie'],
     componentIds: ['tortilla-wrap'],
     per100g: { usdaId: 'fndds:27500300', kcal: 232, proteinG: 12.8, carbsG: 23.3, fatG: 9.4 },
     portions: { serving: 180 },
@@ -271,7 +271,7 @@ export const SANDWICHES: FoodDefinition[] = [
   {
     id: 'hot-dog',
     name: 'hot dog',
-    aliases: ['hotdog', 'hot dog sandwich', 'chili dog', 'chilli dog'],
+    aliases: ['hotdog', 'hot dog sandwich', 'chili dog', 'chilli dog', 'sausage sizzle'],
     componentIds: ['bun', 'frankfurter'],
     per100g: { usdaId: 'fndds:27564000', kcal: 296, proteinG: 10.8, carbsG: 23.7, fatG: 17.4 },
     portions: { serving: 102 },

@@ -47,7 +47,7 @@ export const SIDE_DISHES: FoodDefinition[] = [
   {
     id: 'mashed-potato',
     name: 'mashed potato',
-    aliases: ['mash', 'potato mash'],
+    aliases: ['mash', 'potato mash', 'champ'],
     componentIds: ['potato', 'milk', 'butter'],
     per100g: { usdaId: 'fndds:71501010', kcal: 114, proteinG: 2.1, carbsG: 17.6, fatG: 4.1 },
     portions: { serving: 180 },
@@ -80,7 +80,7 @@ export const SIDE_DISHES: FoodDefinition[] = [
   {
     id: 'potato-cake',
     name: 'potato cake',
-    aliases: ['latke', 'potato pancake', 'potato scone'],
+    aliases: ['latke', 'potato pancake', 'potato scone', 'aloo tikki', 'boxty', 'potato scallop'],
     componentIds: ['potato'],
     gluten: 'wheat',
     fodmapGroups: ['fructans'],

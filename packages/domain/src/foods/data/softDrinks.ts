@@ -11,7 +11,16 @@ export const SOFT_DRINKS: FoodDefinition[] = [
   {
     id: 'sparkling-water',
     name: 'sparkling water',
-    aliases: ['soda water', 'carbonated water', 'seltzer', 'club soda', 'fizzy water'],
+    aliases: [
+      'soda water',
+      'carbonated water',
+      'seltzer',
+      'club soda',
+      'fizzy water',
+      'la croix',
+      'lacroix',
+      'perrier',
+    ],
     parentId: 'water',
     per100g: { usdaId: 'fndds:92410210', kcal: 0, proteinG: 0, carbsG: 0, fatG: 0 },
     portions: { serving: 330 },
@@ -26,7 +35,7 @@ export const SOFT_DRINKS: FoodDefinition[] = [
   {
     id: 'juice',
     name: 'juice',
-    aliases: ['fruit juice', 'juice blend', 'nectar'],
+    aliases: ['fruit juice', 'juice blend', 'nectar', 'sugarcane juice'],
     fodmapGroups: ['fructose'],
     per100g: { usdaId: 'fndds:64100100', kcal: 51, proteinG: 0.3, carbsG: 12.1, fatG: 0.3 },
     portions: { serving: 248 },
@@ -146,6 +155,7 @@ export const SOFT_DRINKS: FoodDefinition[] = [
   {
     id: 'lemonade',
     name: 'lemonade',
+    aliases: ['nimbu pani'],
     fodmapGroups: ['fructose'],
     per100g: { usdaId: 'fndds:92510955', kcal: 46, proteinG: 0, carbsG: 12.1, fatG: 0 },
     portions: { serving: 248 },

@@ -228,7 +228,7 @@ export const SOUPS: FoodDefinition[] = [
   {
     id: 'stew',
     name: 'stew',
-    aliases: ['mince and tatties', 'tinned steak'],
+    aliases: ['mince and tatties', 'tinned steak', 'coddle'],
     componentIds: ['onion', 'carrot'],
     gluten: 'check_label',
     per100g: { usdaId: 'fndds:27360000', kcal: 99, proteinG: 8.9, carbsG: 6.3, fatG: 4.1 },

@@ -110,7 +110,16 @@ export const SWEETS: FoodDefinition[] = [
   {
     id: 'sweets',
     name: 'sweets',
-    aliases: ['candy', 'skittles', 'starburst', 'taffy', 'fondant', 'pick and mix', 'jelly beans'],
+    aliases: [
+      'candy',
+      'skittles',
+      'starburst',
+      'taffy',
+      'fondant',
+      'pick and mix',
+      'jelly beans',
+      'pick n mix',
+    ],
     gluten: 'check_label',
     per100g: { usdaId: 'fndds:91745110', kcal: 400, proteinG: 0.1, carbsG: 94.4, fatG: 2.3 },
     portions: { serving: 40, piece: 8 },

@@ -121,9 +121,13 @@ const OTHER_ENTRIES: GrammarEntry[] = [
   ['breakfast, brunch, lunch, dinner, supper, snack, meal, treat, drink', { kind: 'generic' }],
   ['roast, regular, crisp, ate at, eating at, starbucks, costa, dunkin', { kind: 'generic' }],
   ['tesco, sainsburys, asda, aldi, lidl, morrisons, waitrose, trader joes', { kind: 'generic' }],
+  ['innocent, tropicana, chobani, kerrygold, amul', { kind: 'generic' }],
   // Here "gf" can mean girlfriend, and "tea" is the evening meal.
   ['my gf, his gf, her gf, gf cooked, gf baked, for tea, had like', { kind: 'stop_word' }],
-  ['long grain, medium grain, short grain', { kind: 'descriptor' }],
+  [
+    'long grain, medium grain, short grain, to go, on the go, on the rocks, on the barbie',
+    { kind: 'descriptor' },
+  ],
   ['raw, uncooked, dry, dried', { kind: 'uncooked' }],
   ['flavour, flavor, flavoured, flavored', { kind: 'flavor' }],
   [
@@ -131,7 +135,7 @@ const OTHER_ENTRIES: GrammarEntry[] = [
     { kind: 'descriptor' },
   ],
   [
-    'pan fried, air fried, free range, corn fed, grass fed, low fat, low carb',
+    'pan fried, air fried, dry roasted, free range, corn fed, grass fed, low fat, low carb',
     { kind: 'descriptor' },
   ],
   [

@@ -19,6 +19,10 @@ const IMPLICATIONS: Implication[] = [
     foodIds: ['tofu', 'onion', 'mushroom', 'courgette', 'aubergine', 'cauliflower', 'sweetcorn'],
     impliedFoodId: 'crispy-coating',
   },
+  { modifiers: ['fried'], foodIds: ['banana', 'pineapple'], impliedFoodId: 'crispy-coating' },
+  { modifiers: ['coconut'], categories: ['shellfish'], impliedFoodId: 'crispy-coating' },
+  { modifiers: ['parmesan'], categories: ['meat', 'fish'], impliedFoodId: 'crispy-coating' },
+  { modifiers: ['fried'], foodIds: ['rice'], impliedFoodId: 'soy-sauce' },
   { modifiers: ['frozen'], foodIds: ['roast-potato'], impliedFoodId: 'crispy-coating' },
   {
     modifiers: ['vegan', 'vegetarian', 'veggie', 'meatless', 'meat free', 'plant based'],
@@ -30,9 +34,14 @@ const IMPLICATIONS: Implication[] = [
     categories: ['meat', 'fish', 'shellfish', 'grains', 'nutsAndSeeds', 'snacks'],
     impliedFoodId: 'seasoning-mix',
   },
-  { modifiers: ['smoked'], categories: ['nutsAndSeeds'], impliedFoodId: 'seasoning-mix' },
+  {
+    modifiers: ['smoked', 'dry roasted'],
+    categories: ['nutsAndSeeds'],
+    impliedFoodId: 'seasoning-mix',
+  },
   { modifiers: ['smoked', 'spicy', 'braised'], foodIds: ['tofu'], impliedFoodId: 'marinade' },
   { modifiers: ['braised', 'stewed'], categories: ['meat'], impliedFoodId: 'gravy' },
+  { modifiers: ['tinned', 'canned'], foodIds: ['beef-mince'], impliedFoodId: 'gravy' },
   { modifiers: ['creamy'], categories: MEAT_AND_FISH, impliedFoodId: 'sauce' },
   {
     modifiers: ['creamy', 'cheesy'],
@@ -42,11 +51,17 @@ const IMPLICATIONS: Implication[] = [
   // Takeaway dishes are named after their sauce: "black bean beef", "salt and pepper tofu".
   {
     modifiers:
-      'black bean, oyster, sesame, peanut, cashew, pepper, chilli, chili, ginger, orange, mango, pineapple, plum, palak, methi'.split(
+      'black bean, oyster, sesame, peanut, cashew, pepper, chilli, chili, ginger, orange, mango, pineapple, plum, honey, palak, methi'.split(
         ', ',
       ),
     categories: ['meat', 'shellfish'],
     foodIds: ['tofu', 'paneer'],
+    impliedFoodId: 'sauce',
+  },
+  {
+    modifiers: ['chilli', 'chili'],
+    categories: ['fish'],
+    foodIds: ['potato'],
     impliedFoodId: 'sauce',
   },
   { modifiers: ['in'], foodIds: ['wine', 'cider', 'black-beans'], impliedFoodId: 'sauce' },

@@ -7,6 +7,9 @@ import type { Token } from './tokens';
 const MIN_WORD_LENGTH = 4;
 const MIN_TRANSPOSITION_LENGTH = 5;
 const MIN_EDIT_LENGTH = 6;
+const MIN_ANAGRAM_LENGTH = 8;
+const SIMILAR_SOUNDING_LETTERS = ['aeiouy', 'ckq', 'csz'];
+const KEYBOARD_ROWS = 'qwertyuiop asdfghjkl zxcvbnm';
 
 function getOuterLetters(word: string): string {
   return word.charAt(0) + word.charAt(word.length - 1);
@@ -21,6 +24,23 @@ function collapseDoubleLetters(word: string): string {
   return word.replace(/(.)\1+/g, '$1');
 }
 
+function sortLetters(word: string): string {
+  return [...word].sort().join('');
+}
+
+/** False when one letter replaces an unrelated one, as in the brand name "Cinnabon". */
+function isPlausibleEdit(word: string, candidate: string): boolean {
+  if (word.length !== candidate.length) return true;
+  const index = [...word].findIndex((letter, position) => letter !== candidate[position]);
+  const typed = word.charAt(index);
+  const intended = candidate.charAt(index);
+  return (
+    KEYBOARD_ROWS.includes(typed + intended) ||
+    KEYBOARD_ROWS.includes(intended + typed) ||
+    SIMILAR_SOUNDING_LETTERS.some((group) => group.includes(typed) && group.includes(intended))
+  );
+}
+
 /**
  * Stricter than an edit distance, which would turn gluten foods outside the catalog into safe
  * ones: "baton" into "bacon", or "popper" into "pepper".
@@ -30,8 +50,12 @@ function isMisspelling(word: string, candidate: string): boolean {
   const editCount = distance(word, candidate);
   if (editCount > 2) return false;
   return (
-    (editCount === 1 && candidate.length >= MIN_EDIT_LENGTH && word[1] === candidate[1]) ||
+    (editCount === 1 &&
+      candidate.length >= MIN_EDIT_LENGTH &&
+      word[1] === candidate[1] &&
+      isPlausibleEdit(word, candidate)) ||
     (candidate.length >= MIN_TRANSPOSITION_LENGTH && isTransposition(word, candidate)) ||
+    (candidate.length >= MIN_ANAGRAM_LENGTH && sortLetters(word) === sortLetters(candidate)) ||
     collapseDoubleLetters(word) === collapseDoubleLetters(candidate)
   );
 }
