@@ -35,6 +35,8 @@ const templateSchema = z.object({
 
 const SAFETY_RULES: [isApplicable: (food: Food) => boolean, guidance: RegExp][] = [
   [(food) => food.category === 'meat', /no pink|browned all over|cooked through/],
+  [(food) => food.category === 'meat' && !/mince|rotisserie/.test(food.id), /wash your hands/i],
+  [(food) => food.id.endsWith('sausage'), /no pink|cooked through/],
   [(food) => ['salmon', 'prawn'].includes(food.id), /opaque/],
   [(food) => food.id === 'egg', /\bset\b|whites are firm|no pink/],
   [(food) => food.id.endsWith('rice'), /reheat/],

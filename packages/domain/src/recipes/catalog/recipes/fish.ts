@@ -26,7 +26,7 @@ export const FISH_DISHES: RecipeTemplate[] = [
     optional: { lemon: '1', garlic: '2 cloves', herbs: SOFT_HERBS },
     steps: [
       'Heat the oven to 200°C. Slice the {potato} thinly, toss with half the {olive-oil} and roast for 15 minutes.',
-      '{vegetables.preparation} Add to the tray[ with the {garlic}] and roast for 10 minutes.',
+      '{vegetables.preparation} Add to the tray[ with the {garlic}], turn in the oil and roast for 10 minutes.',
       'Lay the {fish} on top, drizzle with the rest of the oil and season with {seasoning}. Roast for {fish.time}, until the fish is opaque and flakes easily.',
       '[Squeeze over the {lemon}.] [Snip over the {herbs}.]',
     ],
@@ -171,7 +171,7 @@ export const FISH_DISHES: RecipeTemplate[] = [
     },
     steps: [
       'Shred the {cabbage} finely, toss with the juice of the {lime} and season with {seasoning}. [Peel, stone and slice the {avocado}.]',
-      'Rub the {fish} with the {smoked-paprika,cumin}. Fry in the {vegetable-oil} for 4 minutes on each side, until it is opaque and flakes easily.',
+      'Rub the {fish} with the {smoked-paprika,cumin}, then wash your hands. Fry in the {vegetable-oil} for 4 minutes on each side, until it is opaque and flakes easily.',
       'Warm the {corn-tortilla} in a clean, dry pan.',
       'Fill with flakes of fish and the {cabbage,avocado,soured-cream,coriander,hot-sauce}.',
     ],
@@ -185,7 +185,7 @@ export const FISH_DISHES: RecipeTemplate[] = [
     optional: { sweetcorn: '80 g', 'spring-onion': '2', celery: '1 stick', leaves: SALAD_LEAVES },
     steps: [
       'Heat the oven to 200°C. Prick the {potato}, rub with the {olive-oil} and bake for 1 hour, until soft inside.',
-      'Drain the {tuna,sweetcorn}. [Finely slice the {spring-onion,celery}.] Mix with the {mayonnaise} and season with {seasoning}.',
+      'Drain the {tuna}. [Drain the {sweetcorn} if tinned, or else boil briefly and cool.] [Finely slice the {spring-onion,celery}.] Mix with the {mayonnaise} and season with {seasoning}.',
       'Split the {potato} and pile in the tuna. [Serve with the {leaves}.]',
     ],
   },

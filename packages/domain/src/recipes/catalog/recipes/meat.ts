@@ -168,7 +168,7 @@ export const MEAT_DISHES: RecipeTemplate[] = [
     },
     steps: [
       BOIL_POTATOES_STEP,
-      'Cut the {apple,onion} into thin wedges. Season the {pork-chop} with {seasoning}, slicing any large piece into steaks. Wash your hands and the board.',
+      'Cut the {apple,onion} into thin wedges, discarding the core. Season the {pork-chop} with {seasoning}, slicing any large piece into steaks. Wash your hands and the board.',
       'Fry the pork in the {olive-oil} for 5 minutes on each side, until the juices run clear and no pink remains (71°C). Rest on a warm plate.',
       'Fry the {apple,onion,dried-thyme} in the same pan for 5 minutes. Add a splash of water[ with the {double-cream,dijon-mustard}], let it bubble and spoon over the pork.',
       BOIL_SIDE_STEP,

@@ -75,10 +75,10 @@ export const PASTA_DISHES: RecipeTemplate[] = [
     },
     optional: { garlic: '1 clove' },
     steps: [
+      'The eggs are only lightly set, so use pasteurised ones for anyone pregnant, very young or frail.',
       'Chop the {bacon} and fry in the {olive-oil} for 6 minutes, until crisp and cooked through. [Crush in the {garlic}.] Grate the {parmesan}, beat with the {egg} and season lightly with {seasoning}.',
       BOIL_PASTA_STEP,
       'Toss the pasta with the {bacon}. On the lowest heat, add the egg mixture and a splash of the saved water, and stir for 1 minute, until hot and thick.',
-      'The eggs are only lightly set, so use pasteurised ones for anyone pregnant, very young or frail.',
     ],
   },
   {
@@ -95,7 +95,7 @@ export const PASTA_DISHES: RecipeTemplate[] = [
     },
     steps: [
       BOIL_PASTA_STEP,
-      '[{vegetables.preparation}] [Chop the {garlic,parsley}.] Heat the {olive-oil} in a wide pan[ and cook the {vegetables} for 3 minutes].',
+      '[{vegetables.preparation}] [Chop the {garlic,parsley}.] While the pasta boils, heat the {olive-oil} in a wide pan[ and cook the {vegetables} for 3 minutes].',
       'Peel the {prawn} if needed. Add to the pan[ with the {garlic,chilli-flakes}] and fry for 4 minutes, until pink and opaque.',
       'Toss in the {gluten-free-pasta,parsley} with the juice of the {lemon} and a splash of the saved water. Season with {seasoning}.',
     ],
@@ -114,7 +114,7 @@ export const PASTA_DISHES: RecipeTemplate[] = [
     optional: { garlic: '2 cloves', ham: '80 g', parmesan: '20 g', herbs: SOFT_HERBS },
     steps: [
       BOIL_PASTA_STEP,
-      '{vegetables.preparation} Heat the {olive-oil} in a wide pan and fry {vegetables.sequence}. [Chop the {garlic,ham} and stir in for 1 minute.]',
+      '{vegetables.preparation} While the pasta boils, heat the {olive-oil} in a wide pan and fry {vegetables.sequence}. [Chop the {garlic,ham} and stir in for 1 minute.]',
       'Add the {cream-cheese} and enough of the saved water to make a smooth sauce.',
       'Toss in the pasta and season with {seasoning}. [Grate over the {parmesan}.] [Snip over the {herbs}.]',
     ],
@@ -176,7 +176,7 @@ export const PASTA_DISHES: RecipeTemplate[] = [
     optional: { parmesan: '20 g', nuts: NUTS_AND_SEEDS },
     steps: [
       BOIL_PASTA_STEP,
-      '{vegetables.preparation} Heat the {olive-oil} in a wide pan and fry {vegetables.sequence}.',
+      '{vegetables.preparation} While the pasta boils, heat the {olive-oil} in a wide pan and fry {vegetables.sequence}.',
       'Off the heat, toss with the pasta, the {pesto} and a splash of the saved water. [Grate over the {parmesan}.] [Scatter with the {nuts}.]',
     ],
   },

@@ -159,7 +159,7 @@ export const RICE_DISHES: RecipeTemplate[] = [
     steps: [
       '[Chop the {onion,bell-pepper,garlic,tomato,chorizo}.] Cut the {chicken-thigh} into boneless chunks and season with {seasoning}. Wash your hands and the board.',
       'Brown the chicken in the {olive-oil} in a wide pan for 6 minutes. [Add the {onion,bell-pepper,garlic,tomato,chorizo} and cook for {onion,bell-pepper,garlic,tomato,chorizo.softeningTime}.]',
-      'Stir in the {rice,smoked-paprika}, then the {stock}. Cover and cook on the lowest heat for 18 minutes, until the rice is tender and no pink remains in the chicken (75°C).',
+      'Stir in the {rice,smoked-paprika}, then the {stock}. Bring to the boil, cover and cook on the lowest heat for 18 minutes, until the rice is tender and no pink remains in the chicken (75°C).',
       '[Stir in the {peas} and cook for 3 minutes.] Rest with the lid on for 5 minutes. [Squeeze over the {lemon}.]',
       BOIL_SIDE_STEP,
       RICE_SAFETY_STEP,
@@ -263,7 +263,7 @@ export const RICE_DISHES: RecipeTemplate[] = [
     steps: [
       'Rinse the {green-lentils}, boil for 15 minutes and drain.',
       'Meanwhile, slice the {onion} and fry in the {olive-oil} for 20 minutes, until deep brown. Set half aside.',
-      'Add the lentils to the pan with the {rice,cumin,cinnamon,water}. Season with {seasoning}, cover and cook on the lowest heat for 15 minutes.',
+      'Add the lentils to the pan with the {rice,cumin,cinnamon,water}. Season with {seasoning} and bring to the boil. Cover and cook on the lowest heat for 15 minutes.',
       'Rest for 5 minutes, then top with the reserved onions. [Serve with the {yoghurt,parsley}.]',
       RICE_SAFETY_STEP,
     ],
@@ -288,9 +288,9 @@ export const RICE_DISHES: RecipeTemplate[] = [
     },
     steps: [
       BOIL_RICE_STEP,
-      'Stir the {vinegar,sugar} through the warm rice, season with {seasoning} and divide between bowls.',
       '{vegetables.preparation} {fish.preparation}',
-      'Arrange on the rice. [Finish with the {mayonnaise,hot-sauce,tamari,sesame-seeds}.] {rice.safety}',
+      'Stir the {vinegar,sugar} through the warm rice, season with {seasoning} and divide between bowls.',
+      'Arrange the {vegetables,fish} on top. [Finish with the {mayonnaise,hot-sauce,tamari,sesame-seeds}.] {rice.safety}',
     ],
   },
 ];

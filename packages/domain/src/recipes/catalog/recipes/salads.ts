@@ -210,7 +210,7 @@ export const SALADS: RecipeTemplate[] = [
     steps: [
       '{vegetables.preparation} [{leaves.preparation}]',
       'Squeeze the {lime} into a large bowl and stir in the {fish-sauce,sugar}. [Slice in the {chilli}.]',
-      'Rub the {steak} with the {vegetable-oil} and sear in a very hot pan for 3 minutes on each side, until browned all over (63°C inside). Rest for 5 minutes.',
+      'Rub the {steak} with the {vegetable-oil}, then wash your hands. Sear in a very hot pan for 3 minutes on each side, until browned all over (63°C inside). Rest for 5 minutes.',
       'Slice thinly across the grain and toss in the bowl with the {vegetables,leaves,mint,coriander}.',
     ],
   },

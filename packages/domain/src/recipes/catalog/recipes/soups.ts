@@ -32,7 +32,7 @@ export const SOUPS: RecipeTemplate[] = [
       coriander: '1 handful',
     },
     steps: [
-      'Peel and chop the {vegetables,onion,apple,garlic,ginger}. [Deseed the {chilli}.]',
+      'Peel and chop the {vegetables,onion,apple,garlic,ginger}. [Discard the core of the {apple}.] [Deseed and chop the {chilli}.]',
       'Cook gently in the {olive-oil} in a large covered pan for 8 minutes, stirring now and then. Stir in the {cumin}.',
       'Add the {stock} and simmer for 20 minutes, until everything is soft.',
       'Blend until smooth and season well with {seasoning}. [Finish with the {double-cream,coriander}.]',

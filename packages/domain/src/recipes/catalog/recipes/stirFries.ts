@@ -246,7 +246,7 @@ export const STIR_FRIES: RecipeTemplate[] = [
     steps: [
       '{vegetables.preparation} [Thinly slice the {meat,onion,garlic,ginger,chilli}.] Beat the {egg} with {seasoning}.',
       'Heat half the {vegetable-oil} in a wok and scramble the {egg} for 1 minute, until set in large folds. Tip onto a plate.',
-      'Add the rest of the oil[ and fry the {meat,onion} for 4 minutes, until browned]. Stir-fry {vegetables.sequence}.',
+      'Add the rest of the oil[ and fry the {meat,onion} for 5 minutes, until browned and cooked through]. Stir-fry {vegetables.sequence}.',
       '[Add the {garlic,ginger,chilli} and stir for 1 minute.] Return the {egg}[ with the {tamari}] and toss until hot.',
     ],
   },
