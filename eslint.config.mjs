@@ -39,6 +39,10 @@ const userInterfaceModules = {
   regex: '^(@/|react$|react-native|expo|@expo/|@react-)',
   message: 'The runtime also runs under Node: use relative imports and no React Native module.',
 };
+const dateFnsIndex = {
+  regex: '^date-fns$',
+  message: 'Import date-fns/<function>: Metro bundles every module that the index exports.',
+};
 
 function restrictImports(files, patterns, ignores = []) {
   return {
@@ -48,10 +52,11 @@ function restrictImports(files, patterns, ignores = []) {
   };
 }
 
-const mobilePatterns = [developmentCode, serverCode, nativeAdapters];
+const mobilePatterns = [developmentCode, serverCode, nativeAdapters, dateFnsIndex];
 
 const missingHermesBuiltIns = [
   { property: 'toSorted' },
+  { property: 'throwIfAborted' },
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Array', property: 'fromAsync' },
@@ -114,7 +119,7 @@ export default defineConfig(
   },
   restrictImports(
     ['packages/domain/src/**'],
-    [developmentCode, platformModules, serverCode, mobileCode],
+    [developmentCode, platformModules, serverCode, mobileCode, dateFnsIndex],
   ),
   restrictImports(['apps/server/dev/**'], [mobileCode]),
   restrictImports(['apps/server/src/**'], [developmentCode, mobileCode]),
