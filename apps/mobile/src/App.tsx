@@ -1,4 +1,3 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
@@ -7,6 +6,7 @@ import { ErrorBoundary } from '@/components/feedback/ErrorBoundary';
 import { ErrorState } from '@/components/feedback/ErrorState';
 import { Screen } from '@/components/layout/Screen';
 import { UiProvider } from '@/components/layout/UiProvider';
+import { IconSet } from '@/components/media/IconSet';
 import { RuntimeContext, useRuntime } from '@/features/session/runtimeContext';
 import { SessionProvider } from '@/features/session/SessionProvider';
 import { SignedInNavigator, SignedOutNavigator } from '@/navigation/RootNavigator';
@@ -22,7 +22,7 @@ interface AppProps {
 export function App({ runtime, services }: AppProps): ReactNode {
   const appearance = useStore(runtime.appearance.state);
   const isDataLoading = useStore(runtime.auth.state, ({ status }) => status === 'loading');
-  const [isFontLoaded, fontError] = useFonts(MaterialCommunityIcons.font);
+  const [isFontLoaded, fontError] = useFonts(IconSet.font);
   const isReady = !isDataLoading && (isFontLoaded || fontError !== null);
 
   useEffect(() => {

@@ -1,9 +1,9 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
+import { IconSet } from './IconSet';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof IconSet.glyphMap;
 
 interface IconProps {
   name: IconName;
@@ -15,5 +15,5 @@ interface IconProps {
 export function Icon({ name, size = 24, color = 'text' }: IconProps): ReactNode {
   const { colors } = useTheme();
 
-  return <MaterialCommunityIcons name={name} size={size} color={colors[color]} aria-hidden />;
+  return <IconSet name={name} size={size} color={colors[color]} aria-hidden />;
 }
