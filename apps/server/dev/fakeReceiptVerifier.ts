@@ -1,8 +1,8 @@
-import { DAY_MS } from '../src/durations';
+import { millisecondsInDay } from 'date-fns/constants';
 import { ApiError } from '../src/http/ApiError';
 import type { ReceiptVerifier } from '../src/services/receipts/ReceiptVerifier';
 
-const SUBSCRIPTION_PERIOD_MS = 30 * DAY_MS;
+const SUBSCRIPTION_PERIOD_MS = 30 * millisecondsInDay;
 
 /** Accepts the receipts of the phone app's fake store, whose tokens are `dev:<userId>`. */
 export const fakeReceiptVerifier: ReceiptVerifier = {

@@ -1,8 +1,8 @@
 import rateLimit from '@fastify/rate-limit';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { fastify, LogController } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { Database } from './database/connection';
-import { MINUTE_MS } from './durations';
 import { registerAccountRoutes } from './features/account/routes';
 import { registerAuthRoutes } from './features/auth/routes';
 import { registerHealthRoutes } from './features/health/routes';
@@ -30,8 +30,8 @@ import type { ReceiptVerifiers } from './services/receipts/ReceiptVerifier';
 
 /** `/sync` and `/media` set their own limits. */
 const DEFAULT_BODY_LIMIT_BYTES = 128 * 1024;
-const REQUEST_RECEIVE_TIMEOUT_MS = 2 * MINUTE_MS;
-const SOCKET_IDLE_TIMEOUT_MS = 3 * MINUTE_MS;
+const REQUEST_RECEIVE_TIMEOUT_MS = 2 * millisecondsInMinute;
+const SOCKET_IDLE_TIMEOUT_MS = 3 * millisecondsInMinute;
 
 export interface AppDependencies {
   database: Database;

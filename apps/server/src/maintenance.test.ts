@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { expect, it, vi } from 'vitest';
 import { createJpeg } from '../test/images';
 import { createChange, createTombstone } from '../test/records';
@@ -5,13 +6,12 @@ import { getOutcome } from '../test/responses';
 import { readAllTables } from '../test/testDatabase';
 import { advanceClock, useTestServer } from '../test/testServer';
 import { runWithNamedLock } from './database/namedLock';
-import { DAY_MS } from './durations';
 import { runMaintenance } from './maintenance';
 
 const server = useTestServer();
 
 async function runAfterDays(dayCount) {
-  advanceClock(dayCount * DAY_MS);
+  advanceClock(dayCount * millisecondsInDay);
   await runMaintenance(server.dependencies, server.app.log);
 }
 

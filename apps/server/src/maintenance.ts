@@ -1,6 +1,6 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import type { FastifyBaseLogger } from 'fastify';
 import { runWithNamedLock } from './database/namedLock';
-import { HOUR_MS } from './durations';
 import { retryMediaPurges } from './features/account/deletion';
 import { purgeExpiredOperations } from './features/ai/reservations';
 import { purgeExpiredSessions } from './features/auth/sessions';
@@ -13,7 +13,7 @@ import {
   type SubscriptionDependencies,
 } from './features/subscriptions/subscriptions';
 
-const MAINTENANCE_INTERVAL_MS = HOUR_MS;
+const MAINTENANCE_INTERVAL_MS = millisecondsInHour;
 const MAINTENANCE_LOCK = { name: 'maintenance', timeoutSeconds: 0 };
 
 type MaintenanceDependencies = MediaDependencies & SubscriptionDependencies;

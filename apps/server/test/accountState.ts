@@ -1,10 +1,10 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../src/database/connection';
 import { sessions } from '../src/database/schema/accounts';
 import { usageCounters } from '../src/database/schema/ai';
 import { subscriptions } from '../src/database/schema/subscriptions';
 import { upsertRows } from '../src/database/upsertRows';
-import { DAY_MS } from '../src/durations';
 import { getCurrentMonth } from '../src/features/ai/quota';
 
 export function setUsedCallCount(database: Database, userId: string, aiCalls: number) {
@@ -15,7 +15,7 @@ export function setUsedCallCount(database: Database, userId: string, aiCalls: nu
 export function grantPremium(
   database: Database,
   userId: string,
-  premiumUntil = Date.now() + 30 * DAY_MS,
+  premiumUntil = Date.now() + 30 * millisecondsInDay,
 ) {
   const originalTransactionId = `dev:${userId}`;
   return upsertRows(database, subscriptions, [

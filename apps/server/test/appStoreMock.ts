@@ -1,8 +1,8 @@
 import { generateKeyPairSync, randomInt } from 'node:crypto';
 import { PREMIUM_PRODUCT_ID } from '@platesift/domain/tiers';
+import { millisecondsInDay } from 'date-fns/constants';
 import { fastify } from 'fastify';
 import { jwtVerify, UnsecuredJWT } from 'jose';
-import { DAY_MS } from '../src/durations';
 import {
   type AppStoreOptions,
   createAppStoreVerifier,
@@ -17,7 +17,7 @@ function createSubscription() {
     productId: PREMIUM_PRODUCT_ID,
     environment: 'Production',
     status: 1,
-    expiresDate: Date.now() + 30 * DAY_MS,
+    expiresDate: Date.now() + 30 * millisecondsInDay,
     gracePeriodExpiresDate: undefined,
   };
 }

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { PREMIUM_PRODUCT_ID } from '@platesift/domain/tiers';
+import { millisecondsInDay } from 'date-fns/constants';
 import { fastify } from 'fastify';
 import { jwtVerify } from 'jose';
-import { DAY_MS } from '../src/durations';
 import {
   createGooglePlayVerifier,
   type GooglePlayOptions,
@@ -17,7 +17,7 @@ function createPurchase() {
     purchaseToken: `token.${randomUUID()}`,
     statusCode: 200,
     productId: PREMIUM_PRODUCT_ID,
-    expiresAt: Date.now() + 30 * DAY_MS,
+    expiresAt: Date.now() + 30 * millisecondsInDay,
     subscriptionState: 'SUBSCRIPTION_STATE_ACTIVE',
     acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING',
   };

@@ -1,4 +1,5 @@
 import { createEntryFields, createEntryTime } from '@platesift/domain/diary';
+import { millisecondsInHour } from 'date-fns/constants';
 import { invariant } from 'es-toolkit';
 import { createAppRuntime } from '../../src/runtime/createAppRuntime';
 import { createAnalysisRequest, getAnalysisState } from '../../src/stores/analysisState';
@@ -8,7 +9,7 @@ import { addCleanup } from '../setup/cleanup';
 import { createFakeRuntimeServices } from './fakes/createFakeRuntimeServices';
 
 /** Longer than any test, so that each retry is an explicit `runSync` call. */
-const RETRY_DELAY_MS = 3_600_000;
+const RETRY_DELAY_MS = millisecondsInHour;
 
 /** The real runtime on fake device services, without a user interface. */
 export class TestDevice {

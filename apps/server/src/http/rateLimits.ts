@@ -1,5 +1,5 @@
 import type { CreateRateLimitOptions } from '@fastify/rate-limit';
-import { MINUTE_MS } from '../durations';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { ApiError } from './ApiError';
 import type { App } from './App';
 
@@ -18,7 +18,7 @@ export function limitRequestRate(
   scope: App,
   options: Pick<CreateRateLimitOptions, 'max' | 'keyGenerator'>,
 ): void {
-  const countRequest = scope.createRateLimit({ ...options, timeWindow: MINUTE_MS });
+  const countRequest = scope.createRateLimit({ ...options, timeWindow: millisecondsInMinute });
   scope.addHook('onRequest', async (request) => {
     const limit = await countRequest(request);
     if (!limit.isAllowed && limit.isExceeded) {

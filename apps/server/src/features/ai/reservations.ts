@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { and, eq, lte, type SQL } from 'drizzle-orm';
 import { withAccountLock } from '../../database/accountLock';
 import type { Database, Executor } from '../../database/connection';
 import { aiOperations } from '../../database/schema/ai';
-import { DAY_MS, MINUTE_MS } from '../../durations';
 import { ApiError } from '../../http/ApiError';
 import type { OperationIdentity } from './operationIdentity';
 import { chargeCall, refundCall } from './quota';
 
 /** Longer than every recognition timeout, so a reservation expires only if its instance stopped. */
-const RESERVATION_LIFETIME_MS = 5 * MINUTE_MS;
-const RESULT_LIFETIME_MS = 7 * DAY_MS;
+const RESERVATION_LIFETIME_MS = 5 * millisecondsInMinute;
+const RESULT_LIFETIME_MS = 7 * millisecondsInDay;
 const IN_PROGRESS_RETRY_AFTER_SECONDS = 2;
 
 type StoredOperation = typeof aiOperations.$inferSelect;

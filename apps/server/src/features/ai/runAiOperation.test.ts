@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { describe, expect, it, vi } from 'vitest';
 import { grantPremium, setUsedCallCount } from '../../../test/accountState';
 import { fakeFoodPhotoRecognizer, RECOGNIZED_FOODS } from '../../../test/fakeFoodPhotoRecognizer';
@@ -7,7 +8,6 @@ import { pauseNextRecognition } from '../../../test/pausedRecognition';
 import { countParallelOutcomes, getOutcome } from '../../../test/responses';
 import { advanceClock, createSecondInstance, useTestServer } from '../../../test/testServer';
 import { createClient } from '../../../test/testUser';
-import { MINUTE_MS } from '../../durations';
 import { ApiError } from '../../http/ApiError';
 import { runMaintenance } from '../../maintenance';
 
@@ -64,7 +64,7 @@ describe('quota', () => {
     const { user, readRemainingCount } = await createCaller(10);
     expect((await user.readUser()).quotaResetsAt).toBe(Date.UTC(2031, 0));
 
-    advanceClock(MINUTE_MS);
+    advanceClock(millisecondsInMinute);
 
     expect(await readRemainingCount()).toBe(10);
   });
@@ -92,7 +92,7 @@ describe('quota', () => {
     vi.setSystemTime(LAST_MINUTE_OF_MONTH);
     const { callPantry, readRemainingCount } = await createCaller();
     const pausedCall = await pauseNextRecognition(callPantry);
-    advanceClock(MINUTE_MS);
+    advanceClock(millisecondsInMinute);
     await callPantry();
 
     await pausedCall.fail(unavailableError);
@@ -104,7 +104,7 @@ describe('quota', () => {
     const { callPantry, readRemainingCount } = await createCaller(4);
     const pausedCall = await pauseNextRecognition(callPantry);
 
-    advanceClock(5 * MINUTE_MS);
+    advanceClock(5 * millisecondsInMinute);
     await runMaintenance(server.dependencies, server.app.log);
     expect(await readRemainingCount()).toBe(6);
     await pausedCall.fail(unavailableError);
@@ -147,7 +147,7 @@ describe('idempotency', () => {
     const { callPantry, readRemainingCount } = await createCaller(9);
     const pausedCall = await pauseNextRecognition(() => callPantry(key));
 
-    advanceClock(5 * MINUTE_MS);
+    advanceClock(5 * millisecondsInMinute);
     const response = await callPantry(key);
     await pausedCall.fail(unavailableError);
 

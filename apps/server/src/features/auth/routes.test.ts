@@ -1,10 +1,10 @@
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { describe, expect, it, vi } from 'vitest';
 import { createChange } from '../../../test/records';
 import { countParallelOutcomes, getOutcome } from '../../../test/responses';
 import { readAllTables } from '../../../test/testDatabase';
 import { advanceClock, createSecondInstance, useTestServer } from '../../../test/testServer';
 import { createEmail } from '../../../test/testUser';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../durations';
 import { DEFAULT_RATE_LIMITS } from '../../http/rateLimits';
 
 const server = useTestServer({ rateLimits: DEFAULT_RATE_LIMITS });
@@ -67,7 +67,7 @@ describe('POST /auth/verify', () => {
   it('refuses a code after 10 minutes', async () => {
     const { email, code } = await receiveCode();
 
-    advanceClock(10 * MINUTE_MS);
+    advanceClock(10 * millisecondsInMinute);
 
     expect(getOutcome(await verifyCode(email, code))).toBe('400 expired_code');
   });
@@ -96,8 +96,8 @@ describe('POST /auth/verify', () => {
   });
 
   it.each([
-    [23 * HOUR_MS, '429 too_many_attempts'],
-    [DAY_MS, '200'],
+    [23 * millisecondsInHour, '429 too_many_attempts'],
+    [millisecondsInDay, '200'],
   ])('answers the right code %i ms after 10 failures with %s', async (delayMs, expected) => {
     const email = createEmail();
     await exhaustCode(email);
@@ -123,7 +123,7 @@ describe('POST /auth/verify', () => {
   ])('issues a token that after %i days gets %s', async (dayCount, expected) => {
     const user = await server.signIn();
 
-    advanceClock(dayCount * DAY_MS);
+    advanceClock(dayCount * millisecondsInDay);
 
     expect(getOutcome(await user.get('/me'))).toBe(expected);
   });

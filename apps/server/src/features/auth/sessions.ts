@@ -1,14 +1,14 @@
 import { hash, randomBytes } from 'node:crypto';
+import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq, isNotNull, lte, or, sql } from 'drizzle-orm';
 import type { Database, Executor } from '../../database/connection';
 import { sessions } from '../../database/schema/accounts';
-import { DAY_MS } from '../../durations';
 import { selectPremiumUntil } from '../subscriptions/premium';
 
 const TOKEN_BYTE_COUNT = 32;
-const TOKEN_LIFETIME_MS = 30 * DAY_MS;
+const TOKEN_LIFETIME_MS = 30 * millisecondsInDay;
 /** A rarely used device must still learn that its account was deleted, to wipe its local data. */
-const DELETED_ACCOUNT_TOKEN_RETENTION_MS = 365 * DAY_MS;
+const DELETED_ACCOUNT_TOKEN_RETENTION_MS = 365 * millisecondsInDay;
 
 interface Session {
   userId: string | null;

@@ -1,10 +1,10 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { SIGN_IN_CODE_LENGTH } from '@platesift/domain/contracts/account';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
 import type { Database } from '../../database/connection';
 import { signInCodes } from '../../database/schema/accounts';
 import { upsertRows } from '../../database/upsertRows';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../durations';
 import { ApiError } from '../../http/ApiError';
 import type { RateLimits } from '../../http/rateLimits';
 import type { Mailer, MailMessage } from '../../services/mail/Mailer';
@@ -47,14 +47,14 @@ export async function sendSignInCode(
   const ipLimit: SignInLimit = {
     keyHash: computeHmac(authSecret, 'codesPerIp', ipAddress),
     maxCount: rateLimits.codesPerHourPerIp,
-    windowMs: HOUR_MS,
+    windowMs: millisecondsInHour,
     errorCode: 'rate_limited',
     unit: 'codes an hour per IP address',
   };
   const emailLimit: SignInLimit = {
     keyHash: computeHmac(authSecret, 'codesPerEmail', email),
     maxCount: rateLimits.codesPerHourPerEmail,
-    windowMs: HOUR_MS,
+    windowMs: millisecondsInHour,
     errorCode: 'rate_limited',
     unit: 'codes an hour per email',
   };
@@ -75,7 +75,7 @@ export async function sendSignInCode(
       emailHash: computeHmac(authSecret, 'email', email),
       codeHash: computeHmac(authSecret, 'code', email, code),
       attemptCount: 0,
-      expiresAt: Date.now() + CODE_LIFETIME_MINUTES * MINUTE_MS,
+      expiresAt: Date.now() + CODE_LIFETIME_MINUTES * millisecondsInMinute,
     },
   ]);
 }
@@ -106,7 +106,7 @@ export async function consumeSignInCode(
   const failureLimit: SignInLimit = {
     keyHash: computeHmac(authSecret, 'failuresPerEmail', email),
     maxCount: MAX_FAILURES_PER_DAY,
-    windowMs: DAY_MS,
+    windowMs: millisecondsInDay,
     errorCode: 'too_many_attempts',
     unit: 'incorrect codes a day per email',
   };

@@ -1,4 +1,5 @@
 import { COLLECTION_NAMES, getPhotoKeys, PHOTO_FIELD_NAMES } from '@platesift/domain/records';
+import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq, getTableColumns, inArray, lte } from 'drizzle-orm';
 import type { MySqlTable } from 'drizzle-orm/mysql-core';
 import { pick } from 'es-toolkit';
@@ -6,12 +7,11 @@ import type { FastifyBaseLogger } from 'fastify';
 import { withAccountLock } from '../../database/accountLock';
 import type { Executor } from '../../database/connection';
 import { photos } from '../../database/schema/media';
-import { DAY_MS } from '../../durations';
 import { syncTables } from '../sync/recordStore';
 import type { MediaDependencies } from './photos';
 
-const CHECK_INTERVAL_MS = DAY_MS;
-const UNREFERENCED_LIFETIME_MS = 7 * DAY_MS;
+const CHECK_INTERVAL_MS = millisecondsInDay;
+const UNREFERENCED_LIFETIME_MS = 7 * millisecondsInDay;
 
 async function readReferencedKeys(executor: Executor, userId: string): Promise<string[]> {
   const records = await Promise.all(

@@ -1,19 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { createEntryFields } from '@platesift/domain/diary';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { expect, it } from 'vitest';
 import { grantPremium } from '../../../test/accountState';
 import { createChange, createTombstone } from '../../../test/records';
 import { getOutcome } from '../../../test/responses';
 import { useTestServer } from '../../../test/testServer';
-import { DAY_MS, MINUTE_MS } from '../../durations';
 
 const server = useTestServer();
 const SUMMARY_URL = '/ai/pattern-summary';
 const QUERY = { windowDays: 30, referenceTime: Date.now(), utcOffsetMinutes: 0 };
 
 function createMealAndReaction(daysAgo) {
-  const occurredAt = QUERY.referenceTime - daysAgo * DAY_MS;
-  const onsetAt = occurredAt + 180 * MINUTE_MS;
+  const occurredAt = QUERY.referenceTime - daysAgo * millisecondsInDay;
+  const onsetAt = occurredAt + 180 * millisecondsInMinute;
   return [
     { type: 'drink', occurredAt, text: 'milk' },
     {

@@ -1,7 +1,7 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { expect, it } from 'vitest';
 import { advanceClock, createSecondInstance, useTestServer } from '../../../test/testServer';
 import { createClient } from '../../../test/testUser';
-import { DAY_MS } from '../../durations';
 
 const server = useTestServer();
 const CLEAN_SUBMISSION = { name: '', ingredientsText: 'Gluten-free. Ingredients: rice, salt.' };
@@ -40,7 +40,7 @@ it('replaces a cached record when its submissions become outdated', async () => 
   const url = '/products/5000000000029';
   await cacheReassuringRecord(url);
 
-  advanceClock(366 * DAY_MS);
+  advanceClock(366 * millisecondsInDay);
 
   expect(await readVerdict(await server.signIn(), url)).toBe('unknown');
 });

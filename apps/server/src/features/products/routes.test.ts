@@ -1,7 +1,7 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { advanceClock, useTestServer } from '../../../test/testServer';
 import { productSubmissions } from '../../database/schema/products';
-import { DAY_MS } from '../../durations';
 
 const PRODUCT_PATH = '/products/0012345678905';
 const GLUTEN_TEXT = 'Ingredients: wheat flour, sugar, salt.';
@@ -76,7 +76,7 @@ describe('GET /products/:barcode', () => {
   it('does not reassure on submissions older than a year', async () => {
     await submitText(GLUTEN_FREE_TEXT);
     await submitText(GLUTEN_FREE_TEXT);
-    advanceClock(370 * DAY_MS);
+    advanceClock(370 * millisecondsInDay);
 
     expect(await lookUpAsNewUser()).toMatchObject({
       verdict: 'unknown',

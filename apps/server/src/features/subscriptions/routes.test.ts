@@ -1,3 +1,4 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { range } from 'es-toolkit';
 import { afterAll, describe, expect, it } from 'vitest';
 import { createAppStoreNotification, startAppStoreMock } from '../../../test/appStoreMock';
@@ -5,7 +6,6 @@ import { createGooglePlayNotification, startGooglePlayMock } from '../../../test
 import { countParallelOutcomes, getOutcome } from '../../../test/responses';
 import { advanceClock, createSecondInstance, useTestServer } from '../../../test/testServer';
 import { createClient } from '../../../test/testUser';
-import { DAY_MS, HOUR_MS } from '../../durations';
 import { runMaintenance } from '../../maintenance';
 
 const appStore = await startAppStoreMock();
@@ -50,9 +50,9 @@ describe('POST /receipts', () => {
   });
 
   it('returns to the free tier at the expiry', async () => {
-    const { user } = await createSubscriber({ expiresDate: Date.now() + HOUR_MS });
+    const { user } = await createSubscriber({ expiresDate: Date.now() + millisecondsInHour });
 
-    advanceClock(HOUR_MS);
+    advanceClock(millisecondsInHour);
 
     expect(await user.readUser()).toMatchObject({ tier: 'free', remainingCallCount: 10 });
   });
@@ -114,7 +114,7 @@ describe('POST /receipts', () => {
 describe('store notifications', () => {
   it('extends Premium after an App Store renewal', async () => {
     const { user, subscription } = await createSubscriber();
-    subscription.expiresDate += 30 * DAY_MS;
+    subscription.expiresDate += 30 * millisecondsInDay;
 
     await sendNotification('app-store', createAppStoreNotification(subscription));
 
@@ -132,7 +132,7 @@ describe('store notifications', () => {
   });
 
   it.each([
-    ['subscriptionNotification', Date.now() + 60 * DAY_MS],
+    ['subscriptionNotification', Date.now() + 60 * millisecondsInDay],
     ['voidedPurchaseNotification', Date.now()],
   ])("copies Google Play's expiry after a %s", async (type, expiresAt) => {
     const user = await server.signIn();
@@ -173,10 +173,12 @@ describe('store notifications', () => {
 
 describe('maintenance without notifications', () => {
   it('finds a renewal as soon as the period ends', async () => {
-    const { user, subscription } = await createSubscriber({ expiresDate: Date.now() + HOUR_MS });
-    subscription.expiresDate += 30 * DAY_MS;
+    const { user, subscription } = await createSubscriber({
+      expiresDate: Date.now() + millisecondsInHour,
+    });
+    subscription.expiresDate += 30 * millisecondsInDay;
 
-    advanceClock(HOUR_MS);
+    advanceClock(millisecondsInHour);
     await runMaintenance(server.dependencies, server.app.log);
 
     expect((await user.readUser()).tier).toBe('premium');
@@ -186,7 +188,7 @@ describe('maintenance without notifications', () => {
     const { user, subscription } = await createSubscriber();
     Object.assign(subscription, { status: 5, revocationDate: Date.now() });
 
-    advanceClock(DAY_MS);
+    advanceClock(millisecondsInDay);
     await runMaintenance(server.dependencies, server.app.log);
 
     expect((await user.readUser()).tier).toBe('free');

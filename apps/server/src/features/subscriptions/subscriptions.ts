@@ -1,17 +1,17 @@
 import type { Receipt } from '@platesift/domain/contracts/account';
+import { millisecondsInDay } from 'date-fns/constants';
 import { and, between, eq, gt, lte, or, type SQL } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import { withAccountLock } from '../../database/accountLock';
 import type { Database, Executor } from '../../database/connection';
 import { users } from '../../database/schema/accounts';
 import { subscriptions } from '../../database/schema/subscriptions';
-import { DAY_MS } from '../../durations';
 import { ApiError } from '../../http/ApiError';
 import type { ReceiptVerifiers, StoreSubscription } from '../../services/receipts/ReceiptVerifier';
 
-const REFRESH_INTERVAL_MS = DAY_MS;
+const REFRESH_INTERVAL_MS = millisecondsInDay;
 /** Both stores can recover a failed renewal for up to 60 days after the expiry. */
-const BILLING_RETRY_PERIOD_MS = 60 * DAY_MS;
+const BILLING_RETRY_PERIOD_MS = 60 * millisecondsInDay;
 
 export interface SubscriptionDependencies {
   database: Database;

@@ -1,12 +1,12 @@
 import type { KeyObject } from 'node:crypto';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
-import { MINUTE_MS } from '../../durations';
 import { parseStoreResponse, sendStoreRequest } from './storeApi';
 
 const TOKEN_URL = 'https://oauth2.googleapis.com/token';
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
-const EXPIRY_MARGIN_MS = MINUTE_MS;
+const EXPIRY_MARGIN_MS = millisecondsInMinute;
 
 export interface ServiceAccountOptions {
   clientEmail: string;
