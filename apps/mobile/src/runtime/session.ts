@@ -10,7 +10,7 @@ import { createRecordEditor, type RecordEditor } from '../stores/recordEditor';
 import type { RecordStore } from '../stores/recordStore';
 import { submitPendingScans } from '../stores/scans/submissions';
 import { StorageWriteError } from '../stores/storageNamespace';
-import { resumeRefusedAnalyses } from '../stores/subscription/refusedAnalyses';
+import { resumeOverQuotaAnalyses } from '../stores/subscription/overQuotaAnalyses';
 import type { ValueStore } from '../stores/valueStore';
 import { listDirtyChanges } from '../sync/localChanges';
 import {
@@ -99,7 +99,7 @@ export async function createSession(options: SessionOptions): Promise<Session> {
       await uploadPendingPhotos(photos, records);
     } finally {
       // A failed upload fails the run, but does not block the other steps.
-      if (account.state.getState().tier === 'premium') await resumeRefusedAnalyses(records);
+      if (account.state.getState().tier === 'premium') await resumeOverQuotaAnalyses(records);
       await requestAnalyses({ api, records, photos });
       await submitPendingScans({ api, values, clock, records: editableRecords });
     }

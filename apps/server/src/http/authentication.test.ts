@@ -120,10 +120,10 @@ describe.each(Object.entries(AUTHENTICATED_ROUTES))('%s', (route, [expected, sen
     ['unknown', '401 unauthorized'],
     ['expired', '401 unauthorized'],
     ['deleted', '401 account_deleted'],
-  ])('answers a token that is %s with %s', async (kind, expectedRefusal) => {
+  ])('answers a token that is %s with %s', async (kind, expectedRejection) => {
     const headers = kind === 'missing' ? {} : { authorization: `Bearer ${tokens[kind]}` };
 
-    expect(getOutcome(await server.app.inject({ method, url, headers }))).toBe(expectedRefusal);
+    expect(getOutcome(await server.app.inject({ method, url, headers }))).toBe(expectedRejection);
   });
 
   it("neither reveals nor changes another user's data", async () => {

@@ -14,7 +14,7 @@ export function getQuotaResetTime(nowMs: number): number {
 
 /**
  * Applies a `premiumUntil` or `quotaResetsAt` that has passed since the server sent `cached`.
- * The server reports no usage for Premium, so a lapse restores the whole free allowance.
+ * The server reports no usage for Premium, so a lapse restores the whole free quota.
  */
 export function resolveEntitlement(cached: Entitlement, nowMs: number): Entitlement {
   const { premiumUntil } = cached;

@@ -6,11 +6,11 @@ import { useSnackbar } from '@/components/feedback/SnackbarProvider';
 import { Sheet } from '@/components/overlays/Sheet';
 import { Text } from '@/components/text/Text';
 import { useSession } from '@/features/session/sessionContext';
-import { AllowanceMeter } from '@/features/subscription/AllowanceMeter';
+import { QuotaMeter } from '@/features/subscription/QuotaMeter';
 import { useEntitlement } from '@/features/subscription/useEntitlement';
 import { usePurchaseFlow } from '@/features/subscription/usePurchaseFlow';
 import { useUnfinishedPurchases } from '@/features/subscription/useUnfinishedPurchases';
-import { subscribeToFirstRefusal } from '@/stores/subscription/firstRefusal';
+import { subscribeToFirstQuotaError } from '@/stores/subscription/firstQuotaError';
 import { BenefitsCard } from './BenefitsCard';
 import { PaywallLinks } from './PaywallLinks';
 import { type PaywallRequest, PaywallRequestContext, useRequestPremium } from './PaywallProvider';
@@ -24,7 +24,7 @@ export function PaywallSheet(): ReactNode {
   const showSnackbar = useSnackbar();
   const isPremium = entitlement.tier === 'premium';
   useUnfinishedPurchases();
-  useFirstRefusalPaywall();
+  useQuotaErrorPaywall();
 
   useEffect(() => {
     if (!request || !isPremium) return;
@@ -35,12 +35,12 @@ export function PaywallSheet(): ReactNode {
   return request && !isPremium && <OpenPaywall request={request} entitlement={entitlement} />;
 }
 
-function useFirstRefusalPaywall(): void {
+function useQuotaErrorPaywall(): void {
   const session = useSession();
   const requestPremium = useRequestPremium();
   const openPaywall = useEffectEvent(() => void requestPremium('entry_analysis'));
 
-  useEffect(() => subscribeToFirstRefusal(session, () => openPaywall()), [session]);
+  useEffect(() => subscribeToFirstQuotaError(session, () => openPaywall()), [session]);
 }
 
 interface OpenPaywallProps {
@@ -68,7 +68,7 @@ function OpenPaywall({ request, entitlement }: OpenPaywallProps): ReactNode {
       <Text variant="detail" color="mutedText">
         {description}
       </Text>
-      <AllowanceMeter entitlement={entitlement} />
+      <QuotaMeter entitlement={entitlement} />
       {onTypeLabel && (
         <Button
           label="Type the label for free"

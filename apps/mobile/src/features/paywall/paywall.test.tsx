@@ -181,7 +181,7 @@ describe('an interrupted purchase', () => {
 });
 
 describe('a meal saved with no calls left', () => {
-  async function renderRefusedMeal() {
+  async function renderOverQuotaMeal() {
     const app = await renderSignedInApp({ usedCallCount: 10 });
     await logMeal('pasta with pesto');
     await screen.findByText(/^Your entry is saved without analysis/);
@@ -189,7 +189,7 @@ describe('a meal saved with no calls left', () => {
   }
 
   it('is analyzed after a purchase, without an edit of the entry', async () => {
-    const { session } = await renderRefusedMeal();
+    const { session } = await renderOverQuotaMeal();
     const { mutationId } = listEntries(session)[0]!;
 
     await pressButton(/^Subscribe/);
@@ -199,7 +199,7 @@ describe('a meal saved with no calls left', () => {
   });
 
   it('shows only an inline link after the month’s first, also after a restart', async () => {
-    const app = await renderRefusedMeal();
+    const app = await renderOverQuotaMeal();
     await app.restartApp();
 
     await logMeal('toast');
@@ -211,7 +211,7 @@ describe('a meal saved with no calls left', () => {
   });
 
   it('opens the paywall again in the next month', async () => {
-    const { device } = await renderRefusedMeal();
+    const { device } = await renderOverQuotaMeal();
     await pressButton('Close');
     device.clock.setTime(new Date(getQuotaResetTime(Date.now())).toISOString());
 

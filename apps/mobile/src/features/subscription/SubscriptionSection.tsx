@@ -13,7 +13,7 @@ import { useRequestPremium } from '@/features/paywall/PaywallProvider';
 import { ProfileSwitchRow } from '@/features/profile/ProfileSwitchRow';
 import { useSession } from '@/features/session/sessionContext';
 import { formatDate } from '@/format/dates';
-import { AllowanceMeter } from './AllowanceMeter';
+import { QuotaMeter } from './QuotaMeter';
 import { openSubscriptionManagement } from './storeLinks';
 import { useEntitlement } from './useEntitlement';
 import { usePurchaseFlow } from './usePurchaseFlow';
@@ -90,7 +90,7 @@ function FreeTierDetails({ entitlement }: { entitlement: Entitlement }): ReactNo
               : `Premium ended on ${formatExpiry(premiumUntil)}. Nothing was deleted.`
           }
         />
-        <AllowanceMeter entitlement={entitlement} />
+        <QuotaMeter entitlement={entitlement} />
         {notice && <Notice {...notice} isAlert />}
         <ButtonRow>
           <Button label="Get Premium" isCompact onPress={() => requestPremium('upgrade')} />

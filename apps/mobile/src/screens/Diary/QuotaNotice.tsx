@@ -12,10 +12,10 @@ export function QuotaNotice({ entries }: { entries: LocalEntry[] }): ReactNode {
   const analyses = useRecords('analyses');
   const { remainingCallCount } = useEntitlement();
   const requestPremium = useRequestPremium();
-  const hasRefusedEntry = entries.some(
+  const hasOverQuotaEntry = entries.some(
     (entry) => getUnfinishedJob(entry, analyses.get(entry.id))?.state === 'quota_exceeded',
   );
-  if (!hasRefusedEntry || remainingCallCount !== 0) return null;
+  if (!hasOverQuotaEntry || remainingCallCount !== 0) return null;
 
   return (
     <Notice

@@ -10,7 +10,7 @@ import { readUser } from './users';
 export function registerAccountRoutes(app: App, dependencies: MediaDependencies): void {
   app.get(
     '/me',
-    { schema: { summary: 'Get the user, tier and allowance', response: { 200: userSchema } } },
+    { schema: { summary: 'Get the user, tier and quota', response: { 200: userSchema } } },
     ({ account }) => readUser(dependencies.database, account.id),
   );
 

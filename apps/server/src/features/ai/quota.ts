@@ -23,7 +23,7 @@ export async function readRemainingCallCount(executor: Executor, userId: string)
   return Math.max(0, FREE_MONTHLY_AI_CALL_LIMIT - (counter?.aiCalls ?? 0));
 }
 
-/** Uses one call of the free allowance, and resolves to the month that was charged. */
+/** Uses one call of the free quota, and resolves to the month that was charged. */
 export async function chargeCall(executor: Executor, userId: string): Promise<string> {
   const month = getCurrentMonth();
   await executor

@@ -9,7 +9,7 @@ interface AiOperation<Result> extends OperationIdentity {
   isChargeable?: (result: Result) => boolean;
 }
 
-/** Runs the work of an `/ai/*` route once per idempotency key, within the monthly allowance. */
+/** Runs the work of an `/ai/*` route once per idempotency key, within the monthly quota. */
 export async function runAiOperation<Result>(
   database: Database,
   { execute, isChargeable = () => true, ...identity }: AiOperation<Result>,

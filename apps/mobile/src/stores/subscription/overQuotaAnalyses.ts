@@ -4,7 +4,7 @@ import type { RecordStore } from '../recordStore';
 type EntryById = ReadonlyMap<string, LocalRecord<'entries'>>;
 
 /** True when the server answered 402 for an analysis that was pending in `previousEntries`. */
-export function hasNewlyRefusedAnalysis(entries: EntryById, previousEntries: EntryById): boolean {
+export function hasNewOverQuotaAnalysis(entries: EntryById, previousEntries: EntryById): boolean {
   if (entries === previousEntries) return false;
   return [...entries.values()].some(
     ({ id, analysisJob }) =>
@@ -14,7 +14,7 @@ export function hasNewlyRefusedAnalysis(entries: EntryById, previousEntries: Ent
 }
 
 /** Leaves `updatedAt` unchanged, so that it cannot supersede an edit made on another device. */
-export function resumeRefusedAnalyses(store: RecordStore): Promise<void> {
+export function resumeOverQuotaAnalyses(store: RecordStore): Promise<void> {
   return store.runTransaction('entries', ({ records }) =>
     [...records.values()].flatMap((entry) => {
       if (entry.analysisJob?.state !== 'quota_exceeded') return [];

@@ -11,7 +11,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { radii } from '@/theme/tokens';
 
 /** Shows the remaining AI calls and the local date on which they reset. */
-export function AllowanceMeter({ entitlement }: { entitlement: Entitlement }): ReactNode {
+export function QuotaMeter({ entitlement }: { entitlement: Entitlement }): ReactNode {
   const { clock } = useSession();
   const { colors } = useTheme();
   const { remainingCallCount, quotaResetsAt } = entitlement;
