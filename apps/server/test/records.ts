@@ -7,6 +7,7 @@ import {
   PROFILE_ID,
   type RecordFields,
 } from '@platesift/domain/records';
+import { range } from 'es-toolkit';
 
 type DeviceCollection = Exclude<CollectionName, 'analyses'>;
 
@@ -102,7 +103,7 @@ export function createChange<Name extends DeviceCollection>(
 }
 
 export function createChanges<Name extends DeviceCollection>(collection: Name, count: number) {
-  return Array.from({ length: count }, () => createChange(collection));
+  return range(count).map(() => createChange(collection));
 }
 
 export function createEdit(change: SyncChange, fields: object, updatedAt = change.updatedAt + 1) {

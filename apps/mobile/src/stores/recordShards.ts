@@ -1,4 +1,4 @@
-import type { CollectionName } from '@platesift/domain/records';
+import { type CollectionName, indexById } from '@platesift/domain/records';
 import { z } from 'zod';
 import {
   type LocalRecord,
@@ -21,10 +21,6 @@ interface Shard<Name extends CollectionName> {
 /** Two hex digits give 256 shards, each far below Android's limit of 2 MB per storage row. */
 function getShardKey(name: CollectionName, id: string): string {
   return `${name}/${id.slice(0, 2)}`;
-}
-
-function indexById<Item extends LocalVersion>(items: Item[]): Map<string, Item> {
-  return new Map(items.map((item) => [item.id, item]));
 }
 
 export function parseCollection<Name extends CollectionName>(

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { once, uniq } from 'es-toolkit';
 import { type FoodReference, MAX_FOOD_NAME_LENGTH } from '../records';
 import { collapseWhitespace } from '../text';
 import { type Food, getAllFoods, isKindOfFood, toFoodReference } from './catalog';
@@ -25,7 +25,7 @@ export function toUnrecognizedReference(text: string): FoodReference {
 
 /** Returns the food that all of `foods` describe, as cheddar for "cheddar cheese". */
 export function findMostSpecificFood(foods: Food[]): Food | undefined {
-  const distinctFoods = [...new Set(foods)];
+  const distinctFoods = uniq(foods);
   return distinctFoods.find((food) => distinctFoods.every(({ id }) => isKindOfFood(food.id, id)));
 }
 

@@ -41,3 +41,7 @@ export type ProductScan = SyncedRecord<'scans'>;
 export type Recipe = SyncedRecord<'recipes'>;
 export type ShoppingItem = SyncedRecord<'shoppingItems'>;
 export type SavedVenue = SyncedRecord<'savedVenues'>;
+
+export function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}

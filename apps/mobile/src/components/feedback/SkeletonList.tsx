@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/layout/Card';
 import { Column } from '@/components/layout/Column';
@@ -9,7 +10,7 @@ import { Skeleton } from './Skeleton';
 export function SkeletonList({ rowCount = 3 }: { rowCount?: number }): ReactNode {
   return (
     <Column accessible role="progressbar" aria-label="Loading" aria-busy>
-      {Array.from({ length: rowCount }, (_, index) => (
+      {range(rowCount).map((index) => (
         <Card key={index}>
           <Row>
             <Skeleton width={48} height={48} radius={radii.control} />

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
@@ -12,7 +13,7 @@ interface StepProgressProps {
 export function StepProgress({ stepNumber, stepCount }: StepProgressProps): ReactNode {
   return (
     <Row gap="sm" accessible role="progressbar" aria-label={`Step ${stepNumber} of ${stepCount}`}>
-      {Array.from({ length: stepCount }, (_, index) => (
+      {range(stepCount).map((index) => (
         <Column key={index} isFlexible>
           <ProgressBar ratio={index < stepNumber ? 1 : 0} isThin />
         </Column>

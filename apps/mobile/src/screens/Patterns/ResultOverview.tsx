@@ -5,6 +5,7 @@ import {
   isGlutenSource,
   type PatternResult,
 } from '@platesift/domain/patterns';
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/layout/Card';
 import { Column } from '@/components/layout/Column';
@@ -60,7 +61,7 @@ export function ResultOverview({ result }: { result: PatternResult }): ReactNode
           <Statistic value={formatMedianDelay(result)} label="Usual delay" />
         </Row>
         <LiftChart result={result} />
-        <Text variant="detail">{explanation.filter(Boolean).join(' ')}</Text>
+        <Text variant="detail">{compact(explanation).join(' ')}</Text>
       </Card>
       <TestingAdviceNotice results={[result]} />
       <Disclaimer>{PATTERN_DISCLAIMER}</Disclaimer>

@@ -1,14 +1,10 @@
 import type { PatternQuery, PatternSummary } from '@platesift/domain/contracts/patterns';
 import { composeSummary, getSummaryStartTime } from '@platesift/domain/patterns';
-import { DEFAULT_DIET_SETTINGS, PROFILE_ID, type RecordVersion } from '@platesift/domain/records';
+import { DEFAULT_DIET_SETTINGS, indexById, PROFILE_ID } from '@platesift/domain/records';
 import { and, eq, gte, inArray } from 'drizzle-orm';
 import type { Database } from '../../database/connection';
 import { analyses as analysesTable, entries as entriesTable } from '../../database/schema/records';
 import { readRecord, readRecords } from '../sync/recordStore';
-
-function indexById<Item extends RecordVersion>(records: Item[]): Map<string, Item> {
-  return new Map(records.map((record) => [record.id, record]));
-}
 
 export async function summarizeDiary(
   database: Database,

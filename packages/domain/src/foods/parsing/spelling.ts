@@ -1,4 +1,4 @@
-import { groupBy, once } from 'es-toolkit';
+import { groupBy, once, uniq } from 'es-toolkit';
 import { distance } from 'fastest-levenshtein';
 import { isTransposition } from '../../text';
 import { getLexicon } from './lexicon';
@@ -8,7 +8,7 @@ const MIN_WORD_LENGTH = 4;
 const MIN_TRANSPOSITION_LENGTH = 5;
 const MIN_EDIT_LENGTH = 6;
 const MIN_ANAGRAM_LENGTH = 8;
-const SIMILAR_SOUNDING_LETTERS = ['aeiouy', 'ckq', 'csz'];
+const PHONETIC_GROUPS = ['aeiouy', 'ckq', 'csz'];
 const KEYBOARD_ROWS = 'qwertyuiop asdfghjkl zxcvbnm';
 
 function getOuterLetters(word: string): string {
@@ -17,7 +17,7 @@ function getOuterLetters(word: string): string {
 
 const getWordsByOuterLetters = once((): Partial<Record<string, string[]>> => {
   const { stems, ignoredWords } = getLexicon();
-  return groupBy([...new Set([...stems, ...ignoredWords.keys()])], getOuterLetters);
+  return groupBy(uniq([...stems, ...ignoredWords.keys()]), getOuterLetters);
 });
 
 function collapseDoubleLetters(word: string): string {
@@ -37,7 +37,7 @@ function isPlausibleEdit(word: string, candidate: string): boolean {
   return (
     KEYBOARD_ROWS.includes(typed + intended) ||
     KEYBOARD_ROWS.includes(intended + typed) ||
-    SIMILAR_SOUNDING_LETTERS.some((group) => group.includes(typed) && group.includes(intended))
+    PHONETIC_GROUPS.some((group) => group.includes(typed) && group.includes(intended))
   );
 }
 

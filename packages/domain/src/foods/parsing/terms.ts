@@ -1,4 +1,4 @@
-import { meanBy } from 'es-toolkit';
+import { meanBy, uniq } from 'es-toolkit';
 import type { TextRange } from '../../text';
 import type { Food } from '../catalog';
 import type { Lexeme } from './grammar';
@@ -88,5 +88,5 @@ export function getTermFoods(terms: Term[]): Food[] {
 
 /** Returns the distinct foods that `text` names exactly, without spelling correction. */
 export function findFoodsInText(text: string): Food[] {
-  return [...new Set(getTermFoods(matchTerms(tokenizeFoodText(text))))];
+  return uniq(getTermFoods(matchTerms(tokenizeFoodText(text))));
 }

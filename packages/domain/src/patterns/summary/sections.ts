@@ -1,5 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { meanBy, sortBy, upperFirst } from 'es-toolkit';
+import { compact, meanBy, sortBy, upperFirst } from 'es-toolkit';
 import pluralize from 'pluralize';
 import type { SummarySection } from '../../contracts/patterns';
 import { formatInlineSymptom, getWallClock } from '../../diary';
@@ -93,7 +93,7 @@ function describeResult(result: PatternResult): SectionText {
   ];
   return {
     title: `${upperFirst(trigger.name)}: a possible link with ${formatInlineSymptom(result.symptom)}`,
-    text: sentences.filter(Boolean).join(' '),
+    text: compact(sentences).join(' '),
   };
 }
 

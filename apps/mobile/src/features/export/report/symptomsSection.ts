@@ -1,6 +1,6 @@
 import { MAX_SEVERITY } from '@platesift/domain/diary';
 import type { PatternAnalysis, SymptomAnalysis } from '@platesift/domain/patterns';
-import { chunk } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
 import {
   describeSeverities,
   formatMeanSeverity,
@@ -16,7 +16,7 @@ const BAR_WIDTH_RATIO = 0.7;
 const CHARTS_PER_ROW = 2;
 
 function renderGridLines(): Html[] {
-  return Array.from({ length: MAX_SEVERITY + 1 }, (_, index) => {
+  return range(MAX_SEVERITY + 1).map((index) => {
     const y = index * HEIGHT_PER_SEVERITY;
     return html`<line
       x2="100%"
