@@ -3,7 +3,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { range } from 'es-toolkit';
 import type { Session } from '@/runtime/session';
 
-const ORDINARY_MEALS = [
+const CONTROL_MEALS = [
   'two boiled eggs',
   'chicken with rice and carrots',
   'salmon with potatoes and peas',
@@ -50,7 +50,7 @@ export async function seedFullDiary(session: Session, text?: string) {
     range(1, 58).map((index) => ({
       type: 'meal',
       ...getPastTime(session, 12 * index),
-      text: ORDINARY_MEALS[index % ORDINARY_MEALS.length],
+      text: CONTROL_MEALS[index % CONTROL_MEALS.length],
     })),
   );
 }

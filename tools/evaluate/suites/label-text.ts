@@ -33,9 +33,9 @@ function computeCaseMetrics(rows: (z.infer<typeof caseRowSchema> & Prediction)[]
 }
 
 function computeProductMetrics(rows: (z.infer<typeof productRowSchema> & Prediction)[]): Metrics {
-  const [tagged, otherRows] = partition(rows, (row) => row.glutenAllergen);
-  const [tracesOnly, untagged] = partition(otherRows, (row) => row.glutenTraces);
-  const [english, otherLanguages] = partition(tagged, (row) => row.language === 'en');
+  const [taggedRows, otherRows] = partition(rows, (row) => row.glutenAllergen);
+  const [tracesOnly, untaggedRows] = partition(otherRows, (row) => row.glutenTraces);
+  const [english, otherLanguages] = partition(taggedRows, (row) => row.language === 'en');
   const isWarned = ({ outcome }: Prediction): boolean => isWarning(outcome);
   return {
     'Gluten-tagged warned, English': formatRate(english, isWarned),
@@ -43,11 +43,11 @@ function computeProductMetrics(rows: (z.infer<typeof productRowSchema> & Predict
     // Contributors often enter traces as a tag and leave the advisory out of the text.
     'Tagged with traces only, warned': formatRate(tracesOnly, isWarned),
     'Untagged and labelled gluten-free, shown as Contains': formatRate(
-      untagged.filter((row) => row.glutenFreeLabel),
+      untaggedRows.filter((row) => row.glutenFreeLabel),
       (row) => row.outcome === 'contains',
     ),
-    'Untagged warned': formatRate(untagged, isWarned),
-    'Untagged unreadable': formatRate(untagged, (row) => row.outcome === 'unreadable'),
+    'Untagged warned': formatRate(untaggedRows, isWarned),
+    'Untagged unreadable': formatRate(untaggedRows, (row) => row.outcome === 'unreadable'),
   };
 }
 

@@ -37,14 +37,14 @@ async function answerSteps(page: Page, stepNumber: number): Promise<void> {
   }
 }
 
-function createScenario(state: string, stepNumber: number, runFurtherSteps?: Steps): Scenario {
+function createScenario(state: string, stepNumber: number, runAdditionalSteps?: Steps): Scenario {
   return {
     name: `onboarding-${state}`,
     account: { profile: null },
     async runSteps(page) {
       await waitForText(page, 'How do you handle gluten?');
       await answerSteps(page, stepNumber);
-      await runFurtherSteps?.(page);
+      await runAdditionalSteps?.(page);
     },
   };
 }

@@ -10,13 +10,13 @@ const profile: Partial<ProfileFields> = {
   excludedIngredients: [{ name: 'milk' }, { name: 'onion' }, { name: 'xanthan gum' }],
 };
 
-function createScenario(name: string, runFurtherSteps: Scenario['runSteps']): Scenario {
+function createScenario(name: string, runAdditionalSteps: Scenario['runSteps']): Scenario {
   return {
     name,
     account: { profile },
     async runSteps(page) {
       await pressButton(page, 'Profile');
-      await runFurtherSteps(page);
+      await runAdditionalSteps(page);
     },
   };
 }

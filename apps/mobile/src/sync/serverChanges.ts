@@ -43,8 +43,9 @@ function createAnalysisTombstones(changes: SyncChange[]): SyncChange[] {
 function selectLatestChanges(changes: SyncChange[]): SyncChange[] {
   const latestChangeById = new Map<string, SyncChange>();
   for (const change of changes) {
-    const latest = latestChangeById.get(change.id);
-    if (!latest || supersedesVersion(change, latest)) latestChangeById.set(change.id, change);
+    const latestChange = latestChangeById.get(change.id);
+    if (!latestChange || supersedesVersion(change, latestChange))
+      latestChangeById.set(change.id, change);
   }
   return [...latestChangeById.values()];
 }

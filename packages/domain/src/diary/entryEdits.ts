@@ -12,24 +12,27 @@ function getVariantKey(ingredient: FoodReference): string {
 /** Returns the ingredients that came from the user, a recipe or a label, and not from the text. */
 function findAddedIngredients(entry: DiaryEntryFields): FoodReference[] {
   // The text of a cooked recipe is its title, which is not the source of any ingredient.
-  const parsed = entry.recipeId === null ? parseMealIngredients(entry.text) : [];
-  const glutenFreeVariants = parsed.map((ingredient) => ({ ...ingredient, isGlutenFree: true }));
+  const parsedIngredients = entry.recipeId === null ? parseMealIngredients(entry.text) : [];
+  const glutenFreeVariants = parsedIngredients.map((ingredient) => ({
+    ...ingredient,
+    isGlutenFree: true,
+  }));
   return differenceBy(
     entry.confirmedIngredients ?? [],
-    [...parsed, ...glutenFreeVariants],
+    [...parsedIngredients, ...glutenFreeVariants],
     getVariantKey,
   );
 }
 
 /** Returns the ingredients of `newText` and those added to `entry`, or null if none of the latter applies. */
 function mergeAddedIngredients(entry: DiaryEntryFields, newText: string): FoodReference[] | null {
-  const added = findAddedIngredients(entry);
-  if (added.length === 0) return null;
-  const parsed = parseMealIngredients(newText);
+  const addedIngredients = findAddedIngredients(entry);
+  if (addedIngredients.length === 0) return null;
+  const parsedIngredients = parseMealIngredients(newText);
   // Beside a text such as "Dinner", low-risk additions would be assessed as the whole meal.
-  const isIncomplete = parsed.length === 0 && entry.recipeId === null;
-  if (isIncomplete && assessMealIngredients(added).glutenRisk === 'low') return null;
-  return limitIngredients(uniqBy([...parsed, ...added], getVariantKey));
+  const isIncomplete = parsedIngredients.length === 0 && entry.recipeId === null;
+  if (isIncomplete && assessMealIngredients(addedIngredients).glutenRisk === 'low') return null;
+  return limitIngredients(uniqBy([...parsedIngredients, ...addedIngredients], getVariantKey));
 }
 
 /** True when `input` describes other food than `entry`, so that its analysis no longer applies. */

@@ -9,7 +9,7 @@ import {
   createTriggeredReactions,
   getResults,
   getTime,
-  ORDINARY_MEALS,
+  CONTROL_MEALS,
   QUERY,
   TRIGGER_DAYS,
 } from './test/diaries';
@@ -17,7 +17,7 @@ import {
 describe('counts and lift', () => {
   it.each([
     ['only milk meals', []],
-    ['ordinary meals', ORDINARY_MEALS],
+    ['ordinary meals', CONTROL_MEALS],
   ])('finds milk before four reactions in a diary with %s', (_, otherMeals) => {
     const results = getResults([...createTriggeredReactions('milk'), ...otherMeals]);
 
@@ -34,7 +34,7 @@ describe('counts and lift', () => {
   ])('applies the inclusive lag to reactions %s', (_, delayMs, expectedCoCounts) => {
     const results = getResults([
       ...createTriggeredReactions('milk', { delayMs }),
-      ...ORDINARY_MEALS,
+      ...CONTROL_MEALS,
     ]);
 
     expect(results.map(({ coCount }) => coCount)).toEqual(expectedCoCounts);
@@ -87,9 +87,9 @@ describe('counts and lift', () => {
   it('counts reactions within six hours as one episode', () => {
     const reactions = [9, 11, 13, 15].map((hour) => createReaction(getTime(3, hour)));
 
-    expect(
-      getResults([createMeal(getTime(3, 8), 'milk'), ...reactions, ...ORDINARY_MEALS]),
-    ).toEqual([]);
+    expect(getResults([createMeal(getTime(3, 8), 'milk'), ...reactions, ...CONTROL_MEALS])).toEqual(
+      [],
+    );
   });
 
   it('reports the median delay', () => {
@@ -105,7 +105,7 @@ describe('counts and lift', () => {
     const [result] = getResults([
       ...createTriggeredReactions('milk'),
       createReaction(getTime(29, 9)),
-      ...ORDINARY_MEALS,
+      ...CONTROL_MEALS,
     ]);
 
     const entryIds = listOccurrences(result).map(({ meals, reaction }) =>
@@ -118,7 +118,7 @@ describe('counts and lift', () => {
 
 describe('evidence', () => {
   it('is stronger when ordinary meals show that the trigger is unusual', () => {
-    expect(getResults([...createTriggeredReactions('milk'), ...ORDINARY_MEALS])[0].evidence).toBe(
+    expect(getResults([...createTriggeredReactions('milk'), ...CONTROL_MEALS])[0].evidence).toBe(
       'stronger',
     );
   });
@@ -135,7 +135,7 @@ describe('evidence', () => {
     const results = getResults([
       ...createTriggeredReactions('milk'),
       ...otherMeals,
-      ...ORDINARY_MEALS,
+      ...CONTROL_MEALS,
     ]);
 
     expect(results.map(({ evidence }) => evidence)).toEqual(['stronger', 'weaker', 'weaker']);

@@ -7,7 +7,7 @@ import {
   createTriggeredReactions,
   getTime,
   getTriggerNames,
-  ORDINARY_MEALS,
+  CONTROL_MEALS,
 } from './test/diaries';
 
 describe('a diary with fewer than 15 meals', () => {
@@ -30,7 +30,7 @@ describe('a second result with a pValue between 0.025 and 0.1', () => {
   /** Milk precedes four reactions. Three meals of `texts` precede the other three. */
   function createEntries(texts: string[]) {
     return [
-      ...ORDINARY_MEALS,
+      ...CONTROL_MEALS,
       ...createTriggeredReactions('milk'),
       ...[6, 13, 20].flatMap((day, index) =>
         createTriggeredReactions(texts[index % texts.length], { days: [day] }),

@@ -44,10 +44,16 @@ export function findFrequentTriggers({
     .filter((exposure) => isTooFrequent(exposure, listedTriggers))
     .map((exposure) => ({ ...exposure.trigger, dayCount: countDays(exposure.meals, window) }))
     .filter(({ dayCount }) => dayCount >= MIN_DAY_COUNT);
-  const ranked = orderBy(candidates, ['dayCount', 'isTag', 'name'], ['desc', 'asc', 'asc']);
+  const rankedCandidates = orderBy(
+    candidates,
+    ['dayCount', 'isTag', 'name'],
+    ['desc', 'asc', 'asc'],
+  );
 
-  return uniqBy(ranked, ({ name }) => getPhraseKey(name)).map(({ dayCount, ...trigger }) => ({
-    trigger,
-    daysPerWeek: Math.round((daysInWeek * dayCount) / mealDayCount),
-  }));
+  return uniqBy(rankedCandidates, ({ name }) => getPhraseKey(name)).map(
+    ({ dayCount, ...trigger }) => ({
+      trigger,
+      daysPerWeek: Math.round((daysInWeek * dayCount) / mealDayCount),
+    }),
+  );
 }

@@ -6,7 +6,7 @@ import {
   createTriggeredReactions,
   getResults,
   getTriggerNames,
-  ORDINARY_MEALS,
+  CONTROL_MEALS,
   TRIGGER_DAYS,
 } from './test/diaries';
 import { getTestingAdvice } from './testingAdvice';
@@ -40,7 +40,7 @@ describe('triggers', () => {
       createTriggeredReactions(text, { days: [TRIGGER_DAYS[index]] }),
     );
 
-    expect(getTriggerNames([...entries, ...ORDINARY_MEALS])[0]).toBe(expectedName);
+    expect(getTriggerNames([...entries, ...CONTROL_MEALS])[0]).toBe(expectedName);
   });
 
   it('merges ingredients of the same meals, and omits their tags', () => {

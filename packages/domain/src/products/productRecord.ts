@@ -121,35 +121,35 @@ export function deriveProductRecord({
   nowMs,
 }: ProductRecordInput): ProductResponse | null {
   const newestFirst = orderBy(submissions, ['submittedAt'], ['desc']);
-  const [recent, outdated] = partition(
+  const [recentSubmissions, outdatedSubmissions] = partition(
     newestFirst,
     ({ submittedAt }) => nowMs - submittedAt <= RECENT_SUBMISSION_AGE_MS,
   );
-  const recentReports = createReports(recent);
+  const recentReports = createReports(recentSubmissions);
   const isOutdated = recentReports.length === 0;
-  const reports = isOutdated ? createReports(outdated).slice(0, 1) : recentReports;
+  const reports = isOutdated ? createReports(outdatedSubmissions).slice(0, 1) : recentReports;
 
   const candidates = findMostSevere(reports, (report) => report.outcome);
   const [agreedReport] = findMostSevereForAllViewers(candidates, reports);
-  const selected = agreedReport ?? candidates[0];
-  const [newest] = reports;
-  if (!selected || !newest) return null;
+  const selectedReport = agreedReport ?? candidates[0];
+  const [newestReport] = reports;
+  if (!selectedReport || !newestReport) return null;
 
   // The cause is also set beside a warning, because the viewer's oats setting may lift the warning.
   const isConfirmed = agreedReport !== undefined && hasEnoughReaders(reports, viewerId);
-  const recentCause = isConfirmed ? selected.incompleteCause : 'unconfirmed_record';
-  const { verdict, incompleteCause } = assessLabelText(selected.sharedText, {
+  const recentCause = isConfirmed ? selectedReport.incompleteCause : 'unconfirmed_record';
+  const { verdict, incompleteCause } = assessLabelText(selectedReport.sharedText, {
     source: 'product_record',
     incompleteCause: isOutdated ? 'outdated_record' : recentCause,
   });
   return {
     barcode,
     name: newestFirst.find(({ name }) => name !== '')?.name ?? '',
-    ingredientsText: selected.sharedText,
+    ingredientsText: selectedReport.sharedText,
     verdict,
     incompleteCause,
     sourceScanCount: reports.length,
     hasConflict: hasConflict(reports),
-    updatedAt: newest.submittedAt,
+    updatedAt: newestReport.submittedAt,
   };
 }

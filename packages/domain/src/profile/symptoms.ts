@@ -55,6 +55,6 @@ export function addTypedSymptoms(trackedSymptoms: string[], text: string): strin
 }
 
 export function moveSymptom(symptoms: string[], symptom: string, targetIndex: number): string[] {
-  const others = symptoms.filter((other) => other !== symptom);
-  return [...others.slice(0, targetIndex), symptom, ...others.slice(targetIndex)];
+  const otherSymptoms = symptoms.filter((other) => other !== symptom);
+  return [...otherSymptoms.slice(0, targetIndex), symptom, ...otherSymptoms.slice(targetIndex)];
 }

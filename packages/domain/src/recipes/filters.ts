@@ -21,9 +21,9 @@ export function isHighFodmap(
   reference: FoodReference,
   { hasIbs, fodmapGroups }: DietSettings,
 ): boolean {
-  const hasChosenGroups = hasIbs && fodmapGroups.length > 0;
+  const hasSelectedGroups = hasIbs && fodmapGroups.length > 0;
   return getFodmapGroups(reference).some(
-    (group) => !hasChosenGroups || fodmapGroups.includes(group),
+    (group) => !hasSelectedGroups || fodmapGroups.includes(group),
   );
 }
 

@@ -33,12 +33,14 @@ export function DuplicationList({ control, type, onSelect }: DuplicationListProp
   const candidates = getDuplicationCandidates(entries, type, nowMs);
   const text = useWatch({ control, name: 'text' });
   if (candidates.length === 0) return null;
-  const [matches, others] = partition(candidates, (candidate) => completesText(candidate, text));
+  const [matches, otherCandidates] = partition(candidates, (candidate) =>
+    completesText(candidate, text),
+  );
 
   return (
     <>
       <SectionHeading title="Log again" />
-      {[...matches, ...others].slice(0, MAX_ROW_COUNT).map((candidate) => {
+      {[...matches, ...otherCandidates].slice(0, MAX_ROW_COUNT).map((candidate) => {
         const { entry } = candidate;
         const description = describeCandidate(candidate, today);
         return (

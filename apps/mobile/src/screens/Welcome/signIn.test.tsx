@@ -11,7 +11,7 @@ async function openCodeEntry() {
   await submitText('Email address', app.email);
   await screen.findByText('Check your email');
   const code = await fetchSignInCode(app.email);
-  return { app, code, wrongCode: code === '000000' ? '111111' : '000000' };
+  return { app, code, incorrectCode: code === '000000' ? '111111' : '000000' };
 }
 
 describe('Welcome', () => {
@@ -63,20 +63,20 @@ describe('code entry', () => {
   });
 
   it('rejects a wrong code and keeps its digits', async () => {
-    const { wrongCode } = await openCodeEntry();
+    const { incorrectCode } = await openCodeEntry();
 
-    await enterText('Sign-in code', wrongCode);
+    await enterText('Sign-in code', incorrectCode);
 
     expect(await screen.findByText(/code isn’t right/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue(wrongCode);
+    expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue(incorrectCode);
   });
 
   it('replaces a wrong code with one pasted after it', async () => {
-    const { code, wrongCode } = await openCodeEntry();
-    await enterText('Sign-in code', wrongCode);
+    const { code, incorrectCode } = await openCodeEntry();
+    await enterText('Sign-in code', incorrectCode);
     await screen.findByText(/code isn’t right/);
 
-    await enterText('Sign-in code', wrongCode + code);
+    await enterText('Sign-in code', incorrectCode + code);
 
     expect(await screen.findByText(FIRST_ONBOARDING_QUESTION)).toBeOnTheScreen();
   });

@@ -17,12 +17,12 @@ const verifyCode = (email, code) =>
 async function receiveCode(email = createEmail()) {
   await requestCode(email);
   const code = server.mailer.getLastCode(email);
-  return { email, code, wrongCode: code === '000000' ? '111111' : '000000' };
+  return { email, code, incorrectCode: code === '000000' ? '111111' : '000000' };
 }
 
 async function exhaustCode(email) {
-  const { wrongCode } = await receiveCode(email);
-  await countParallelOutcomes(5, () => verifyCode(email, wrongCode));
+  const { incorrectCode } = await receiveCode(email);
+  await countParallelOutcomes(5, () => verifyCode(email, incorrectCode));
 }
 
 describe('POST /auth/verify', () => {
@@ -58,9 +58,9 @@ describe('POST /auth/verify', () => {
   });
 
   it('accepts the right code after a wrong one', async () => {
-    const { email, code, wrongCode } = await receiveCode();
+    const { email, code, incorrectCode } = await receiveCode();
 
-    expect(getOutcome(await verifyCode(email, wrongCode))).toBe('400 invalid_code');
+    expect(getOutcome(await verifyCode(email, incorrectCode))).toBe('400 invalid_code');
     expect(getOutcome(await verifyCode(email, code))).toBe('200');
   });
 
@@ -88,9 +88,9 @@ describe('POST /auth/verify', () => {
   });
 
   it('compares 5 of 50 parallel guesses', async () => {
-    const { email, wrongCode } = await receiveCode();
+    const { email, incorrectCode } = await receiveCode();
 
-    const outcomes = await countParallelOutcomes(50, () => verifyCode(email, wrongCode));
+    const outcomes = await countParallelOutcomes(50, () => verifyCode(email, incorrectCode));
 
     expect(outcomes).toEqual({ '400 invalid_code': 5, '429 too_many_attempts': 45 });
   });

@@ -19,7 +19,7 @@ const MAX_CACHED_CHARACTER_COUNT = 16_000_000;
  */
 export function prepareProductLookup(database: Database): LookUpProduct {
   const { id, barcode, submitterId, name, findingsKey, submittedAt } = productSubmissions;
-  const ranked = database
+  const rankedSubmissions = database
     .select({
       id,
       recencyRank: sql<number>`ROW_NUMBER() OVER (
@@ -34,12 +34,12 @@ export function prepareProductLookup(database: Database): LookUpProduct {
     .where(eq(barcode, sql.placeholder('barcode')))
     .as('ranked');
   const query = database
-    .select({ ...getTableColumns(productSubmissions), recentCount: ranked.recentCount })
-    .from(ranked)
-    .innerJoin(productSubmissions, eq(id, ranked.id))
+    .select({ ...getTableColumns(productSubmissions), recentCount: rankedSubmissions.recentCount })
+    .from(rankedSubmissions)
+    .innerJoin(productSubmissions, eq(id, rankedSubmissions.id))
     .where(
       or(
-        lte(ranked.recencyRank, SUBMISSIONS_PER_GROUP),
+        lte(rankedSubmissions.recencyRank, SUBMISSIONS_PER_GROUP),
         eq(submitterId, sql.placeholder('viewerId')),
       ),
     )

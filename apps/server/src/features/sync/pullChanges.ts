@@ -34,7 +34,7 @@ function listChangeHeaders(
     sql`(SELECT ${collection} AS collection, revision, byteCount FROM ${table}
          WHERE userId = ${userId} AND revision BETWEEN ${first} AND ${last}
          ORDER BY revision LIMIT ${limit})`;
-  const selects = [
+  const subqueries = [
     ...COLLECTION_NAMES.map((collection) => selectHeaders(syncTables[collection], collection)),
     selectHeaders(tombstones, tombstones.collection),
   ];
@@ -44,7 +44,7 @@ function listChangeHeaders(
       revision: sql<number>`revision`,
       byteCount: sql<number>`byteCount`,
     })
-    .from(sql`(${sql.join(selects, sql` UNION ALL `)}) AS headers`)
+    .from(sql`(${sql.join(subqueries, sql` UNION ALL `)}) AS headers`)
     .orderBy(sql`revision`)
     .limit(limit);
 }

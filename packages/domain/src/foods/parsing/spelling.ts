@@ -32,12 +32,12 @@ function sortLetters(word: string): string {
 function isPlausibleEdit(word: string, candidate: string): boolean {
   if (word.length !== candidate.length) return true;
   const index = [...word].findIndex((letter, position) => letter !== candidate[position]);
-  const typed = word.charAt(index);
-  const intended = candidate.charAt(index);
+  const typedLetter = word.charAt(index);
+  const candidateLetter = candidate.charAt(index);
   return (
-    KEYBOARD_ROWS.includes(typed + intended) ||
-    KEYBOARD_ROWS.includes(intended + typed) ||
-    PHONETIC_GROUPS.some((group) => group.includes(typed) && group.includes(intended))
+    KEYBOARD_ROWS.includes(typedLetter + candidateLetter) ||
+    KEYBOARD_ROWS.includes(candidateLetter + typedLetter) ||
+    PHONETIC_GROUPS.some((group) => group.includes(typedLetter) && group.includes(candidateLetter))
   );
 }
 

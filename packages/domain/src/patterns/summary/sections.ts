@@ -43,7 +43,7 @@ function getTrendTitle(currentCount: number, previousCount: number): string {
 
 export function describeTrend(current: PatternAnalysis, previous: PatternAnalysis): SectionText {
   const { dayCount } = current.window;
-  const total = `You logged ${pluralize('reaction', current.reactions.length, true)} in the last ${dayCount} days`;
+  const totalText = `You logged ${pluralize('reaction', current.reactions.length, true)} in the last ${dayCount} days`;
   const loggedDayCounts = [
     current.loggedDayOffsets.length,
     previous.loggedDayOffsets.length,
@@ -53,10 +53,10 @@ export function describeTrend(current: PatternAnalysis, previous: PatternAnalysi
   if (previousDayCount === 0) {
     return {
       title: 'No trend yet',
-      text: `${total}.${describeSeverity(current, previous)} The ${dayCount} days before have no entries to compare with.`,
+      text: `${totalText}.${describeSeverity(current, previous)} The ${dayCount} days before have no entries to compare with.`,
     };
   }
-  const comparison = `${total}, against ${previous.reactions.length} in the ${dayCount} days before.`;
+  const comparison = `${totalText}, against ${previous.reactions.length} in the ${dayCount} days before.`;
   if (Math.min(...loggedDayCounts) / Math.max(...loggedDayCounts) < MIN_COMPARABLE_DAY_RATIO) {
     return {
       title: 'The trend is unclear',
@@ -141,10 +141,10 @@ export function describeCoverage(analysis: PatternAnalysis): SectionText {
   const { loggedDayOffsets, window, mealCount } = analysis;
   const longestGapDays = getLongestGapDays(analysis);
   const meals = mealCount === 1 ? '1 meal or drink' : `${mealCount} meals and drinks`;
-  const totals = `You kept the diary on ${loggedDayOffsets.length} of ${window.dayCount} days, with ingredients for ${meals}.`;
-  if (longestGapDays === 0) return { title: 'No gaps in your diary', text: totals };
+  const coverageText = `You kept the diary on ${loggedDayOffsets.length} of ${window.dayCount} days, with ingredients for ${meals}.`;
+  if (longestGapDays === 0) return { title: 'No gaps in your diary', text: coverageText };
   return {
     title: 'Gaps in your diary',
-    text: `${totals} The longest gap was ${pluralize('day', longestGapDays, true)}. Logging on good days too makes the comparison fairer.`,
+    text: `${coverageText} The longest gap was ${pluralize('day', longestGapDays, true)}. Logging on good days too makes the comparison fairer.`,
   };
 }

@@ -15,7 +15,7 @@ export const QUERY: PatternQuery = {
 };
 
 export const TRIGGER_DAYS = [3, 10, 17, 24];
-export const ORDINARY_MEALS = createDailyMeals('chicken with rice');
+export const CONTROL_MEALS = createDailyMeals('chicken with rice');
 
 export function getTime(day: number, hour: number) {
   return WINDOW_START + (24 * day + hour) * millisecondsInHour;

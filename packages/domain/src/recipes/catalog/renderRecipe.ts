@@ -88,7 +88,7 @@ function toIngredient({
 /** The ingredients are in the order of `filledSlots` and their selections. */
 export function renderRecipe(template: RecipeTemplate, filledSlots: FilledSlot[]): RecipeContent {
   const optionsByKey = new Map(
-    filledSlots.map((filled) => [filled.slot.key, nameSelections(filled)]),
+    filledSlots.map((filledSlot) => [filledSlot.slot.key, nameSelections(filledSlot)]),
   );
   return {
     title: renderTitle(template.title, optionsByKey),

@@ -4,7 +4,7 @@ export const RICE_SAFETY_STEP =
 export const BOIL_RICE_STEP =
   '[Rinse the {rice} and boil it in a separate pan for {rice.time} while you carry on. Drain and cover.]';
 
-export const BOIL_RICE_MEANWHILE_STEP =
+export const PARALLEL_BOIL_RICE_STEP =
   '[Meanwhile, rinse the {rice} and boil for {rice.time}, until tender. Drain and cover.]';
 
 export const COOL_RICE_STEP =

@@ -22,9 +22,9 @@ function isLabelOnly(text: string): boolean {
 export function parseMetadata(line: string): LineMetadata | null {
   if (line.length > MAX_METADATA_LINE_LENGTH) return null;
 
-  const [, labeledCount, labeledRange, noun, count, range, bareCount] =
+  const [, labeledCount, labeledRange, noun, count, range, unlabeledCount] =
     SERVINGS_PATTERN.exec(line) ?? [];
-  const servingsText = labeledCount ?? count ?? bareCount;
+  const servingsText = labeledCount ?? count ?? unlabeledCount;
   const timeText = line.replace(SERVINGS_PATTERN, '');
 
   const times: LineMetadata['times'] = [];

@@ -35,7 +35,7 @@ function getLineMetadata(line: Line): LineMetadata | null {
 }
 
 /** True for each line of a list without amounts: "Flour", "Eggs". */
-function isBareIngredient(line: Line | undefined): boolean {
+function isUnquantifiedIngredient(line: Line | undefined): boolean {
   if (!line || line.hasMarker || hasQuantity(line)) return false;
   return getFood(resolveFoodName(line.text).foodId)?.isIngredient === true;
 }
@@ -47,7 +47,7 @@ function isTitle(line: Line, nextLine: Line | undefined, state: ParserState): bo
   if (precedesMetadata || state.headings.has('ingredients')) return true;
   if (line.hasMarker || isSentence(line)) return false;
   // The title is not checked for gluten.
-  if (isBareIngredient(line) && isBareIngredient(nextLine)) return false;
+  if (isUnquantifiedIngredient(line) && isUnquantifiedIngredient(nextLine)) return false;
   return !hasQuantity(line) || findStepTimers(line.text).length > 0;
 }
 

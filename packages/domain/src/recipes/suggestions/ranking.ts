@@ -110,17 +110,21 @@ function getTier(candidate: Candidate): number {
 
 /** Returns `candidates` best first. */
 export function rankCandidates(candidates: Candidate[], settings: DietSettings): Candidate[] {
-  const scored = candidates.map((candidate) => ({
+  const scoredCandidates = candidates.map((candidate) => ({
     candidate,
     score: scoreCandidate(candidate, settings),
     tier: getTier(candidate),
   }));
 
   const countBySection = new Map<CatalogSection, number>();
-  const varied = sortBy(scored, ['tier', ({ score }) => -score]).map((item) => {
-    const betterCount = countBySection.get(item.candidate.section) ?? 0;
-    countBySection.set(item.candidate.section, betterCount + 1);
-    return { ...item, score: item.score - betterCount * REPETITION_PENALTY };
-  });
-  return sortBy(varied, ['tier', ({ score }) => -score]).map(({ candidate }) => candidate);
+  const penalizedCandidates = sortBy(scoredCandidates, ['tier', ({ score }) => -score]).map(
+    (item) => {
+      const betterCount = countBySection.get(item.candidate.section) ?? 0;
+      countBySection.set(item.candidate.section, betterCount + 1);
+      return { ...item, score: item.score - betterCount * REPETITION_PENALTY };
+    },
+  );
+  return sortBy(penalizedCandidates, ['tier', ({ score }) => -score]).map(
+    ({ candidate }) => candidate,
+  );
 }

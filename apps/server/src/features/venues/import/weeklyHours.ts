@@ -35,10 +35,10 @@ function getReferenceWeekIntervals(schedule: OpeningHours): OpeningInterval[] {
 
 /** Joins Sunday night to Monday morning. */
 function mergeAcrossWeekEnd(intervals: OpeningInterval[]): OpeningInterval[] {
-  const [first, ...others] = intervals;
-  const last = others.pop();
+  const [first, ...laterIntervals] = intervals;
+  const last = laterIntervals.pop();
   if (first?.start !== 0 || last?.end !== MINUTES_IN_WEEK) return intervals;
-  return [...others, { start: last.start, end: MINUTES_IN_WEEK + first.end }];
+  return [...laterIntervals, { start: last.start, end: MINUTES_IN_WEEK + first.end }];
 }
 
 /**

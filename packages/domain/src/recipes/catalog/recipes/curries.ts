@@ -1,4 +1,4 @@
-import { BOIL_RICE_MEANWHILE_STEP, BOIL_RICE_STEP } from '../sharedSteps';
+import { PARALLEL_BOIL_RICE_STEP, BOIL_RICE_STEP } from '../sharedSteps';
 import { SIDE_RICE } from '../slots/cupboard';
 import { FISH_FILLETS, MINCED_MEATS, STIR_FRY_PROTEINS, TINNED_BEANS } from '../slots/proteins';
 import {
@@ -36,7 +36,7 @@ export const CURRIES: RecipeTemplate[] = [
       'Finely chop the {onion,garlic,ginger,chilli}. {tomatoes.preparation} {beans.preparation}',
       'Fry the {onion} in the {vegetable-oil} for 8 minutes, until golden. Add the {garlic,ginger,chilli,cumin,garam-masala,turmeric} and stir for 1 minute.',
       'Add the {tomatoes,beans,water} and simmer for 20 minutes, crushing a spoonful against the pan to thicken it.',
-      BOIL_RICE_MEANWHILE_STEP,
+      PARALLEL_BOIL_RICE_STEP,
       'Season with {seasoning}. [Tear over the {coriander}.] [Serve with the {rice}. {rice.safety}]',
     ],
   },
@@ -85,7 +85,7 @@ export const CURRIES: RecipeTemplate[] = [
     },
     steps: [
       'Rinse the {red-lentils}. Bring to the boil with the {water,turmeric}, then simmer for 25 minutes, stirring now and then, until soft.',
-      BOIL_RICE_MEANWHILE_STEP,
+      PARALLEL_BOIL_RICE_STEP,
       '[Chop the {onion,garlic,ginger,chilli,tomato}.] Heat the {vegetable-oil} in a frying pan[ and fry the {onion,garlic,ginger,chilli,tomato} for {onion,garlic,ginger,chilli,tomato.softeningTime}]. Add the {cumin} and sizzle for 30 seconds.',
       '[{greens.preparation} Stir into the lentils and cook for {greens.time}.]',
       'Tip the contents of the frying pan over the lentils and season well with {seasoning}. [Serve with the {rice}. {rice.safety}]',
@@ -148,7 +148,7 @@ export const CURRIES: RecipeTemplate[] = [
       '{vegetables.preparation} {tomatoes.preparation} [Finely chop the {onion,garlic,ginger,chilli}.]',
       'Heat the {vegetable-oil} in a deep pan[ and fry the {onion} for 6 minutes]. Stir in the {garlic,ginger,chilli,cumin,garam-masala,turmeric}, then add the {tomatoes} and cook for 5 minutes.',
       'Pour in the {water}. With the lid on, simmer {vegetables.sequence}, until tender.',
-      BOIL_RICE_MEANWHILE_STEP,
+      PARALLEL_BOIL_RICE_STEP,
       'Season with {seasoning}. [Top with the {yoghurt,coriander}.] [Serve with the {rice}. {rice.safety}]',
     ],
   },
@@ -178,7 +178,7 @@ export const CURRIES: RecipeTemplate[] = [
       'Finely chop the {onion,garlic,ginger,chilli}. {tomatoes.preparation} Cut the {chicken-thigh} into boneless chunks, then wash your hands and the board.',
       'Fry the {onion} in the {vegetable-oil} for 10 minutes, until deep gold. Add the {garlic,ginger,chilli,garam-masala,cumin,turmeric} and stir for 1 minute.',
       'Stir in the chicken, then the {tomatoes} and a splash of water. Cover and simmer for 20 minutes, until no pink remains (75°C).',
-      BOIL_RICE_MEANWHILE_STEP,
+      PARALLEL_BOIL_RICE_STEP,
       'Take the curry off the heat[, stir in the {yoghurt}] and season with {seasoning}. [Tear over the {coriander}.] [Serve with the {rice}. {rice.safety}]',
     ],
   },
@@ -243,7 +243,7 @@ export const CURRIES: RecipeTemplate[] = [
     steps: [
       '[Finely chop the {onion,garlic,ginger,chilli}.] {tomatoes.preparation} Fry the {mince,onion} in the {vegetable-oil} for 8 minutes, breaking up any lumps, until browned.',
       'Stir in the {garlic,ginger,chilli,garam-masala,turmeric}. Add the {tomatoes} and a splash of water, and simmer for 15 minutes, until thick with no pink left.',
-      BOIL_RICE_MEANWHILE_STEP,
+      PARALLEL_BOIL_RICE_STEP,
       'Stir the {peas} into the meat, cook for 4 minutes and season with {seasoning}. [Serve with the {rice}. {rice.safety}]',
     ],
   },

@@ -1,4 +1,4 @@
-import { BOIL_POTATOES_STEP, BOIL_RICE_MEANWHILE_STEP, BOIL_SIDE_STEP } from '../sharedSteps';
+import { BOIL_POTATOES_STEP, PARALLEL_BOIL_RICE_STEP, BOIL_SIDE_STEP } from '../sharedSteps';
 import { SIDE_RICE, STOCK_OR_WATER } from '../slots/cupboard';
 import {
   CHILI_BEANS,
@@ -43,7 +43,7 @@ export const MEAT_DISHES: RecipeTemplate[] = [
       '[Chop the {onion,garlic,bell-pepper}.] {tomatoes.preparation} {beans.preparation}',
       'Brown the {mince} in the {vegetable-oil} for 7 minutes, until no pink remains. [Add the {onion,garlic,bell-pepper} and cook for {onion,garlic,bell-pepper.softeningTime}.]',
       'Stir in the {cumin,smoked-paprika,chilli-flakes}, then the {tomatoes,beans,water}. Half cover and simmer for 30 minutes.',
-      BOIL_RICE_MEANWHILE_STEP,
+      PARALLEL_BOIL_RICE_STEP,
       'Season with {seasoning}. [Serve with the {rice,soured-cream}.] [{rice.safety}]',
     ],
   },
@@ -98,7 +98,7 @@ export const MEAT_DISHES: RecipeTemplate[] = [
       '{tomatoes.preparation} [Finely grate the {parmesan,garlic}.] Knead the {mince,egg,parmesan,garlic,oregano} with {seasoning}. Shape into walnut-sized balls, then wash your hands.',
       'Brown in the {olive-oil} in a wide pan for 6 minutes, turning gently.',
       'Add the {tomatoes} and simmer for 20 minutes, until the sauce is thick and the meatballs have no pink inside (75°C).',
-      BOIL_RICE_MEANWHILE_STEP,
+      PARALLEL_BOIL_RICE_STEP,
       '[Tear over the {basil}.] [Serve with the {rice}. {rice.safety}]',
     ],
   },

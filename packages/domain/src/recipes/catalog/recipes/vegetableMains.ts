@@ -1,4 +1,4 @@
-import { BOIL_RICE_MEANWHILE_STEP, RICE_SAFETY_STEP } from '../sharedSteps';
+import { PARALLEL_BOIL_RICE_STEP, RICE_SAFETY_STEP } from '../sharedSteps';
 import { NUTS_AND_SEEDS, SIDE_RICE, STOCK_OR_WATER } from '../slots/cupboard';
 import { CHILI_BEANS, TINNED_BEANS } from '../slots/proteins';
 import { SALAD_LEAVES, SOFT_HERBS } from '../slots/salad';
@@ -138,7 +138,7 @@ export const VEGETABLE_MAINS: RecipeTemplate[] = [
       '{vegetables.preparation} {tomatoes.preparation} [Finely chop the {onion,garlic,chilli}.] {beans.preparation}',
       'Heat the {vegetable-oil} in a large pan[ and soften the {onion,garlic,chilli} for {onion,garlic,chilli.softeningTime}]. Stir in the {cumin,smoked-paprika}, then the {tomatoes,beans}. Simmer for 10 minutes.',
       'Add a good splash of water. With the lid on, simmer {vegetables.sequence}, until tender.',
-      BOIL_RICE_MEANWHILE_STEP,
+      PARALLEL_BOIL_RICE_STEP,
       'Season with {seasoning}. [Grate over the {cheddar}.] [Serve with the {rice,soured-cream}.] [{rice.safety}]',
     ],
   },
