@@ -77,7 +77,7 @@ const operationByName: Record<string, Operation> = {
   editFirstEntry: (device, log) => log.editEntry(device, 0),
   deleteEntry: (device, log, index) => log.deleteEntry(device, index),
   runSync: connectAndSync,
-  dropResponse(device) {
+  dropSyncResponse(device) {
     device.network.handleNextRequest('/sync', dropResponse);
     return connectAndSync(device);
   },
