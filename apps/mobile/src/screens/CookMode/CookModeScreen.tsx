@@ -7,9 +7,9 @@ import { IconButton } from '@/components/buttons/IconButton';
 import { ProgressBar } from '@/components/feedback/ProgressBar';
 import { Screen } from '@/components/layout/Screen';
 import { Sheet } from '@/components/overlays/Sheet';
+import { DeletedRecordScreen } from '@/features/errors/DeletedRecordScreen';
 import { CookedButton } from '@/features/recipes/CookedButton';
 import { IngredientList } from '@/features/recipes/IngredientList';
-import { RecipeNotFound } from '@/features/recipes/RecipeNotFound';
 import { RunningTimers } from '@/features/recipes/timers/RunningTimers';
 import { type StoredRecipe, useRecipe } from '@/features/recipes/useRecipe';
 import { useScaledRecipe } from '@/features/recipes/useScaledRecipe';
@@ -25,7 +25,7 @@ export function CookModeScreen(props: CookModeScreenProps): ReactNode {
   // On Android, deactivation rejects if the activity has already been destroyed.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
-  return recipe ? <CookMode {...props} recipe={recipe} /> : <RecipeNotFound />;
+  return recipe ? <CookMode {...props} recipe={recipe} /> : <DeletedRecordScreen kind="recipe" />;
 }
 
 function CookMode({

@@ -8,6 +8,7 @@ import { Text } from '@/components/text/Text';
 import { ENTRY_TYPES, getEntryTitle } from '@/features/entries/entryPresentation';
 import { MedicalAdviceNotice } from '@/features/entries/MedicalAdviceNotice';
 import { useDeleteEntry } from '@/features/entries/useDeleteEntry';
+import { DeletedRecordScreen } from '@/features/errors/DeletedRecordScreen';
 import { getErrorCodeMessage } from '@/features/errors/getErrorMessage';
 import { StoredPhoto } from '@/features/photos/StoredPhoto';
 import { useRecord } from '@/features/session/useRecords';
@@ -15,7 +16,6 @@ import { useToday } from '@/features/time/useCurrentTime';
 import { formatDayAndTime } from '@/format/dates';
 import type { StackScreenProps } from '@/navigation/routes';
 import { useDiscardConfirmation } from '@/navigation/useDiscardConfirmation';
-import { DeletedEntryScreen } from './DeletedEntryScreen';
 import { FoodDetails } from './FoodDetails';
 import { ReactionDetails } from './ReactionDetails';
 
@@ -35,7 +35,7 @@ export function EntryDetailScreen({
     allowLeaving();
     navigation.goBack();
   });
-  if (!entry) return <DeletedEntryScreen onBack={navigation.goBack} />;
+  if (!entry) return <DeletedRecordScreen kind="entry" />;
   const title = getEntryTitle(entry);
 
   return (

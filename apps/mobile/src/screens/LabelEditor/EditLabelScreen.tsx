@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { DeletedScanScreen } from '@/features/scans/DeletedScanScreen';
+import { DeletedRecordScreen } from '@/features/errors/DeletedRecordScreen';
 import { useSession } from '@/features/session/sessionContext';
 import type { StackScreenProps } from '@/navigation/routes';
 import { editScanText } from '@/stores/scans/scanActions';
@@ -10,7 +10,7 @@ export function EditLabelScreen({ route }: StackScreenProps<'EditLabel'>): React
   const session = useSession();
   // A snapshot keeps the user's input on screen if another device changes or deletes the scan.
   const [scan] = useState(() => getScan(session, route.params.scanId));
-  if (!scan) return <DeletedScanScreen />;
+  if (!scan) return <DeletedRecordScreen kind="scan" />;
 
   return (
     <LabelTextForm

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { DeletedScanScreen } from '@/features/scans/DeletedScanScreen';
+import { DeletedRecordScreen } from '@/features/errors/DeletedRecordScreen';
 import { useScanHistory } from '@/features/scans/useScanHistory';
 import type { StackScreenProps } from '@/navigation/routes';
 import { ScanResult } from './ScanResult';
@@ -8,6 +8,6 @@ export function ProductResultScreen({ route }: StackScreenProps<'ProductResult'>
   const { scanId, canRequestRetake = false } = route.params;
   const scan = useScanHistory().find(({ id }) => id === scanId);
 
-  if (!scan) return <DeletedScanScreen />;
+  if (!scan) return <DeletedRecordScreen kind="scan" />;
   return <ScanResult key={scanId} scan={scan} canRequestRetake={canRequestRetake} />;
 }

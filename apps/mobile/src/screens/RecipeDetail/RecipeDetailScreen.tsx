@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { RecipeNotFound } from '@/features/recipes/RecipeNotFound';
+import { DeletedRecordScreen } from '@/features/errors/DeletedRecordScreen';
 import { useRecipe } from '@/features/recipes/useRecipe';
 import type { StackScreenProps } from '@/navigation/routes';
 import { RecipeDetail } from './RecipeDetail';
@@ -9,6 +9,6 @@ export function RecipeDetailScreen({ route }: StackScreenProps<'RecipeDetail'>):
   const recipe = useRecipe(route.params.recipeId);
   const toggleSaved = useToggleSaved();
 
-  if (!recipe) return <RecipeNotFound />;
+  if (!recipe) return <DeletedRecordScreen kind="recipe" />;
   return <RecipeDetail key={recipe.id} recipe={recipe} onToggleSaved={toggleSaved} />;
 }

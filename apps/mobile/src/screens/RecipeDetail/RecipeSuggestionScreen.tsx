@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/buttons/Button';
 import { Chip } from '@/components/chips/Chip';
-import { RecipeNotFound } from '@/features/recipes/RecipeNotFound';
+import { DeletedRecordScreen } from '@/features/errors/DeletedRecordScreen';
 import { SuggestionsSheet } from '@/features/recipes/SuggestionsSheet';
 import { useRecipe } from '@/features/recipes/useRecipe';
 import { useSuggestions } from '@/features/recipes/useSuggestions';
@@ -21,7 +21,7 @@ export function RecipeSuggestionScreen({
   const toggleSaved = useToggleSaved();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   useAnnouncement(recipe?.title);
-  if (!recipe) return <RecipeNotFound />;
+  if (!recipe) return <DeletedRecordScreen kind="recipe" />;
 
   const index = suggestions.findIndex(({ recipeId }) => recipeId === recipe.id);
   const previousId = suggestions[index - 1]?.recipeId;
