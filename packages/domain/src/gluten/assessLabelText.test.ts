@@ -91,6 +91,37 @@ describe('options', () => {
   });
 });
 
+describe('truncated typed lists', () => {
+  it.each([
+    ['Rice, sugar, salt...', 'end_missing'],
+    ['Rice, sugar, salt..', 'end_missing'],
+    ['Rice, sugar, …', 'end_missing'],
+    ['Rice, sugar, salt. . .', 'end_missing'],
+    ['Rice, sugar. […]', 'end_missing'],
+    ['Rice, ... salt. Gluten free.', 'end_missing'],
+    ['Reis, Zucker usw.', 'end_missing'],
+    ['Sugar, milk and', 'end_missing'],
+    ['Zucchero, amido di', 'end_missing'],
+    ['Potatoes, seasoning (salt, onion,', 'end_missing'],
+    ['…butter, sugar, salt.', 'start_missing'],
+  ])('reports %j as unreadable with the cause %s', (text, incompleteCause) => {
+    expect(assessLabelText(text)).toMatchObject({ outcome: 'unreadable', incompleteCause });
+  });
+
+  it.each([
+    'Rice, sugar, salt,',
+    'Milk, vitamins A, D, E',
+    'Simply delicious... Ingredients: rice, salt.',
+    'Rice, salt. Store in a cool place...',
+  ])('accepts %j as complete', (text) => {
+    expect(assessLabelText(text).outcome).toBe('no_gluten_ingredients');
+  });
+
+  it('flags a source in a truncated list', () => {
+    expect(assessLabelText('Sugar, barley, ...').outcome).toBe('contains');
+  });
+});
+
 describe('properties', () => {
   const PARAMETERS = { seed: 20, numRuns: 300 };
   const OTHER_INGREDIENTS = `rice flour; buckwheat; sugar; free range eggs; rolled oats; soy sauce;

@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit';
 import type { LabelOutcome } from '../contracts/labels';
 import {
   detectTokenLanguage,
+  findTruncationCause,
   findUnreadableCause,
   getDisplayText,
   parseItems,
@@ -102,6 +103,8 @@ export function assessLabelText(text: string, options: LabelOptions = {}): Label
   const incompleteCause =
     options.incompleteCause ??
     findUnreadableCause(sections) ??
+    // OCR noise resembles an ellipsis, so a photo's completeness comes from `options` only.
+    (context.isFromOcr ? null : findTruncationCause(text, sections)) ??
     (typingErrors.length > 0 ? 'misspelled_term' : null);
   const outcome = selectOutcome(flagged, incompleteCause === null, hasProductClaim);
   return {

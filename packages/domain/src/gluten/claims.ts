@@ -6,10 +6,12 @@ import {
   isFood,
   isUnknownWord,
   type Item,
+  NEGATOR_ROLES,
   type Role,
   type Section,
   type Token,
 } from '../labels';
+import { hasDenial, isDenied, startsWithPartialPercentage } from './denials';
 
 /** The largest distance between a claim and its food, as in "gluten free white sliced bread". */
 const MAX_CLAIM_DISTANCE = 5;
@@ -17,8 +19,6 @@ const MAX_FOOTNOTE_MARK_LENGTH = 8;
 
 /** With one of these, a claim describes the factory, the ingredients or another product, or is uncertain. */
 const RESTRICTING_ROLES: Role[] = [...ADVISORY_ROLES, 'heading', 'serving', 'claimRestriction'];
-
-const NEGATIVE_ANSWER_PATTERN = /^\s*[:?=–—-]\s*(no|non|nein|nee|false)[ \t]*([.,;\r\n]|$)/i;
 
 function isClaimToken(token: Token, section: Section): boolean {
   return hasRole(token, 'claim') || (hasRole(token, 'gluten') && section.negatedTokens.has(token));
@@ -51,10 +51,10 @@ export function hasDeniedClaim(text: string, item: Item, section: Section): bool
   const hasClaim = item.tokens.some(
     (token) => isClaimToken(token, section) || isWheatFreeToken(token, section),
   );
+  if (!hasClaim) return false;
   return (
-    hasClaim &&
-    (item.tokens.some((token) => hasRole(token, 'denial')) ||
-      NEGATIVE_ANSWER_PATTERN.test(text.slice(item.end)))
+    isDenied(text, item) ||
+    (startsWithPartialPercentage(text, item) && !describesIngredient(item, section))
   );
 }
 
@@ -87,7 +87,7 @@ export function getIngredientClaim(
   section: Section,
 ): 'gluten_free' | 'wheat_free' | null {
   const description = getDescription(item, index, section);
-  if (description.some((token) => hasRole(token, 'denial'))) return null;
+  if (hasDenial(description)) return null;
   if (description.some((token) => isClaimToken(token, section))) return 'gluten_free';
   return description.some((token) => isWheatFreeToken(token, section)) ? 'wheat_free' : null;
 }
@@ -96,6 +96,12 @@ export function getIngredientClaim(
 function isFootnote(text: string, item: Item): boolean {
   const before = text.slice(Math.max(item.start - MAX_FOOTNOTE_MARK_LENGTH, 0), item.start);
   return /[*†‡°]\s*$/.test(before) && text[item.end] !== '*';
+}
+
+/** True for "these sausages are gluten-free", but not for "this dish has a gluten-free sauce". */
+function hasProductSubject({ tokens }: Item, claimIndex: number): boolean {
+  const verb = tokens.slice(0, claimIndex).findLast((token) => !hasAnyRole(token, NEGATOR_ROLES));
+  return hasRole(tokens[0], 'demonstrative') && hasRole(verb, 'copula');
 }
 
 /** True if `item` claims that the whole product is gluten-free. */
@@ -107,6 +113,7 @@ export function isProductClaim(text: string, item: Item, section: Section): bool
   // A nutrition table's "Gluten Nil" row has no punctuation to separate it from the next row.
   if (hasRole(item.tokens[claimIndex], 'nutrition')) return true;
   if (item.tokens.some((token) => hasAnyRole(token, RESTRICTING_ROLES))) return false;
-  if (section.isTitle && !item.parent) return true;
+  const namesProduct = section.isTitle || hasProductSubject(item, claimIndex);
+  if (namesProduct && !item.parent && !isFootnote(text, item)) return true;
   return !describesIngredient(item, section) && !isFootnote(text, item);
 }

@@ -61,6 +61,8 @@ function classifyToken(
   context: ItemContext,
 ): Classification | null {
   if (context.section.negatedTokens.has(token) || isHomograph(token, context.language)) return null;
+  if (context.section.kind !== 'list' && hasRole(item.tokens[index + 1], 'addressSuffix'))
+    return null;
   if (hasRole(token, 'glutenWarning')) return GLUTEN_WARNING;
   if (hasAnyRole(token, GRAIN_ROLES)) return classifyGrain(item, index, context);
   if (index < context.firstIngredientIndex) return null;

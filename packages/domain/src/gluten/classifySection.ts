@@ -81,7 +81,11 @@ function createItemRanges(item: Item, terms: ClassifiedTerm[]): ClassifiedRange[
   });
 }
 
-function createStatementRange(section: Section, terms: Classification[]): ClassifiedRange {
+function createStatementRange(
+  text: string,
+  section: Section,
+  terms: Classification[],
+): ClassifiedRange {
   const named: Classification[] = hasGlutenReference(section)
     ? [...terms, { kind: 'source', grain: null }]
     : terms;
@@ -89,7 +93,7 @@ function createStatementRange(section: Section, terms: Classification[]): Classi
     section.kind === 'advisory' ? convertToAdvisory : convertToDeclaration,
   );
   if (warnsCeliacs(section)) classifications.push({ kind: 'gluten_warning', grain: null });
-  if (hasUnreadableAllergens(section)) {
+  if (hasUnreadableAllergens(text, section)) {
     classifications.push({ kind: 'unreadable_advisory', grain: null });
   }
   return { highlightRange: section, ingredientRange: section, classifications };
@@ -113,8 +117,8 @@ export function classifySection(
   }
 
   if (kind === 'advisory' || kind === 'declaration') {
-    return [createStatementRange(section, items.flatMap(findTerms))];
+    return [createStatementRange(context.text, section, items.flatMap(findTerms))];
   }
   const itemRanges = items.flatMap((item, index) => createItemRanges(item, findTerms(item, index)));
-  return [...itemRanges, createStatementRange(section, [])];
+  return [...itemRanges, createStatementRange(context.text, section, [])];
 }

@@ -47,6 +47,9 @@ describe('gluten sources', () => {
     'Wasser, Brotwürfel, Salz',
     'Kip, eiermie, prei',
     'Suiker, moutsiroop, rijst',
+    'Sahne, Browniestückchen, Zucker',
+    'Room, biscuitstukjes, suiker',
+    'Milk, biscuitcrumb, sugar',
   ])('finds the inflected or compound source in %j', expectOutcome('contains'));
 
   it.each([
@@ -105,6 +108,8 @@ describe('similar terms', () => {
     'Vinaigre de vin, moût cuit',
     'Pomodori, un filo di olio, pepe in grani',
     'Kamillebloemen, munt',
+    'Bloemkoolroosjes, tomatenpasta, wortel',
+    'Maltodextrinpulver, Cookiearoma, Küchenkräuter',
     'Reis, Zucker, Salz. FARRIMIÉ',
     'Semoule de maïs, farine de graines de caroube',
     'Buchweizenmehl, Reisvollkornmehl, Johannisbrotkernmehl',
@@ -142,6 +147,7 @@ describe('uncertain ingredients', () => {
     ['Rice, soy sauce, sugar', 'unspecified_source'],
     ['Rice, soy sauce (soya), sugar', 'unspecified_source'],
     ['Chicken, teriyaki glaze', 'unspecified_source'],
+    ['Lachs, Teriyakisauce', 'unspecified_source'],
     ['Reis, Sojasoße, Zucker', 'unspecified_source'],
     ['Sugar, cereals, cocoa', 'unspecified_source'],
     ['Sugar, wheat-free flour, eggs', 'unspecified_source'],

@@ -35,6 +35,12 @@ describe('advisories', () => {
     'Made on equipment shared with wheat, milk and eggs.',
     'Made in a bakery that uses flour.',
     'Wheat may be present.',
+    'Allergy advice: wheat may be present.',
+    'MAY CONTAIN: MILK. WHEAT. SOY.',
+    'Stray wheat grains may be found.',
+    'Not tested for gluten.',
+    'Fried in the same oil as products containing gluten.',
+    'Posible presencia de cereales con gluten.',
     'Not suitable for people with a wheat allergy.',
     'Not suitable for coeliacs.',
     'Gluten free. May contain wheat.',
@@ -62,6 +68,10 @@ describe('advisories', () => {
     'Made on shared equipment.',
     'May contain peanuts and other allergens.',
     'Kann Spuren von',
+    'Kann Milch und',
+    'Kann xqzv enthalten.',
+    'May contain peanuts...',
+    'Contains milk, soya etc.',
     'Contains:',
     'Contains milk and xqzv.',
   ])('warns about the unreadable allergens of %j', (statement) => {
@@ -77,6 +87,9 @@ describe('advisories', () => {
     'Not suitable for children under 3.',
     'Peut contenir des traces de fruits à coque.',
     'Kann Spuren von Erdnüssen enthalten.',
+    'Kann Sellerie, Senf und Soja enthalten.',
+    'Made in a factory free from nuts.',
+    'Puede contener huesos.',
     'Kan sporen van noten (amandel) bevatten.',
   ])('ignores %j', (statement) => {
     expect(getOutcomeAfterList(statement)).toBe('no_gluten_ingredients');
@@ -86,6 +99,8 @@ describe('advisories', () => {
     'Chocolate (may contain nuts), wheat flour',
     'Wheat flour, sugar, made in a factory that handles nuts',
     'May contain nuts Ingredients: barley, salt',
+    'Sugar. Wheat (may contain nuts), milk',
+    'Rice. May contain nuts. Wheat flour, water.',
     'Sugar, contains 2% or less of: salt, rusk',
   ])('does not extend an advisory over the ingredients of %j', (text) => {
     expect(assessLabelText(text).outcome).toBe('contains');
@@ -108,6 +123,13 @@ describe('claims', () => {
     'Does not contain gluten.',
     'Allergy advice: gluten free.',
     'Suitable for coeliacs.',
+    'Suitable for people intolerant to gluten.',
+    'Für Menschen mit Glutenunverträglichkeit geeignet.',
+    'These sausages are gluten free.',
+    'Not suitable for vegans, gluten free.',
+    '100% gluten free.',
+    'Gluten: none.',
+    'Senza glutine e senza derivati del latte.',
     'Suitable for a gluten-free diet.',
     'Gluten free (less than 20 ppm gluten).',
     'Gluten free. May contain traces of nuts.',
@@ -135,6 +157,9 @@ describe('claims', () => {
     'Rice, salt. Made with gluten-free ingredients.',
     'Rice, salt. Made in a gluten-free facility.',
     'Rice, salt. Try our gluten-free range.',
+    'Rice, salt. See our gluten-free products.',
+    'Rice, salt. This dish has a gluten-free sauce.',
+    'Chicken, gluten and dairy free stock, peas',
     'Rice, salt. Gluten-free options available.',
     'Made with gluten-free tamari. Ingredients: rice, tamari, salt.',
   ])('finds no claim on the product in %j', (text) => {
@@ -153,6 +178,14 @@ describe('claims', () => {
     'Not suitable for vegans or coeliacs.',
     'Déconseillé aux cœliaques.',
     'Not wheat-free.',
+    'Not vegan, halal or gluten free.',
+    'Neither vegan nor gluten free.',
+    'This is not, however, gluten free.',
+    'Gluten free (not guaranteed).',
+    '99% gluten free.',
+    'Presque sans gluten.',
+    'No adecuado para celíacos.',
+    'Non garantiamo che sia senza glutine.',
     'Very low gluten.',
     'Nicht glutenfrei.',
     "Ce produit n'est pas sans gluten.",
@@ -168,6 +201,7 @@ describe('claims', () => {
     'Rice, salt. Free from nuts, made with wheat.',
     'Rye and gluten-free oats',
     'Sugar, wheat, dairy free',
+    'Water, vital gluten and dairy free cheese',
     'Gluten-free pasta with breadcrumbs',
     'Gluten-free barley malt extract, rice',
     'Rice, barley no artificial colours',
@@ -175,9 +209,10 @@ describe('claims', () => {
     expect(assessLabelText(text).outcome).toBe('contains');
   });
 
-  it('accepts a claim in the name of the product', () => {
-    const text = 'Gluten Free White Bread\nIngredients: water, rice flour, yeast.';
-
+  it.each([
+    'Gluten Free White Bread\nIngredients: water, rice flour, yeast.',
+    'Salted Popcorn\nGluten Free • Vegan\nIngredients: popcorn, oil, salt.',
+  ])('accepts the claim in the title of %j', (text) => {
     expect(assessLabelText(text).outcome).toBe('likely_free');
   });
 });
@@ -188,6 +223,8 @@ describe('packet text', () => {
     'Allergy advice: for allergens including cereals containing gluten see ingredients in bold',
     'Serve with couscous, pasta or rye bread.',
     'Our sauce is lovely with pasta.',
+    'Delicious stirred through pasta.',
+    'Packed for Acme Ltd, 4 Barley Lane, Leeds.',
     'Protein 1g 0.3g\nFat Trace Trace',
     'Fibres alimentaires Traces 0,04g',
     'Store in a cool, dry place. Best before May 2030. Made in Malta.',
@@ -210,6 +247,8 @@ describe('packet text', () => {
     'Store in a cool, dry place. Once opened, keep refrigerated.',
     'A delicious crunchy snack made with real cheese. Gluten free.',
     'Add 200 ml of boiling water and stir well.',
+    'Mit Wasser und Salz aufkochen.',
+    'High in fibre. Low in sugar.',
     'The quick brown fox jumps over the lazy dog',
     'Lorem ipsum dolor sit amet, consectetur adipiscing elit',
   ])('finds no ingredient list in %j', (text) => {

@@ -1,4 +1,12 @@
-import { hasAnyRole, hasRole, isUnknownWord, isWord, type Section, type Token } from '../labels';
+import {
+  hasAnyRole,
+  hasOmission,
+  hasRole,
+  isUnknownWord,
+  isWord,
+  type Section,
+  type Token,
+} from '../labels';
 
 function isEntryBoundary(token: Token | undefined): boolean {
   return !isWord(token) || hasAnyRole(token, ['conjunction', 'declaration']);
@@ -14,8 +22,19 @@ function hasUnknownEntry(tokens: Token[]): boolean {
   );
 }
 
-function isUnreadableAdvisory(tokens: Token[]): boolean {
+/** Returns the index of the cue that allergens must follow, or -1 for "made in our factory". */
+function findAllergenCueIndex({ tokens, negatedTokens }: Section): number {
   const cueIndex = tokens.findIndex((token) => hasRole(token, 'advisory'));
+  if (cueIndex >= 0) return cueIndex;
+  const listsAllergens = tokens.some(
+    (token) => hasAnyRole(token, ['allergen', 'advisoryEnding']) && !negatedTokens.has(token),
+  );
+  return listsAllergens ? tokens.findIndex((token) => hasRole(token, 'advisoryContext')) : -1;
+}
+
+function isUnreadableAdvisory(section: Section): boolean {
+  const { tokens } = section;
+  const cueIndex = findAllergenCueIndex(section);
   // The text may stop inside the cue itself: "May cont".
   if (cueIndex < 0) return tokens.length <= 2 && tokens.slice(1).every(isUnknownWord);
 
@@ -38,7 +57,10 @@ function isUnreadableDeclaration({ tokens, isLast }: Section): boolean {
 }
 
 /** True if an allergen statement names nothing, stops in mid-list or has an unreadable entry. */
-export function hasUnreadableAllergens(section: Section): boolean {
-  if (section.kind === 'advisory') return isUnreadableAdvisory(section.tokens);
-  return section.kind === 'declaration' && isUnreadableDeclaration(section);
+export function hasUnreadableAllergens(text: string, section: Section): boolean {
+  if (section.kind !== 'advisory' && section.kind !== 'declaration') return false;
+  if (hasOmission(text, section)) return true;
+  return section.kind === 'advisory'
+    ? isUnreadableAdvisory(section)
+    : isUnreadableDeclaration(section);
 }

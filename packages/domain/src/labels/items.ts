@@ -9,6 +9,8 @@ export interface Item extends TextRange {
   /** The item whose brackets or colon introduce this one. */
   parent: Item | undefined;
   children: Item[];
+  /** The preceding item of the section, at any depth. */
+  previous: Item | undefined;
   /** The offset after the closing bracket of the sub-list. */
   subListEnd?: number;
 }
@@ -34,7 +36,8 @@ export function parseItems(section: Section): Item[] {
   function finishItem(): void {
     if (tokens.some(isWord)) {
       const parent = level.colonOwner ?? level.bracketOwner;
-      level.lastItem = { ...getCoveringRange(tokens), tokens, parent, children: [] };
+      const previous = items.at(-1);
+      level.lastItem = { ...getCoveringRange(tokens), tokens, parent, children: [], previous };
       parent?.children.push(level.lastItem);
       items.push(level.lastItem);
     }

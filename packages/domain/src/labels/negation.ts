@@ -1,4 +1,4 @@
-import { SOURCE_ROLES } from './roleGroups';
+import { NEGATOR_ROLES, SOURCE_ROLES } from './roleGroups';
 import { hasAnyRole, hasRole, isFood, isProse, isSeparator, isWord, type Token } from './tokens';
 import type { Role } from './vocabulary/types';
 
@@ -60,7 +60,22 @@ function findPrefixScope(tokens: Token[], index: number, followsFood: boolean): 
       members.every(
         (member) => isAllergenName(member) || (isListNegator && isOtherShortName(member)),
       ));
-  return isEnumeration ? members.flat().filter(isFood) : scope.slice(0, 1).filter(isNegatable);
+  if (isEnumeration) return members.flat().filter(isFood);
+  // Only a food that is no gluten source may be apart from its negator: "senza derivati del latte".
+  const [firstMember = []] = members;
+  return isWord(scope[0]) && isOtherShortName(firstMember)
+    ? firstMember.filter(isFood).slice(0, 1)
+    : scope.slice(0, 1).filter(isNegatable);
+}
+
+/** Returns the "gluten" of "gluten and dairy free stock", if it starts an entry of a list. */
+function findPairedGluten(tokens: Token[], suffixIndex: number): Token[] {
+  const index = suffixIndex - 3;
+  const isPaired =
+    hasRole(tokens[index], 'gluten') &&
+    hasRole(tokens[index + 1], 'conjunction') &&
+    (index === 0 || isSeparator(tokens[index - 1]));
+  return isPaired ? tokens.slice(index, index + 1) : [];
 }
 
 /** Returns the terms negated by "free" at `index`, as in "wheat, gluten and dairy free". */
@@ -72,7 +87,8 @@ function findSuffixScope(
 ): Token[] {
   const previous = tokens[index - 1];
   if (!previous || !isNegatable(previous)) return [];
-  if (index - firstFoodIndex > MAX_SCOPE_TOKEN_COUNT) return [previous];
+  const nearestTerms = [previous, ...(isAllergenStatement ? [] : findPairedGluten(tokens, index))];
+  if (index - firstFoodIndex > MAX_SCOPE_TOKEN_COUNT) return nearestTerms;
 
   const scope = tokens.slice(firstFoodIndex, index);
   const isEnumeration =
@@ -82,7 +98,17 @@ function findSuffixScope(
       (token) =>
         isNegatable(token) || isConjunction(token) || (!isAllergenStatement && isSeparator(token)),
     );
-  return isEnumeration ? scope.filter(isFood) : [previous];
+  return isEnumeration ? scope.filter(isFood) : nearestTerms;
+}
+
+/** True for the "gluten" of the table row "Gluten: none". */
+function hasZeroValue(tokens: Token[], index: number): boolean {
+  return (
+    hasRole(tokens[index], 'gluten') &&
+    tokens[index + 1]?.kind === 'colon' &&
+    ['nil', 'none'].includes(tokens[index + 2]?.text ?? '') &&
+    !isWord(tokens[index + 3])
+  );
 }
 
 /** Returns the food terms that one sentence states to be absent. */
@@ -90,10 +116,11 @@ export function findNegatedTokens(tokens: Token[], isAllergenStatement: boolean)
   const firstFoodIndex = tokens.findIndex(isFood);
   return new Set(
     tokens.flatMap((token, index) => {
+      if (hasZeroValue(tokens, index)) return [token];
       if (hasRole(token, 'negatingSuffix')) {
         return findSuffixScope(tokens, index, firstFoodIndex, isAllergenStatement);
       }
-      const isPrefix = hasRole(token, 'negator') || hasRole(token, 'listNegator');
+      const isPrefix = hasAnyRole(token, NEGATOR_ROLES);
       return isPrefix ? findPrefixScope(tokens, index, firstFoodIndex < index) : [];
     }),
   );

@@ -14,4 +14,6 @@ export const IMPLIED_SOURCE_ROLES: Role[] = [
 
 export const SOURCE_ROLES = [...GRAIN_ROLES, ...IMPLIED_SOURCE_ROLES];
 
+export const NEGATOR_ROLES: Role[] = ['negator', 'listNegator'];
+
 export const ADVISORY_ROLES: Role[] = ['advisory', 'advisoryContext'];

@@ -1,3 +1,4 @@
+import { dropWhile } from 'es-toolkit';
 import type { TextRange } from '../text';
 import { type Clause, splitClauses } from './clauses';
 import { findNegatedTokens } from './negation';
@@ -42,6 +43,8 @@ interface ClauseContext {
   negatedTokens: Set<Token>;
   followsHeading: boolean;
   followsList: boolean;
+  /** True after an advisory, and before one that continues the same sentence. */
+  isBesideAdvisory: boolean;
   isInNutritionTable: boolean;
 }
 
@@ -82,14 +85,17 @@ function findListedFoods({ tokens }: Clause, context: ClauseContext): Token[] {
   return tokens.filter((token, index) => {
     if (!isFood(token) || context.negatedTokens.has(token)) return false;
     if (!hasRole(token, 'nutrient')) return true;
+    if (hasRole(tokens[index - 1], 'nutritionClaim')) return false;
     return !isNutritionTable && !isFollowedByWeight(tokens, index);
   });
 }
 
 function classifyByWords(clause: Clause, context: ClauseContext): SectionKind {
   const foodCount = findListedFoods(clause, context).length;
-  const proseCount =
-    clause.tokens.filter(isProse).length + (clause.cue === null ? 0 : PACKAGING_CUE_WEIGHT);
+  const hasCue =
+    clause.cue !== null || clause.tokens.some((token) => hasRole(token, 'instruction'));
+  const proseWords = clause.tokens.filter((token) => isProse(token) || hasRole(token, 'serving'));
+  const proseCount = proseWords.length + (hasCue ? PACKAGING_CUE_WEIGHT : 0);
 
   const isHeaded = context.followsHeading && clause.cue === null;
   const isList = foodCount > (isHeaded ? proseCount / MAX_HEADED_PROSE_RATIO : proseCount);
@@ -97,18 +103,48 @@ function classifyByWords(clause: Clause, context: ClauseContext): SectionKind {
   return !isList && proseCount > foodCount ? 'packaging' : 'other';
 }
 
+function continuesIntoAdvisory({ tokens }: Clause, next: Clause | undefined): boolean {
+  return (
+    next?.cue === 'advisory' &&
+    isWord(tokens.at(-1)) &&
+    getCoveringRange(next.tokens).start >= getCoveringRange(tokens).end
+  );
+}
+
+/** True for a sentence without a cue that mentions a grain as an allergen: "Not tested for gluten". */
+function isAllergenRemark(clause: Clause, context: ClauseContext): boolean {
+  const { cue, tokens } = clause;
+  if (cue !== null || context.followsHeading) return false;
+  const foods = findListedFoods(clause, context);
+  return (
+    foods.some((food) => hasAnyRole(food, GRAIN_ROLES)) &&
+    foods.every((food) => hasAnyRole(food, DECLARED_ROLES)) &&
+    !tokens.some((token) => hasRole(token, 'inclusion') || token.kind === 'quantity') &&
+    (context.isBesideAdvisory || tokens.some((token) => isProse(token) || hasRole(token, 'denial')))
+  );
+}
+
 function classifyClause(clause: Clause, context: ClauseContext): SectionKind {
   const { cue, tokens } = clause;
   if (cue === 'heading' || cue === 'advisory') return cue;
   if (cue === 'serving' && !context.followsHeading) return cue;
+  const hasTrailingCue = tokens.some((token) => hasRole(token, 'trailingAdvisory'));
   if (cue === 'declaration') {
+    // "Allergy advice: wheat may be present" declares nothing.
+    if (hasTrailingCue && !tokens.some(isSeparator)) return 'advisory';
     // Some labels use "Contains:" as the heading of the whole list.
     const foods = findListedFoods(clause, context);
     const allergenCount = foods.filter((food) => hasAnyRole(food, DECLARED_ROLES)).length;
     return foods.length > 2 * allergenCount + 1 && tokens.some(isSeparator) ? 'list' : cue;
   }
-  const isAdvisory = tokens.some((token) => hasRole(token, 'trailingAdvisory'));
+  const isAdvisory = hasTrailingCue || isAllergenRemark(clause, context);
   return isAdvisory && context.followsList ? 'advisory' : classifyByWords(clause, context);
+}
+
+/** True for "rice, salt", but not for the name and claims of "Salted popcorn • Vegan". */
+function enumeratesFoods({ tokens, negatedTokens }: Section): boolean {
+  const followingTokens = dropWhile(tokens, (token) => !isSeparator(token));
+  return followingTokens.some((token) => isFood(token) && !negatedTokens.has(token));
 }
 
 /** Food words above the heading name the product, unless they are enumerated. */
@@ -117,7 +153,7 @@ function markTitles(sections: Section[]): void {
   // "Noodles. Sauce ingredients: …" lists only a component, so the noodles are still assessed.
   const isComponentHeading = isFood(sections[headingIndex - 1]?.tokens.at(-1));
   for (const section of sections.slice(0, Math.max(headingIndex, 0))) {
-    if (section.kind === 'list' && !section.tokens.some(isSeparator)) {
+    if (section.kind === 'list' && !enumeratesFoods(section)) {
       section.kind = isComponentHeading ? 'other' : 'packaging';
     }
     section.isTitle = section.kind === 'other' || section.kind === 'packaging';
@@ -127,15 +163,24 @@ function markTitles(sections: Section[]): void {
 /** Separates a label's ingredient lists from its allergen statements and other packet text. */
 export function parseSections(text: string): Section[] {
   let followsList = false;
+  let followsAdvisory = false;
   let isInNutritionTable = false;
   const sections = splitClauses(tokenizeLabel(text)).map((clause, index, clauses): Section => {
     const { cue, tokens } = clause;
     if (cue === 'nutrition' || cue === 'heading') isInNutritionTable = cue === 'nutrition';
     const followsHeading = clauses[index - 1]?.cue === 'heading';
     const negatedTokens = findNegatedTokens(tokens, cue === 'advisory' || cue === 'declaration');
-    const context = { negatedTokens, followsHeading, followsList, isInNutritionTable };
+    const isBesideAdvisory = followsAdvisory || continuesIntoAdvisory(clause, clauses[index + 1]);
+    const context = {
+      negatedTokens,
+      followsHeading,
+      followsList,
+      isBesideAdvisory,
+      isInNutritionTable,
+    };
     const kind = classifyClause(clause, context);
     followsList ||= kind === 'list';
+    followsAdvisory = kind === 'advisory';
     return {
       ...getCoveringRange(tokens),
       kind,

@@ -5,6 +5,7 @@ import type { Role } from './vocabulary/types';
 const MIN_STEM_LENGTH = 3;
 const MIN_COMPOUND_HEAD_LENGTH = 4;
 const MAX_COMPOUND_LENGTH = 40;
+const MIN_LEADING_SOURCE_LENGTH = 5;
 
 /** The roles that an inflected or compound form keeps. The cues of statements match exactly. */
 const INHERITED_ROLES: Role[] = [
@@ -54,8 +55,12 @@ function isCompoundingTerm(term: Term | undefined): term is Term {
   return term !== undefined && (term.languages.has('de') || term.languages.has('nl'));
 }
 
-function isUnflaggedFood({ roles }: Term): boolean {
-  return roles.has('food') && !SOURCE_ROLES.some((role) => roles.has(role));
+function isSource({ roles }: Term): boolean {
+  return SOURCE_ROLES.some((role) => roles.has(role));
+}
+
+function isUnflaggedFood(term: Term): boolean {
+  return term.roles.has('food') && !isSource(term);
 }
 
 /** Returns the last part of a German or Dutch compound whose parts are all known. */
@@ -79,6 +84,19 @@ function findCompoundHead(word: string): Term | undefined {
   return undefined;
 }
 
+/** Returns the source that starts a compound of known words: "Teriyakisauce", "Browniestücke". */
+function findLeadingSource(word: string): Term | undefined {
+  if (word.length > MAX_COMPOUND_LENGTH) return undefined;
+  // The longest first part decides, so "bloemkoolroosjes" starts with "bloemkool", not "bloem".
+  for (let end = word.length - MIN_STEM_LENGTH; end >= MIN_LEADING_SOURCE_LENGTH; end -= 1) {
+    const term = getTermIndex().terms.get(word.slice(0, end));
+    const head = term && (findSimpleTerm(word.slice(end)) ?? findCompoundHead(word.slice(end)));
+    if (!term || !isCompoundingTerm(head)) continue;
+    return isSource(term) && !head.roles.has('flavoring') ? term : undefined;
+  }
+  return undefined;
+}
+
 /** True for a German or Dutch compound that ends in a food, even if its first part is unknown. */
 export function hasFoodHead(word: string): boolean {
   const lastStart = Math.min(word.length, MAX_COMPOUND_LENGTH) - MIN_COMPOUND_HEAD_LENGTH;
@@ -93,7 +111,7 @@ export function hasFoodHead(word: string): boolean {
 export function findWordTerm(word: string): Term | undefined {
   const exactTerm = getTermIndex().terms.get(word);
   if (exactTerm) return exactTerm;
-  const baseTerm = findInflectedTerm(word) ?? findCompoundHead(word);
+  const baseTerm = findInflectedTerm(word) ?? findLeadingSource(word) ?? findCompoundHead(word);
   if (!baseTerm) return undefined;
   const roles = INHERITED_ROLES.filter((role) => baseTerm.roles.has(role));
   return roles.length > 0 ? { roles: new Set(roles), languages: baseTerm.languages } : undefined;

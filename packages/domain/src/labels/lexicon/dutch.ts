@@ -17,14 +17,15 @@ export const DUTCH_LEXICON: Lexicon = {
     sperziebonen spinazie spruit stabilisator stremsel stroop suiker taugé thee tijm tomaat tomaten
     tonijn ui uien vanille varken venkel verdikkingsmiddel vezel vijg vitamine vlees vlokken
     voedingszuur vrucht vulling walnoot walnoten water wei wijn witlof wortel yoghurt zalm zee
-    zoetstof zuur zuursel zuurteregelaar`,
+    zoetstof zuur zuursel zuurteregelaar tomatenpasta sesampasta cacaopasta hazelnootpasta
+    dadelpasta amandelpasta kruidenpasta currypasta chocoladepasta notenpasta botjes schaal`,
   descriptor: `andere bevatten bevattende blad blauw bleek bruin de dierlijk door een extra gebakken
     gebrand gebroken geconcentreerd gedeeltelijk gedroogd gegaard gehard geheel gehydrolyseerd
     gejodeerd gekarameliseerd gekookt gele gemalen gemodificeerd gepasteuriseerd gepeld gepoft
     gerookt geroosterd gesuikerd gezouten goedgekeurd groen halfvolle het in jong knol landbouw
     mager met natuur natuurlijk ongeraffineerd oorsprong oplos plantaardig pure rode rood scharrel
     stukjes teelt toegevoegd veld verhouding vers volle wisselende wit witte zoet zongedroogd zure
-    zwart`,
+    zwart patent zelfrijzend stukje blokjes kruimel kruim korst laag bodem`,
   prose: `atmosfeer beschermende bij dagen dat deze dit donker droog gekoeld gemaakt gemiddelde
     geproduceerd houdbaar ik koel koelkast koolhydraten kwaliteit na onder ons onze ook op per portie
     product te tot verpakking verpakt verwerkt verzadigde voor waar waarvan wij worden wordt zie zijn`,

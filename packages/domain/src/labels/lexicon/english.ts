@@ -63,7 +63,7 @@ export const ENGLISH_LEXICON: Lexicon = {
     trisodium trout truffle tuna turbot turkey turmeric turnip tzatziki valerian vanilla vanillin
     veal vegetable venison verbena vermouth vinegar vodka wakame wasabi water watercress watermelon
     wax whey whiskey whisky whiting wine wing xanthan xylitol yeast yerba yoghurt yogurt yolk yuzu
-    zest zinc zucchini`,
+    zest zinc zucchini vit pip`,
   descriptor: `a acetic active added agave aged alaskan alkalized all alpha also american amount an
     anhydrous animal anti anticaking any arabic arabica arborio aromatic artificial as ascorbic
     assam at atlantic australian autolyzed baby baked baker baking balsamic belgian bell beta bit
@@ -94,7 +94,7 @@ export const ENGLISH_LEXICON: Lexicon = {
     sundried superfine sushi sustainable sweet sweetened swiss table tart tartaric textured thai
     than the thickening titanium to total trade tree turbinado two unbleached unbromated unenriched
     unrefined unsalted unsweetened valencia variable varying vegan vegetarian virgin vital whipping
-    wild with yellowfin young`,
+    wild with yellowfin young maltese`,
   prose: `about add address advice after again age allergic allergy always am anything approved are
     atmosphere available avoid away bag bake bar barely barn batch be beat because been before below
     best better boil bottle bowl box brand break breed bring but buy cal call can carbohydrate care

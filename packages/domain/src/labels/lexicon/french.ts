@@ -25,7 +25,7 @@ export const FRENCH_LEXICON: Lexicon = {
     rhum rocou romarin roquefort roquette sabre saccharose safran salade salsifis sanglier sardine
     sarriette saucisse sauge saumon saumure seiche sirop sorbate stabilisant sucre sureau thé thon
     thym tilleul tomate topinambour truffe truite vache vanille veau verveine viande vin vinaigre
-    vitamine volaille xanthane yaourt yogourt`,
+    vitamine volaille xanthane yaourt yogourt pépin coquille os`,
   descriptor: `à acétique afrique agriculture alimentaire allemagne amérique aop argentine
     aromatique ascorbique atlantique au autre aux avec belgique blanc blanchi blond brésil bretagne
     brun brut camargue campagne chiche chine citrique comestible concassé concentré confit contenant
@@ -37,7 +37,7 @@ export const FRENCH_LEXICON: Lexicon = {
     pacifique par paris partiellement pasteurisé pêché pérou petit poudre pour précuit préfrit
     préparation pressé proportion provence pur râpé réhydraté rôtie rôties rouge salé sauvage sec
     sèche séché sud suisse sulfureux sur tendre teneur transformé turquie ue un une variable variété
-    végétal végétaux vert vierge`,
+    végétal végétaux vert vierge panifiable pâtissière fluide`,
   prose: `abri agiter après atmosphère avant boîte bonjour ce cette chaleur conditionné conseil
     consommateur cuisson date délicieux emballage emploi endroit est fabriqué four glucides humidité
     il je jour lipides lot lumière minute moyenne nos notre nous ouverture portion préférence produit

@@ -23,7 +23,8 @@ export const GERMAN_LEXICON: Lexicon = {
     Schokolade Scholle Schote Schwefeldioxid Schwein Sirup Soße Sorbat Sorbit Spargel Speck Spinat
     Sprosse Stabilisator Sultanine Süßungsmittel Tee Thunfisch Thymian Tomate Traube Trennmittel
     Trinkwasser Überzugsmittel Vanille Verdickungsmittel Wacholder Walnuss Wasser Wein Wirsing Wurst
-    Würze Wurzel Xanthan Xylit Ziege Zimt Zitrone Zubereitung Zucchini Zwetschge Zwiebel`,
+    Würze Wurzel Xanthan Xylit Ziege Zimt Zitrone Zubereitung Zucchini Zwetschge Zwiebel Knochen
+    Stein Küchenkräuter`,
   descriptor: `Acker Anbau andere Anteil Art biologisch bitter blanchiert blau Bourbon braun das dem
     den der dick die doppelt dunkel echt ein eingelegt enthalten entölt entrahmt Erzeugnis färbend
     fein fettarm flüssig frisch frittiert ganz gefriergetrocknet gegart gehackt gehärtet gekocht
@@ -32,7 +33,7 @@ export const GERMAN_LEXICON: Lexicon = {
     kontrolliert konzentriert Korn Landwirtschaft lang mager Meer mikrobiell mindestens mit
     modifiziert nativ Natur natürlich ökologisch pasteurisiert pflanzlich rein roh Rohr rot sauer
     schwarz See Speise stark Streifen Stück süß teilweise veränderlich weiß weich wild zart
-    zerkleinert zweifach`,
+    zerkleinert zweifach Stückchen Würfel Krümel Kruste Mantel Hülle Boden Splitter`,
   prose: `abführend auch auf bei bis bitte davon Deutschland durchschnittlich Ende für gekühlt
     geöffnet gesättigt geschützt haltbar hergestellt ich innerhalb ist Kohlenhydrate kühl
     Kühlschrank lecker Licht Minuten nach Packung Portion pro Produkt Qualität schütteln

@@ -18,7 +18,7 @@ export const ITALIAN_LEXICON: Lexicon = {
     rosmarino rucola saccarosio salame salmone salsa salvia scalogno sciroppo scorza seppie sgombro
     siero sorbato speck spezie spinaci stabilizzante succo sugo suino tacchino tartufo tè timo tonno
     trota tuorlo uva uvetta vaniglia verdura verza vino vitamina vitello vongole xantano zafferano
-    zenzero zucca zucchero zucchine`,
+    zenzero zucca zucchero zucchine nocciolo lisca osso ossa guscio`,
   descriptor: `a affumicato agricoltura al alimentare alla allevamento allevate allo altro ascorbico
     bianco biologico bosco caramellato carnaroli categoria citrico con concentrato contenente cotto
     crudo cubetti decorticato degli dei del della derivato disidratato dolce dop doppio duro
@@ -27,7 +27,8 @@ export const ITALIAN_LEXICON: Lexicon = {
     microbico minimo miscela modificato moscata nano naturale nel nero origine padano parboiled pari
     parmigiano parzialmente pastorizzato pezzi polvere potassio precotto preparato preparazione
     proporzione reggiano reidratato ripieno rosso scremato secco sgusciato sodio su sul sultanina
-    tenero terra tipo tostato totale variabile vegetale verde vergine vialone vivi`,
+    tenero terra tipo tostato totale variabile vegetale verde vergine vialone vivi forte manitoba
+    autolievitante`,
   prose: `anche apertura asciutto atmosfera calore carboidrati che ciao confezionato confezione cui
     dopo entro fonti frigorifero giorni lontano lotto luce luogo molto nostro per porzione
     preferibilmente prodotto protettiva qualità questo ricetta saturi sono valori vedi`,

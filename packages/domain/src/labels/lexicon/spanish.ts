@@ -22,7 +22,7 @@ export const SPANISH_LEXICON: Lexicon = {
     puerro pulpa pulpo puré queso rábano rape regulador remolacha requesón romero saborizante
     sacarosa salmón salsa sandía sardina sepia seta sidra sorbato suero té ternera tocino tomate
     tomillo trucha trufa turrón uva vaca vacuno vainilla verdura vieira vinagre vino vitamina
-    xantana yema yogur zanahoria zumo`,
+    xantana yema yogur zanahoria zumo hueso pepita concha`,
   descriptor: `a agricultura ahumado al alto amarillo asado ascórbico azucarado blanco blando
     cálcico caramelizado cáscara cítrico cocido con concentrado condensado confitado congelado
     contienen corto crudo cultivo curado dados derivado desecado desgrasado deshidratado deshuesado
@@ -30,7 +30,8 @@ export const SPANISH_LEXICON: Lexicon = {
     láctico laminado largo las liofilizado los marino medio mezcla microbiano mínimo modificado
     molido moscada natural negro oleico orgánico origen otro partir pasteurizado pelado piel polvo
     por potásico preparado procedente proporción rallado redondo refinado relleno rodajas rojo
-    salado seco sódico sodio sórbico tiras tostado troceado trozo un variable vegetal verde virgen`,
+    salado seco sódico sodio sórbico tiras tostado troceado trozo un variable vegetal verde virgen
+    fuerza repostería panificable común leudante`,
   prose: `abierto antes atmósfera calidad carbono delicioso días elaborado envasado envase es España
     este fabricado fecha frigorífico hidratos hola lote lugar luz muy nuestro para preferentemente
     producto protectora que ración receta saturadas se su también valor ver`,

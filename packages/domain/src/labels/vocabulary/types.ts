@@ -57,6 +57,8 @@ export interface StatementTerms {
   advisoryContext: PhraseList;
   /** Follows its allergens: "wheat may be present". */
   trailingAdvisory: PhraseList;
+  /** Ends an advisory that an `advisoryContext` term starts: "kann Milch enthalten". */
+  advisoryEnding: PhraseList;
   /** Completes an advisory that is not about an allergen: "not suitable for children". */
   audience: PhraseList;
   /** States that the product is not gluten-free. */
@@ -65,6 +67,9 @@ export interface StatementTerms {
   claim: PhraseList;
   /** Makes a claim uncertain or applies it to another product: "gluten-free version available". */
   claimRestriction: PhraseList;
+  /** With a `copula`, makes the food of a claim the whole product: "these sausages are gluten-free". */
+  demonstrative: PhraseList;
+  copula: PhraseList;
   /** Names celiac disease. A sentence that also has a `denial` is a warning. */
   celiac: PhraseList;
   /** Negates the next term. */
@@ -82,8 +87,16 @@ export interface StatementTerms {
   /** Introduces an ingredient in packet text: "our dates are dusted with flour". */
   inclusion: PhraseList;
   nutrition: PhraseList;
+  /** Precedes a nutrient that is not listed as an ingredient: "low in sugar". */
+  nutritionClaim: PhraseList;
   /** Starts storage instructions, addresses and similar text. */
   packaging: PhraseList;
+  /** Makes the previous word part of an address: "Barley Lane". */
+  addressSuffix: PhraseList;
+  /** Verbs of cooking instructions, which name foods without listing ingredients. */
+  instruction: PhraseList;
+  /** Stands for entries that were left out of a list. */
+  omission: PhraseList;
   conjunction: PhraseList;
   /** Introduces another food, so it ends the scope of a claim on an ingredient. */
   preposition: PhraseList;
