@@ -54,12 +54,8 @@ async function openVenue(page: Page, name: string): Promise<void> {
   await pressButton(page, new RegExp(`^${name},`));
 }
 
-function disconnectPage(page: Page): Promise<void> {
-  return page.context().setOffline(true);
-}
-
 export const scenarios: Scenario[] = [
-  createScenario('venues-map', 'list gluten-free food'),
+  createScenario('venues-map', 'gluten-free listings'),
   createScenario('venues-map-preview', 'Search this area', {
     async runSteps(page) {
       await pressButton(page, /^Green Loaf,/);
@@ -76,7 +72,7 @@ export const scenarios: Scenario[] = [
   createScenario('venues-map-error', 'Places didn’t load', {
     preparePage: (page) => failRequests(page, '/venues'),
   }),
-  createScenario('venues-map-city', 'list gluten-free food', {
+  createScenario('venues-map-city', 'gluten-free listings', {
     query: { denied: 'location' },
     async runSteps(page) {
       await enterText(page, 'City or town', 'Paris');
@@ -117,10 +113,10 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Saved places');
       await waitForText(page, 'Pandan Corner');
       await pressButton(page, 'Back');
-      await disconnectPage(page);
+      await page.context().setOffline(true);
     },
   }),
-  createScenario('venues-offline-empty', 'Map needs a connection', { runSteps: disconnectPage }),
+  createScenario('venues-offline-empty', 'Map needs a connection', { query: { offline: 'true' } }),
   createScenario('saved-venues', 'Pandan Corner', {
     account: ACCOUNT_WITH_SAVED_VENUES,
     runSteps: (page) => pressButton(page, 'Saved places'),

@@ -16,13 +16,14 @@ export function fetchNearbyVenues(
   return api.sendRequest({ url: '/venues', params, signal }, nearbyVenuesResponseSchema);
 }
 
-export function fetchCityVenues(
+/** The 1 m radius omits the city's venues, which are fetched with the filters once it is selected. */
+export function fetchCities(
   api: ApiClient,
   city: string,
   signal: AbortSignal,
 ): Promise<CityVenuesResponse> {
   return api.sendRequest(
-    { url: '/venues/search', params: { city }, signal },
+    { url: '/venues/search', params: { city, radius: 1 }, signal },
     cityVenuesResponseSchema,
   );
 }

@@ -44,8 +44,8 @@ it('opens directions to a saved venue in the platform’s maps app while offline
 
   expect(openURL).toHaveBeenCalledWith(
     Platform.select({
-      ios: 'https://maps.apple.com/?daddr=1.283900,103.843600&q=Pandan%20Corner',
-      android: 'geo:1.283900,103.843600?q=1.283900,103.843600(Pandan%20Corner)',
+      ios: 'https://maps.apple.com/?daddr=1.283900,103.843600',
+      android: 'geo:0,0?q=1.283900,103.843600(Pandan%20Corner)',
     }),
   );
 });

@@ -19,3 +19,8 @@ export function isCityBestMatch(
     venues.every(({ name }) => normalizeText(name) !== normalizeText(text))
   );
 }
+
+/** Returns whether `text` is the beginning of the name of `city`, rather than a misspelling. */
+export function isCityNamePrefix(text: string, city: Pick<City, 'name'>): boolean {
+  return normalizeText(city.name).startsWith(normalizeText(text));
+}

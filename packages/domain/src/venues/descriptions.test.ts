@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import {
   describeGlutenFreeSource,
   GLUTEN_FREE_STATUS_DESCRIPTIONS,
@@ -16,4 +16,12 @@ it.each([
   const importedAt = Date.parse('2027-01-08');
 
   expect(describeGlutenFreeSource({ glutenFreeCheckedAt, importedAt })).toBe(expected);
+});
+
+it('keeps the month of a check date in a time zone west of UTC', () => {
+  vi.stubEnv('TZ', 'America/New_York');
+  onTestFinished(() => void vi.unstubAllEnvs());
+  const venue = { glutenFreeCheckedAt: Date.parse('2025-01-01'), importedAt: 0 };
+
+  expect(describeGlutenFreeSource(venue)).toContain('January 2025');
 });

@@ -1,4 +1,3 @@
-import { format } from 'date-fns';
 import type { GlutenFreeStatus, Venue, VenueCategory } from '../records';
 
 export const VENUE_CATEGORY_LABELS: Record<VenueCategory, string> = {
@@ -31,7 +30,7 @@ export const GLUTEN_FREE_STATUS_DESCRIPTIONS: Record<
   },
   unknown: {
     label: 'No gluten-free information',
-    explanation: 'Nobody has recorded whether this place has gluten-free food.',
+    explanation: 'Nobody has recorded whether this place has gluten-free food. It is worth asking.',
   },
 };
 
@@ -61,9 +60,14 @@ export const VENUE_TIPS: Record<VenueCategory, string[]> = {
 export const VENUE_DISCLAIMER =
   'Always ask staff about ingredients, preparation and cross-contamination. Listings can be wrong or out of date.';
 
-export const HOLIDAY_HOURS_NOTE = 'Hours may differ on public holidays.';
-
-export const VENUE_DATA_CREDIT = '© OpenStreetMap contributors · GeoNames';
+/** A check date is stored as midnight UTC, which is the previous day in zones west of it. */
+function formatUtcMonth(timeMs: number): string {
+  return new Date(timeMs).toLocaleDateString('en-GB', {
+    month: 'long',
+    year: 'numeric',
+    timeZone: 'UTC',
+  });
+}
 
 /** States where the gluten-free information comes from and how old it is. */
 export function describeGlutenFreeSource({
@@ -71,6 +75,6 @@ export function describeGlutenFreeSource({
   importedAt,
 }: Pick<Venue, 'glutenFreeCheckedAt' | 'importedAt'>): string {
   return glutenFreeCheckedAt === null
-    ? `From OpenStreetMap, copied in ${format(importedAt, 'MMMM yyyy')}. No check date is recorded.`
-    : `From OpenStreetMap, last checked by a contributor in ${format(glutenFreeCheckedAt, 'MMMM yyyy')}.`;
+    ? `From OpenStreetMap, copied in ${formatUtcMonth(importedAt)}. No check date is recorded.`
+    : `From OpenStreetMap, last checked by a contributor in ${formatUtcMonth(glutenFreeCheckedAt)}.`;
 }

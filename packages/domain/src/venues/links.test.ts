@@ -12,9 +12,9 @@ describe('createDirectionsUrl', () => {
   const label = 'Caf%C3%A9%20%231%20%26%20Co%20Soho';
 
   it.each([
-    ['ios', `https://maps.apple.com/?daddr=51.500000,0.000001&q=${label}`],
-    ['android', `geo:51.500000,0.000001?q=51.500000,0.000001(${label})`],
-  ])('writes decimal coordinates and an escaped name on %s', (platformName, expected) => {
+    ['ios', 'https://maps.apple.com/?daddr=51.500000,0.000001'],
+    ['android', `geo:0,0?q=51.500000,0.000001(${label})`],
+  ])('uses the documented URL format of %s', (platformName, expected) => {
     expect(createDirectionsUrl(venue, platformName)).toBe(expected);
   });
 });

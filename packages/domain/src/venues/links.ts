@@ -11,9 +11,10 @@ export function createDirectionsUrl(
 ): string {
   // `toFixed` prevents exponent notation near the equator and the prime meridian.
   const position = `${lat.toFixed(6)},${lon.toFixed(6)}`;
+  // Apple Maps reads `q` as a label only beside `ll` or `address`, and otherwise as a search.
+  if (platformName === 'ios') return `https://maps.apple.com/?daddr=${position}`;
+
   // Parentheses delimit the label of a geo URI, and `encodeURIComponent` does not escape them.
   const label = encodeURIComponent(name.replace(/[()]/g, ''));
-  return platformName === 'ios'
-    ? `https://maps.apple.com/?daddr=${position}&q=${label}`
-    : `geo:${position}?q=${position}(${label})`;
+  return `geo:0,0?q=${position}(${label})`;
 }

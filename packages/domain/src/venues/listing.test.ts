@@ -67,6 +67,21 @@ describe('filterVenues', () => {
     expect(getMatchingNames([{ name }, { name: 'Other' }], { name: query })).toEqual([name]);
   });
 
+  it.each([
+    ['Bakeries', ['Catberry', 'Paul']],
+    ['gluten-free', ['Catberry', 'Nöje']],
+    ['GF café', ['Nöje']],
+  ])('matches the keywords "%s" to the category and signal', (name, expected) => {
+    const venues: Partial<SavedVenue>[] = [
+      { name: 'Catberry', category: 'bakery', glutenFreeStatus: 'yes' },
+      { name: 'Paul', category: 'bakery', glutenFreeStatus: 'no' },
+      { name: 'Nöje', category: 'cafe', glutenFreeStatus: 'limited' },
+      { name: 'Spun', category: 'cafe', glutenFreeStatus: 'unknown' },
+    ];
+
+    expect(getMatchingNames(venues, { name })).toEqual(expected);
+  });
+
   it('keeps the selected categories', () => {
     const venues = (['cafe', 'bakery', 'other'] as const).map((category) => ({
       name: category,

@@ -6,12 +6,20 @@ import { getOpeningStatus } from './openingStatus';
 
 export const GLUTEN_FREE_SIGNAL_STATUSES: GlutenFreeStatus[] = ['only', 'yes', 'limited'];
 
+const CATEGORY_KEYWORDS: Record<VenueCategory, string[]> = {
+  restaurant: ['restaurant', 'restaurants'],
+  cafe: ['cafe', 'cafes', 'coffee'],
+  bakery: ['bakery', 'bakeries', 'bread'],
+  other: [],
+};
+const SIGNAL_KEYWORDS = ['gluten', 'free', 'glutenfree', 'gf'];
+
 export interface VenueFilters {
   /** An empty array matches every category. */
   categories: VenueCategory[];
   /** Excludes venues whose hours are unknown, as well as closed ones. */
   openNow: boolean;
-  /** Each word must occur in the venue's name. */
+  /** Each word must occur in the venue's name, or be a keyword of its category or signal. */
   name: string;
 }
 
@@ -24,10 +32,15 @@ function getNameWords(name: string): string[] {
 }
 
 /** Ignores the name's spaces and punctuation, so that "nandos" matches "Nando's". */
-function containsWords(name: string, words: string[]): boolean {
+function matchesWords(venue: Venue, words: string[]): boolean {
   if (words.length === 0) return true;
-  const joinedName = getNameWords(name).join('');
-  return words.every((word) => joinedName.includes(word));
+  const joinedName = getNameWords(venue.name).join('');
+  return words.every(
+    (word) =>
+      joinedName.includes(word) ||
+      CATEGORY_KEYWORDS[venue.category].includes(word) ||
+      (hasGlutenFreeSignal(venue) && SIGNAL_KEYWORDS.includes(word)),
+  );
 }
 
 export function filterVenues<Item extends Venue>(
@@ -39,7 +52,7 @@ export function filterVenues<Item extends Venue>(
   return venues.filter(
     (venue) =>
       (categories.length === 0 || categories.includes(venue.category)) &&
-      containsWords(venue.name, nameWords) &&
+      matchesWords(venue, nameWords) &&
       (!openNow || getOpeningStatus(venue, nowMs).state === 'open'),
   );
 }

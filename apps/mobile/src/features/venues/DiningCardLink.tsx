@@ -8,8 +8,8 @@ export function DiningCardLink(): ReactNode {
   return (
     <ItemCard
       icon="card-account-details-outline"
-      title="Show your dining card"
-      subtitle="Your needs in six languages"
+      title="Your dining card"
+      subtitle="Show it to staff"
       accessibilityLabel="Show your dining card"
       hasChevron
       onPress={() => navigation.navigate('DiningCard')}

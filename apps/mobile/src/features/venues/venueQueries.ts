@@ -6,7 +6,7 @@ import type {
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { fetchCityVenues, fetchNearbyVenues } from '@/api/venues';
+import { fetchCities, fetchNearbyVenues } from '@/api/venues';
 import { useErrorSnackbar } from '@/features/errors/useErrorSnackbar';
 import { useSession } from '@/features/session/sessionContext';
 import { refreshSavedVenues } from '@/stores/venues/savedVenues';
@@ -18,9 +18,10 @@ export function useNearbyVenues(
   const session = useSession();
   const isFocused = useIsFocused();
   const showError = useErrorSnackbar();
+  const searchKey = query && [query.lat, query.lon, query.name].join();
 
   return useQuery({
-    queryKey: ['nearbyVenues', query],
+    queryKey: ['nearbyVenues', searchKey, query],
     queryFn: query
       ? async ({ signal }) => {
           const response = await fetchNearbyVenues(session.api, query, signal);
@@ -30,6 +31,9 @@ export function useNearbyVenues(
       : skipToken,
     enabled: isFocused && query !== null,
     staleTime: millisecondsInMinute,
+    // Keeps the venues on screen while only the radius or a filter chip changes.
+    placeholderData: (previousData, previousQuery) =>
+      previousQuery?.queryKey[1] === searchKey ? previousData : undefined,
   });
 }
 
@@ -37,8 +41,8 @@ export function useCitySearch(cityName: string): UseQueryResult<CityVenuesRespon
   const { api } = useSession();
 
   return useQuery({
-    queryKey: ['cityVenues', cityName],
-    queryFn: ({ signal }) => fetchCityVenues(api, cityName, signal),
+    queryKey: ['cities', cityName],
+    queryFn: ({ signal }) => fetchCities(api, cityName, signal),
     enabled: cityName !== '',
     staleTime: Infinity,
   });

@@ -1,5 +1,5 @@
 import type { Venue } from '@platesift/domain/records';
-import { type DayHours, getWeekTimetable, HOLIDAY_HOURS_NOTE } from '@platesift/domain/venues';
+import { type DayHours, getWeekTimetable } from '@platesift/domain/venues';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/layout/Card';
 import { Row } from '@/components/layout/Row';
@@ -23,7 +23,7 @@ export function OpeningHours({ venue }: { venue: Venue }): ReactNode {
           <DayRow key={day.weekday} {...day} />
         ))}
       </Card>
-      <Disclaimer>{`Times are local to this place. ${HOLIDAY_HOURS_NOTE}`}</Disclaimer>
+      <Disclaimer>Times are local to this place. Hours may differ on public holidays.</Disclaimer>
     </>
   );
 }

@@ -64,7 +64,7 @@ function PromptContent({ onSearchCity }: LocationPromptProps): ReactNode {
       action={searchAction}
       secondaryAction={
         isDenied
-          ? { label: 'Open Settings', onPress: openSettings }
+          ? { label: 'Open settings', onPress: openSettings }
           : { label: 'Try again', onPress: refreshPosition }
       }
     />

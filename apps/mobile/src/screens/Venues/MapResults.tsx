@@ -36,7 +36,7 @@ export function MapResults({ search, center, onShowList }: MapResultsProps): Rea
   const region = {
     lat: center.lat,
     lon: center.lon,
-    radiusMeters: toMapRadius(search.radiusMeters),
+    radiusMeters: toMapRadius(search.resultRadiusMeters),
   };
   const [movedRegion, setMovedRegion] = useMovedRegion(region);
 

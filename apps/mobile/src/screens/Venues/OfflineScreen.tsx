@@ -1,3 +1,4 @@
+import { unionBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Notice } from '@/components/feedback/Notice';
@@ -6,10 +7,21 @@ import { Screen } from '@/components/layout/Screen';
 import { SectionHeading } from '@/components/text/SectionHeading';
 import { DiningCardLink } from '@/features/venues/DiningCardLink';
 import { useSavedVenues } from '@/features/venues/useSavedVenues';
+import type { ListedVenue } from '@/features/venues/venueDisplays';
 import { VenueList } from '@/features/venues/VenueList';
 
-export function OfflineScreen({ onRetry }: { onRetry?: () => void }): ReactNode {
-  const venues = useSavedVenues();
+interface OfflineScreenProps {
+  /** Listed after the saved venues. */
+  recentVenues: ListedVenue[];
+  onRetry?: () => void;
+}
+
+export function OfflineScreen({ recentVenues, onRetry }: OfflineScreenProps): ReactNode {
+  const venues = unionBy<ListedVenue, string>(
+    useSavedVenues(),
+    recentVenues,
+    (venue) => venue.providerId,
+  );
   const messageProps = {
     icon: 'wifi-off',
     tone: 'neutral',
@@ -35,9 +47,11 @@ export function OfflineScreen({ onRetry }: { onRetry?: () => void }): ReactNode 
         venues={venues}
         header={
           <Column>
-            <Notice {...messageProps} message="Your saved places still open." />
+            <Notice {...messageProps} message="You can still look at these places." />
             <DiningCardLink />
-            <SectionHeading title="Saved places" />
+            <SectionHeading
+              title={recentVenues.length > 0 ? 'Saved and recent places' : 'Saved places'}
+            />
           </Column>
         }
       />

@@ -39,6 +39,6 @@ function describeResult({ venues, isLoading }: VenueSearch): string | null {
   if (isLoading) return 'Looking for places…';
   if (venues.length === 0) return null;
   const signalCount = venues.filter(hasGlutenFreeSignal).length;
-  if (signalCount === 0) return 'None here lists gluten-free food';
-  return `${formatCount(signalCount, 'place lists', 'places list')} gluten-free food`;
+  if (signalCount === 0) return 'No gluten-free listings yet';
+  return formatCount(signalCount, 'gluten-free listing');
 }

@@ -61,7 +61,7 @@ export function TextSearchResults({
           {hasCities && (
             <>
               <SectionHeading title={exactCity || hasVenues ? 'Cities' : 'Did you mean'} />
-              <CityList cities={hasVenues ? cities.slice(0, 1) : cities} onSelect={selectCity} />
+              <CityList cities={cities} onSelect={selectCity} />
             </>
           )}
           {hasVenues && <SectionHeading title="Places" />}

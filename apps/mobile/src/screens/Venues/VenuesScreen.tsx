@@ -39,9 +39,14 @@ export function VenuesScreen({ navigation }: TabScreenProps<'Venues'>): ReactNod
     search.selectCity(city, matchingCities);
   }
 
-  if (!isConnected) return <OfflineScreen />;
-  if (hasErrorCode(search.error, 'offline'))
-    return <OfflineScreen onRetry={search.refetchVenues} />;
+  if (!isConnected || hasErrorCode(search.error, 'offline')) {
+    return (
+      <OfflineScreen
+        recentVenues={search.recentVenues}
+        onRetry={isConnected ? search.refetchVenues : undefined}
+      />
+    );
+  }
 
   return (
     <Screen

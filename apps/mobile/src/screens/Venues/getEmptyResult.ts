@@ -43,7 +43,9 @@ export function getEmptyResult(search: VenueSearch): EmptyResult | null {
       icon: 'filter-outline',
       tone: 'neutral',
       title: `No matches within ${formatDistance(radiusMeters)}`,
-      message: 'Your filters may be hiding some places.',
+      message: filters.openNow
+        ? '“Open now” also hides places whose hours we don’t know.'
+        : 'Your filters may be hiding some places.',
       action: widenAction ?? {
         label: 'Clear filters',
         onPress: () => search.setFilters(NO_FILTERS),
@@ -55,7 +57,7 @@ export function getEmptyResult(search: VenueSearch): EmptyResult | null {
     tone: 'neutral',
     title: `No places within ${formatDistance(radiusMeters)}`,
     message: widenAction
-      ? 'Look further out, or search for a city.'
+      ? 'Look further out, or try a city.'
       : 'We may not cover this area yet. Try searching for a city.',
     action: widenAction,
   };

@@ -1,5 +1,5 @@
 import { type City, MAX_RADIUS_METERS } from '@platesift/domain/contracts/venues';
-import { type Coordinates, filterVenues } from '@platesift/domain/venues';
+import { type Coordinates, filterVenues, isCityNamePrefix } from '@platesift/domain/venues';
 import { compact, unionBy } from 'es-toolkit';
 import { useCurrentMinuteMs } from '@/features/time/useCurrentTime';
 import { useSavedVenues } from '@/features/venues/useSavedVenues';
@@ -10,7 +10,7 @@ import { NO_FILTERS } from './useVenueSearch';
 interface TextSearch {
   /** The best city whose name equals the text. */
   exactCity: City | null;
-  /** The cities with that name, or spelling suggestions when `exactCity` is null. */
+  /** The cities with that name, or else spelling suggestions. At most one beside `venues`. */
   cities: City[];
   venues: ListedVenue[];
   isLoading: boolean;
@@ -29,7 +29,16 @@ export function useTextSearch(text: string, center: Coordinates | null): TextSea
       : null,
   );
   const savedMatches = filterVenues(useSavedVenues(), filters, useCurrentMinuteMs());
+  const venues = hasText
+    ? unionBy<ListedVenue, string>(
+        venueQuery.data?.venues ?? [],
+        savedMatches,
+        (venue) => venue.providerId,
+      )
+    : [];
   const { city = null, alternatives = [] } = cityQuery.data ?? {};
+  const likelyCity =
+    city ?? alternatives.find((alternative) => isCityNamePrefix(text, alternative));
 
   function retrySearch(): void {
     if (cityQuery.isError) void cityQuery.refetch();
@@ -38,14 +47,8 @@ export function useTextSearch(text: string, center: Coordinates | null): TextSea
 
   return {
     exactCity: city,
-    cities: compact([city, ...alternatives]),
-    venues: hasText
-      ? unionBy<ListedVenue, string>(
-          venueQuery.data?.venues ?? [],
-          savedMatches,
-          (venue) => venue.providerId,
-        )
-      : [],
+    cities: compact(venues.length > 0 ? [likelyCity] : [city, ...alternatives]),
+    venues,
     isLoading: cityQuery.isPending || venueQuery.isLoading,
     error: cityQuery.error ?? venueQuery.error,
     retrySearch,

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { millisecondsInHour } from 'date-fns/constants';
+import { noop } from 'es-toolkit';
 import { renderSignedInApp, type TestDevice } from '../../../test/renderApp';
 import { respondWithError } from '../../../test/runtime/fakes/FakeNetwork';
 import {
@@ -11,6 +12,7 @@ import {
   setAppState,
   submitText,
 } from '../../../test/userSteps';
+import { createSavedVenueFields } from '../../../test/venueFields';
 
 const SEARCH_LABEL = 'Place or city';
 const GREEN_LOAF_PIN = 'Green Loaf, Bakery, Listed as all gluten-free';
@@ -121,7 +123,35 @@ describe('map', () => {
     await pressButton('Search within 1.2 mi');
     await pressControl('radio', '3.1 mi');
 
-    expect(await findPinNames()).toContain('Canalside Crêpes');
+    expect(await screen.findByLabelText(/^Canalside Crêpes/)).toBeOnTheScreen();
+  });
+
+  it('applies a filter before the server responds', async () => {
+    const app = await openVenuesTab();
+    await findPinNames();
+    app.device.network.handleNextRequest('/venues', () => new Promise(noop));
+
+    await pressControl('checkbox', 'Bakery');
+
+    expect(screen.getAllByTestId('map-pin')).toHaveLength(4);
+  });
+
+  it('zooms in to separate the venues of a truncated result', async () => {
+    const venues = [0, 1].map((index) => ({
+      ...createSavedVenueFields({ providerId: `node/${index}`, glutenFreeStatus: 'unknown' }),
+      lat: 51.51 + index / 1000,
+      lon: -0.13,
+      distanceMeters: index * 111,
+    }));
+
+    await openVenuesTab((device) =>
+      device.network.handleNextRequest('/venues', async () => ({
+        status: 200,
+        data: { venues, isTruncated: true },
+      })),
+    );
+
+    expect(await findPinNames()).toHaveLength(2);
   });
 
   it('offers a wider radius in an area without venues', async () => {
@@ -144,6 +174,16 @@ describe('map', () => {
     await pressButton('Try again');
 
     expect(await findPinNames()).toContain('Green Loaf');
+  });
+
+  it('lists the latest result after the connection is lost', async () => {
+    const app = await openVenuesTab();
+    await findPinNames();
+
+    app.setConnected(false);
+
+    await screen.findByText('Map needs a connection');
+    expect(await screen.findByText('Green Loaf')).toBeOnTheScreen();
   });
 
   it('loads when the connection returns', async () => {
@@ -194,6 +234,15 @@ describe('text search', () => {
     await enterText(SEARCH_LABEL, ' CREPES ');
 
     expect(await screen.findByText('Canalside Crêpes')).toBeOnTheScreen();
+  });
+
+  it('lists a category without suggesting cities of a similar spelling', async () => {
+    await openVenuesTab();
+    await submitText(SEARCH_LABEL, 'bakery');
+
+    await screen.findByText('Green Loaf');
+
+    expect(screen.queryByText('Cities')).not.toBeOnTheScreen();
   });
 
   it('offers the alternatives of an ambiguous city', async () => {
