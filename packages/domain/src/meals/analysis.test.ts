@@ -15,6 +15,28 @@ it('analyzes pasta with pesto', () => {
 
 describe('gluten risk of a text', () => {
   it.each([
+    'wheat',
+    'barley',
+    'rye',
+    'spelt',
+    'kamut',
+    'triticale',
+    'malt',
+    "brewer's yeast",
+    'brewer’s yeast',
+    'brewers yeast',
+    "brewers' dried yeast",
+    'semolina',
+    'durum',
+    'farina',
+    'couscous',
+    'seitan',
+  ])('is high for the keyword "%s", alone or in a dish', (keyword) => {
+    expect(analyzeMealText(keyword).glutenRisk).toBe('high');
+    expect(analyzeMealText(`smoothie with ${keyword}`).glutenRisk).toBe('high');
+  });
+
+  it.each([
     'breaded haddock',
     'battered sausage',
     'prawn tempura',

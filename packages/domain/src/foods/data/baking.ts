@@ -167,6 +167,14 @@ export const BAKING: FoodDefinition[] = [
     portions: { serving: 7, packet: 7 },
   },
   {
+    id: 'brewers-yeast',
+    name: "brewer's yeast",
+    aliases: ['brewer yeast', 'brewers dried yeast', 'brewing yeast'],
+    gluten: 'barley',
+    per100g: { usdaId: 'sr28:18375', kcal: 325, proteinG: 40.4, carbsG: 41.2, fatG: 7.6 },
+    portions: { serving: 8 },
+  },
+  {
     id: 'nutritional-yeast',
     name: 'nutritional yeast',
     per100g: { usdaId: 'fndds:75236000', kcal: 325, proteinG: 40.4, carbsG: 41.2, fatG: 7.6 },
