@@ -9,7 +9,7 @@ export function MedicalAdviceNotice({ isAlert }: { isAlert?: boolean }): ReactNo
     <Notice
       icon="stethoscope"
       title="Please see a doctor"
-      message="Blood in your stool or severe pain should be checked. Get urgent help if the pain is sudden or the bleeding is heavy."
+      message="Blood in your stool or severe pain should be checked."
       action={{
         label: 'Other signs to look for',
         onPress: () => navigation.navigate('Guide', { guideId: 'warning_signs' }),
