@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { searchEntries } from './search';
-import { createMeal } from './test/records';
+import { createAnalysis, createMeal } from './test/records';
 
 const ENTRIES = [
   createMeal('Crème brûlée'),
@@ -33,4 +33,13 @@ it.each([
 
 it('returns only the first maxCount matches', () => {
   expect(searchTexts('r', 2)).toEqual(['Crème brûlée', 'Shepherd’s pie']);
+});
+
+it('finds the ingredients of an analysis that arrives between two searches', () => {
+  const entries = [createMeal('Lunch')];
+  expect(searchEntries(entries, new Map(), 'rice', 1)).toEqual([]);
+
+  const analyses = new Map([['Lunch', createAnalysis('rice')]]);
+
+  expect(searchEntries(entries, analyses, 'rice', 1)).toEqual(entries);
 });

@@ -4,9 +4,21 @@ import type { AnalysisFields, DiaryEntry } from '../records';
 import { normalizeText } from '../text';
 import { getStoredIngredients } from './resolveEntry';
 
+type AnalysisMap = ReadonlyMap<string, AnalysisFields>;
+
 export const SEARCH_PAGE_SIZE = 50;
 
 const searchTextByEntry = new WeakMap<DiaryEntry, { analysis?: AnalysisFields; text: string }>();
+/** Lets a repeated search read one array instead of making two map lookups for each entry. */
+const searchTextsByList = new WeakMap<DiaryEntry[], { analyses: AnalysisMap; texts: string[] }>();
+
+/** Returns the search texts computed so far, at the indexes of `entries`. */
+function getCachedTexts(entries: DiaryEntry[], analyses: AnalysisMap): string[] {
+  const cached = searchTextsByList.get(entries);
+  const texts = cached?.analyses === analyses ? cached.texts : [];
+  searchTextsByList.set(entries, { analyses, texts });
+  return texts;
+}
 
 function getSearchText(
   entry: DiaryEntry,
@@ -32,7 +44,7 @@ function toSearchKey(text: string): string {
 /** Returns the first `maxCount` entries with every word of `query` in their text, symptoms or ingredients. */
 export function searchEntries<Entry extends DiaryEntry>(
   entries: Entry[],
-  analyses: ReadonlyMap<string, AnalysisFields>,
+  analyses: AnalysisMap,
   query: string,
   maxCount: number,
 ): Entry[] {
@@ -41,12 +53,13 @@ export function searchEntries<Entry extends DiaryEntry>(
   const words = queryKey.split(' ');
   // Parsing dominates the first search, and a diary repeats many texts.
   const parseText = memoize(parseMealIngredients);
+  const texts = getCachedTexts(entries, analyses);
 
   const matches: Entry[] = [];
-  for (const entry of entries) {
-    if (matches.length === maxCount) break;
-    const text = getSearchText(entry, analyses.get(entry.id), parseText);
+  entries.forEach((entry, index) => {
+    if (matches.length === maxCount) return;
+    const text = (texts[index] ??= getSearchText(entry, analyses.get(entry.id), parseText));
     if (words.every((word) => text.includes(word))) matches.push(entry);
-  }
+  });
   return matches;
 }
