@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { memoize, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { getFood, getStem, isKindOfFood, findFoodsInText } from '../foods';
 import type { DietSettings, Recipe } from '../records';
@@ -51,7 +51,8 @@ export function queryRecipes<Item extends Recipe>(
 ): Item[] {
   const getSortKeyByOrder: Record<RecipeSortOrder, (recipe: Recipe) => number | string> = {
     newest: ({ createdAt }) => -createdAt,
-    title: ({ title }) => normalizeText(title),
+    // `sortBy` computes a key for every comparison.
+    title: memoize(({ title }: Recipe) => normalizeText(title)),
     quickest: ({ minutes }) => minutes ?? Infinity,
     last_cooked: ({ id }) => -(cookedTimesByRecipeId.get(id)?.[0] ?? 0),
   };
