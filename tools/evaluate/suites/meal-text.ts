@@ -1,5 +1,5 @@
 import { analyzeMealText } from '@platesift/domain/meals';
-import { type AnalysisFields, glutenRiskSchema } from '@platesift/domain/records';
+import { type AnalysisFields, glutenRiskSchema, UNKNOWN_MACROS } from '@platesift/domain/records';
 import { median } from 'es-toolkit';
 import { z } from 'zod';
 import { type EvaluatedRow, formatRate, type Metrics, type Suite } from '../suite';
@@ -56,7 +56,7 @@ export const suite: Suite<z.infer<typeof inputSchema>, Row, Prediction> = {
   rowSchema,
   predictRow({ text }) {
     const { glutenRisk, macros } = analyzeMealText(text);
-    return { glutenRisk, ...(macros ?? { kcal: null, proteinG: null, carbsG: null, fatG: null }) };
+    return { glutenRisk, ...(macros ?? UNKNOWN_MACROS) };
   },
   computeMetrics: (rows) => ({ ...computeRiskMetrics(rows), ...computeMacroMetrics(rows) }),
 };

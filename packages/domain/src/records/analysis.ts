@@ -26,3 +26,6 @@ export const analysisFieldsSchema = z.object({
 export type AnalysisFields = z.infer<typeof analysisFieldsSchema>;
 
 export type AnalysisState = 'none' | 'pending' | 'done' | 'failed';
+
+/** The macro fields of an analysis without an estimate. */
+export const UNKNOWN_MACROS = { kcal: null, proteinG: null, carbsG: null, fatG: null };

@@ -8,6 +8,7 @@ import {
   type DiaryEntry,
   type FoodReference,
   PROFILE_ID,
+  UNKNOWN_MACROS,
 } from '@platesift/domain/records';
 import { getNextUpdatedAt } from '@platesift/domain/sync';
 import { differenceBy } from 'es-toolkit';
@@ -23,7 +24,6 @@ import { writeChanges } from '../sync/changeStore';
 import { readRecord } from '../sync/recordStore';
 
 export const MODEL_NAME = 'platesift-meal-parser-1';
-const UNKNOWN_MACROS = { kcal: null, proteinG: null, carbsG: null, fatG: null };
 
 export interface MealDependencies extends MediaDependencies {
   foodPhotoRecognizer: FoodPhotoRecognizer;

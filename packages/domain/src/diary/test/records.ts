@@ -1,5 +1,5 @@
 import { analyzeMealText } from '../../meals';
-import type { AnalysisFields, DiaryEntry } from '../../records';
+import { type AnalysisFields, type DiaryEntry, UNKNOWN_MACROS } from '../../records';
 import { createEntryFields } from '../entryFields';
 
 export const NOW_MS = Date.parse('2027-01-08T12:00Z');
@@ -23,7 +23,7 @@ export function createAnalysis(
   const { macros, ...assessment } = analyzeMealText(text);
   return {
     ...assessment,
-    ...(macros ?? { kcal: null, proteinG: null, carbsG: null, fatG: null }),
+    ...(macros ?? UNKNOWN_MACROS),
     analysisRequestId: 'request',
     suggestedIngredients: [],
     model: 'test',
