@@ -9,7 +9,7 @@ import { migrateDatabase } from '../src/database/migrations';
 
 export const DATABASE_SERVER_URL = process.env.DATABASE_URL || 'mysql://root@127.0.0.1:3306';
 
-export interface LocalDatabase {
+interface LocalDatabase {
   database: Database;
   url: string;
   /** Closes the connections and deletes the database. */

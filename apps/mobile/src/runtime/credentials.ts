@@ -3,7 +3,7 @@ import type { TokenStore } from './services';
 
 /** One secret holds both values, so a token is never used with another user's local data. */
 const credentialsSchema = z.object({ userId: z.string(), token: z.string() });
-export type Credentials = z.infer<typeof credentialsSchema>;
+type Credentials = z.infer<typeof credentialsSchema>;
 
 export async function readCredentials(tokenStore: TokenStore): Promise<Credentials | null> {
   const secret = await tokenStore.readSecret();

@@ -1,6 +1,6 @@
 import type { EntryType } from '@platesift/domain/records';
 
-export interface DailySlot {
+interface DailySlot {
   type: EntryType;
   /** The earliest local hour. */
   hour: number;

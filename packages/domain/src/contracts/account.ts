@@ -19,7 +19,7 @@ export const emailSchema = z
   );
 
 /** Accepts the separators that users paste with a code, as in "123 456". */
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string()
   .max(32)
   .overwrite((code) => code.replace(/[\s-]/g, ''))

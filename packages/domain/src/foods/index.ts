@@ -3,7 +3,6 @@ export {
   getAllFoods,
   getComponents,
   getFood,
-  type GlutenClass,
   hasSameRoot,
   isKindOfFood,
   toFoodReference,

@@ -10,7 +10,7 @@ import { estimateMacros } from './macros';
 import { parsePhrases } from './phrases';
 import { assessMealIngredients, limitIngredients } from './risk';
 
-export interface MealAnalysis extends RiskAssessment {
+interface MealAnalysis extends RiskAssessment {
   /** An unrecognized food has no `foodId`. */
   ingredients: FoodReference[];
   /** The total of the recognized foods. Null when it cannot be estimated. */

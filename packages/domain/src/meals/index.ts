@@ -1,2 +1,2 @@
-export { analyzeMealText, type MealAnalysis, parseMealIngredients } from './analysis';
+export { analyzeMealText, parseMealIngredients } from './analysis';
 export { assessMealIngredients, canMarkGlutenFree, limitIngredients, sortBySeverity } from './risk';

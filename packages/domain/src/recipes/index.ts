@@ -25,7 +25,7 @@ export {
   type RecipeSortOrder,
   recipeSortOrderSchema,
 } from './listing';
-export { estimateServingMacros, type MacrosEstimate } from './macros';
+export { estimateServingMacros } from './macros';
 export { formatRecipeText } from './plainText/formatRecipeText';
 export { parseRecipeText } from './plainText/parseRecipeText';
 export { type UnitSystem, unitSystemSchema } from './quantities/units';
@@ -43,8 +43,4 @@ export {
   getStapleOptions,
   parsePantryText,
 } from './suggestions/pantryItems';
-export {
-  type RecipeSuggestion,
-  type SuggestionResult,
-  suggestRecipes,
-} from './suggestions/suggestRecipes';
+export { type RecipeSuggestion, suggestRecipes } from './suggestions/suggestRecipes';

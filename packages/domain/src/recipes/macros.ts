@@ -5,7 +5,7 @@ import { resolveIngredientFoods } from './ingredients';
 import { getTotalQuantity } from './quantities/addQuantities';
 import { parseQuantity, type Quantity } from './quantities/parseQuantity';
 
-export interface MacrosEstimate {
+interface MacrosEstimate {
   macros: Macros;
   isPartial: boolean;
   /** The ingredients that are not counted, because their food or amount is unknown. */

@@ -8,7 +8,7 @@ import {
 import type { RecipeContent } from './content';
 import { resolveRecipeFoods } from './ingredients';
 
-export interface RecipeSensitivities {
+interface RecipeSensitivities {
   fodmapNotes: FodmapNote[];
   excludedIngredients: ExclusionMatch[];
 }

@@ -17,7 +17,7 @@ export interface ExclusionMatch {
   names: string[];
 }
 
-export type LabelExclusionMatch = ExclusionMatch & LabelMatches;
+type LabelExclusionMatch = ExclusionMatch & LabelMatches;
 
 type ExclusionSettings = Pick<DietSettings, 'excludedIngredients'>;
 

@@ -16,7 +16,7 @@ export interface FodmapNote {
   names: string[];
 }
 
-export type LabelFodmapNote = FodmapNote & LabelMatches;
+type LabelFodmapNote = FodmapNote & LabelMatches;
 
 export const FODMAP_GROUP_DESCRIPTIONS: Record<
   FodmapGroup,

@@ -4,12 +4,10 @@ export {
   type ExclusionMatch,
   findExcludedIngredients,
   findExcludedLabelIngredients,
-  type LabelExclusionMatch,
 } from './exclusions';
 export {
   FODMAP_GROUP_DESCRIPTIONS,
   type FodmapNote,
   getFodmapNotes,
   getLabelFodmapNotes,
-  type LabelFodmapNote,
 } from './fodmaps';

@@ -6,7 +6,7 @@ import { FODMAP_SOURCE_ENTRIES } from './vocabulary/fodmapSources';
 import type { VocabularyEntry } from './vocabulary/types';
 import { getAffirmedRange, getRangeName, getStems, splitClauses, type StemmedWord } from './words';
 
-export interface LabelMention extends IngredientTraits, TextRange {}
+interface LabelMention extends IngredientTraits, TextRange {}
 
 const MAX_PHRASE_WORD_COUNT = 3;
 

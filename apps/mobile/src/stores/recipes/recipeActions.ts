@@ -24,7 +24,7 @@ import { getStaples } from '../pantry/pantryDraft';
 import { getEntitlement } from '../subscription/entitlement';
 import { deleteSuggestionDraft, setSuggestionDraft, SUGGESTION_BATCH } from './suggestionBatch';
 
-export interface RecipeEdit {
+interface RecipeEdit {
   /** Absent for a new recipe. */
   recipeId?: string;
   content: RecipeContent;

@@ -7,7 +7,7 @@ import {
 import type { NetworkMonitor } from '../../../src/runtime/services';
 
 /** Handles a request instead of the server. `forwardRequest` sends it to the server. */
-export type RequestHandler = (
+type RequestHandler = (
   forwardRequest: () => Promise<AxiosResponse>,
 ) => Promise<Pick<AxiosResponse, 'status' | 'data'>>;
 

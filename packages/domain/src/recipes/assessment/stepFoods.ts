@@ -5,7 +5,7 @@ import type { FoodReference } from '../../records';
 import { getFoodIngredients, type RecipeContent } from '../content';
 import { findGlutenFoodMentions, type FoodMention } from './foodMentions';
 
-export interface StepFood {
+interface StepFood {
   reference: FoodReference;
   stepIndex: number;
 }

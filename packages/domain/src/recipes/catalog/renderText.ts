@@ -12,7 +12,7 @@ export interface NamedOption extends SlotOption {
 }
 
 /** An optional slot that is not filled has an empty array. */
-export type OptionsByKey = Map<string, NamedOption[]>;
+type OptionsByKey = Map<string, NamedOption[]>;
 
 const PLACEHOLDER_PATTERN = /\{([\w,-]+)(?:\.(\w+))?\}/g;
 const OPTIONAL_TEXT_PATTERN = /\[([^\]]*)\]/g;

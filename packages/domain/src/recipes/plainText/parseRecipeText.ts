@@ -26,7 +26,7 @@ const ERROR_MESSAGES = {
 };
 type ErrorCode = keyof typeof ERROR_MESSAGES;
 
-export type RecipeParseResult =
+type RecipeParseResult =
   | { success: true; recipe: RecipeContent }
   | { success: false; errorCode: ErrorCode; message: string };
 

@@ -11,7 +11,7 @@ import {
 } from './lines';
 import { type LineMetadata, parseMetadata } from './metadata';
 
-export interface RecipeSections extends Record<SectionName, string[]> {
+interface RecipeSections extends Record<SectionName, string[]> {
   title: string;
   metadata: LineMetadata[];
 }

@@ -8,7 +8,7 @@ import {
   RANGE_SEPARATOR_SOURCE,
 } from '../quantities/amounts';
 
-export interface StepTimer extends TextRange {
+interface StepTimer extends TextRange {
   /** For a range such as "8-10 minutes", the lower end. */
   durationSeconds: number;
 }

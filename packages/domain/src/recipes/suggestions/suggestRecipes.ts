@@ -22,7 +22,7 @@ export interface RecipeSuggestion {
   summary: string;
 }
 
-export interface SuggestionResult {
+interface SuggestionResult {
   /** Different dishes, best first. */
   suggestions: RecipeSuggestion[];
   /** Names the pantry items that were left out because of gluten. */
