@@ -7,6 +7,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { useTheme } from '@/theme/ThemeProvider';
 import type { DateTimeFieldProps } from '../dateTimeField';
 import { DateTimeSheetField } from '../DateTimeSheetField';
+import { useServices } from '../servicesContext';
 
 export const NativeDateTimeField =
   Platform.OS === 'android' ? AndroidDateTimeField : IosDateTimeField;
@@ -41,6 +42,8 @@ function AndroidDateTimeField({
   onChange,
   renderTrigger,
 }: DateTimeFieldProps): ReactNode {
+  const { reportError } = useServices();
+
   async function openDialogs(): Promise<void> {
     let value: Date | null = new Date(valueMs);
     if (mode !== 'time')
@@ -49,7 +52,7 @@ function AndroidDateTimeField({
     if (value) onChange(value.getTime());
   }
 
-  return renderTrigger(openDialogs);
+  return renderTrigger(() => void openDialogs().catch(reportError));
 }
 
 /** Resolves to null when the user dismisses the dialog. */
