@@ -15,7 +15,7 @@ import { useRuntime } from '@/features/session/runtimeContext';
 import { useSession } from '@/features/session/sessionContext';
 import { useRecords } from '@/features/session/useRecords';
 import { useAppNavigation } from '@/navigation/routes';
-import { getEntriesByDay } from '@/stores/diary/selectors';
+import { selectEntriesByDay } from '@/stores/diary/selectors';
 import { useTheme } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 import { DaySummaryCard } from './DaySummaryCard';
@@ -45,7 +45,7 @@ export function DayPage({
   const navigation = useAppNavigation();
   const showSnackbar = useSnackbar();
   const deleteEntry = useDeleteEntry();
-  const entries = getEntriesByDay(useRecords('entries')).get(dayIndex) ?? [];
+  const entries = selectEntriesByDay(useRecords('entries')).get(dayIndex) ?? [];
   const listRef = useScrollToEntry(entries, targetEntryId);
 
   const [refreshDiary, isRefreshing] = useAsyncAction(async () => {

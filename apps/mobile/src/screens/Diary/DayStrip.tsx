@@ -9,7 +9,7 @@ import { Text } from '@/components/text/Text';
 import { useRecords } from '@/features/session/useRecords';
 import { formatDay } from '@/format/dates';
 import { formatCount } from '@/format/words';
-import { getEntriesByDay, type LocalEntry } from '@/stores/diary/selectors';
+import { selectEntriesByDay, type LocalEntry } from '@/stores/diary/selectors';
 import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
 import { radii, spacing } from '@/theme/tokens';
@@ -25,7 +25,7 @@ export function DayStrip({
   weekStartIndex,
   selectDay,
 }: WeekProps): ReactNode {
-  const entriesByDay = getEntriesByDay(useRecords('entries'));
+  const entriesByDay = selectEntriesByDay(useRecords('entries'));
 
   return (
     <Row gap="none" justify="center" role="radiogroup" aria-label="Day" style={styles.strip}>

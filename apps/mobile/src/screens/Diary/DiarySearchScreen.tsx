@@ -12,7 +12,7 @@ import { useToday } from '@/features/time/useCurrentTime';
 import { formatDayLabel } from '@/format/dates';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { StackScreenProps } from '@/navigation/routes';
-import { listEntriesNewestFirst } from '@/stores/diary/selectors';
+import { selectEntriesNewestFirst } from '@/stores/diary/selectors';
 
 export function DiarySearchScreen({ navigation }: StackScreenProps<'DiarySearch'>): ReactNode {
   const [text, setText] = useState('');
@@ -45,7 +45,7 @@ export function DiarySearchScreen({ navigation }: StackScreenProps<'DiarySearch'
 }
 
 function SearchResults({ query }: { query: string }): ReactNode {
-  const entries = listEntriesNewestFirst(useRecords('entries'));
+  const entries = selectEntriesNewestFirst(useRecords('entries'));
   const analyses = useRecords('analyses');
   const today = useToday();
   const [maxCount, setMaxCount] = useState(SEARCH_PAGE_SIZE);

@@ -14,7 +14,7 @@ import { getErrorCodeMessage, getErrorMessage } from '@/features/errors/getError
 import { useSession } from '@/features/session/sessionContext';
 import { formatCount, joinWords } from '@/format/words';
 import { useAppNavigation } from '@/navigation/routes';
-import { getUnsyncedEntries } from '@/stores/diary/selectors';
+import { selectUnsyncedEntries } from '@/stores/diary/selectors';
 import { GUTTER, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 
 /** Appears only after a failed sync, so that an ordinary save does not move the list. */
@@ -26,7 +26,7 @@ export function SyncIndicator(): ReactNode {
   const { error, isRunning } = useStore(sync.state);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const { changeCount, photoCount, rejectedEntries } = getUnsyncedEntries(entries, pendingKeys);
+  const { changeCount, photoCount, rejectedEntries } = selectUnsyncedEntries(entries, pendingKeys);
   const isDelayed = error !== null && changeCount + photoCount > 0;
   if (!isDelayed && rejectedEntries.length === 0) {
     if (isSheetOpen) setIsSheetOpen(false);

@@ -2,7 +2,7 @@ import { getDayIndex } from '@platesift/domain/diary';
 import { useState } from 'react';
 import { useRecords } from '@/features/session/useRecords';
 import { useTodayIndex } from '@/features/time/useCurrentTime';
-import { getLastDayIndex } from '@/stores/diary/selectors';
+import { selectLastDayIndex } from '@/stores/diary/selectors';
 
 export interface DaySelection {
   dayIndex: number;
@@ -15,7 +15,7 @@ export interface DaySelection {
 export function useSelectedDay(entryId: string | undefined): DaySelection {
   const entries = useRecords('entries');
   const todayIndex = useTodayIndex();
-  const lastDayIndex = getLastDayIndex(entries, todayIndex);
+  const lastDayIndex = selectLastDayIndex(entries, todayIndex);
   const [fixedDayIndex, setFixedDayIndex] = useState<number | null>(null);
   const [shownEntryId, setShownEntryId] = useState<string>();
 

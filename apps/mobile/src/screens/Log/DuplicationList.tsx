@@ -16,7 +16,7 @@ import type { EntryFieldProps } from '@/features/entries/form/useEntryForm';
 import { useRecords } from '@/features/session/useRecords';
 import { useCurrentMinuteMs, useToday } from '@/features/time/useCurrentTime';
 import { formatDayLabel } from '@/format/dates';
-import { listEntriesNewestFirst } from '@/stores/diary/selectors';
+import { selectEntriesNewestFirst } from '@/stores/diary/selectors';
 
 const MAX_ROW_COUNT = 6;
 
@@ -27,7 +27,7 @@ interface DuplicationListProps extends EntryFieldProps {
 
 /** Earlier entries that complete the typed text come first. */
 export function DuplicationList({ control, type, onSelect }: DuplicationListProps): ReactNode {
-  const entries = listEntriesNewestFirst(useRecords('entries'));
+  const entries = selectEntriesNewestFirst(useRecords('entries'));
   const nowMs = useCurrentMinuteMs();
   const today = useToday();
   const candidates = getDuplicationCandidates(entries, type, nowMs);

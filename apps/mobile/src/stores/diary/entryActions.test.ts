@@ -3,7 +3,7 @@ import { PROFILE_ID } from '@platesift/domain/records';
 import { createProfileFields } from '../../../test/profileFields';
 import { createSignedInDevice } from '../../../test/runtime/TestDevice';
 import { createEntry } from './entryActions';
-import { getEntriesByDay } from './selectors';
+import { selectEntriesByDay } from './selectors';
 
 const DRAFT = {
   ...EMPTY_ENTRY_DRAFT,
@@ -36,7 +36,7 @@ it('merges an offline reaction and another device’s meal into the same day', a
   await onlineDevice.runSync();
 
   for (const { recordState } of [offlineDevice, onlineDevice]) {
-    const days = [...getEntriesByDay(recordState.entries.records).values()];
+    const days = [...selectEntriesByDay(recordState.entries.records).values()];
     expect(days.map((entries) => entries.map(({ type }) => type).sort())).toEqual([
       ['meal', 'reaction'],
     ]);

@@ -14,7 +14,7 @@ interface UnsyncedEntries {
 }
 
 /** The keys are day indexes. Each day's entries are in chronological order. */
-export const getEntriesByDay = memoizeOne(
+export const selectEntriesByDay = memoizeOne(
   (entries: EntryMap): ReadonlyMap<number, LocalEntry[]> => {
     const entriesByDay = new Map<number, LocalEntry[]>();
     for (const entry of entries.values()) {
@@ -30,19 +30,19 @@ export const getEntriesByDay = memoizeOne(
   },
 );
 
-export const listEntriesNewestFirst = memoizeOne((entries: EntryMap): LocalEntry[] =>
-  [...getEntriesByDay(entries)]
+export const selectEntriesNewestFirst = memoizeOne((entries: EntryMap): LocalEntry[] =>
+  [...selectEntriesByDay(entries)]
     .sort(([firstDayIndex], [secondDayIndex]) => firstDayIndex - secondDayIndex)
     .flatMap(([, dayEntries]) => dayEntries)
     .reverse(),
 );
 
 /** After travel to the west, the newest entry can be on a later day than `todayIndex`. */
-export const getLastDayIndex = memoizeOne((entries: EntryMap, todayIndex: number): number =>
-  Math.max(todayIndex, ...getEntriesByDay(entries).keys()),
+export const selectLastDayIndex = memoizeOne((entries: EntryMap, todayIndex: number): number =>
+  Math.max(todayIndex, ...selectEntriesByDay(entries).keys()),
 );
 
-export function getUnsyncedEntries(
+export function selectUnsyncedEntries(
   { records, tombstones }: Collection<'entries'>,
   pendingPhotoKeys: string[],
 ): UnsyncedEntries {

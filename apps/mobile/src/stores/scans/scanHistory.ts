@@ -22,7 +22,7 @@ export function getScanOutcome(scan: Scan, settings: DietSettings): LabelOutcome
 }
 
 /** Returns the scans as screens show them at `nowMs`, the newest first. */
-export const getScanHistory = memoizeOne(
+export const selectScanHistory = memoizeOne(
   (scans: ReadonlyMap<string, Scan>, nowMs: number): Scan[] =>
     orderBy(refreshScans([...scans.values()], nowMs), ['scannedAt'], ['desc']),
 );
