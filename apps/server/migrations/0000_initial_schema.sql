@@ -211,7 +211,7 @@ CREATE TABLE `scans` (
 	`productName` text,
 	`ingredientsText` text NOT NULL,
 	`source` enum('ocr','typed','product_record') NOT NULL,
-	`incompleteCause` enum('no_ingredient_list','unsupported_language','no_text','illegible','start_missing','end_missing','cropped','low_confidence','gap','device_ocr','not_read','unknown_product','unconfirmed_record','outdated_record'),
+	`incompleteCause` enum('no_ingredient_list','unsupported_language','misspelled_term','no_text','illegible','start_missing','end_missing','cropped','low_confidence','gap','device_ocr','not_read','warning_missing','unknown_product','unconfirmed_record','outdated_record'),
 	`uncertainRanges` json NOT NULL,
 	`hasConfirmedClaim` boolean NOT NULL,
 	`productRecord` json,
