@@ -40,6 +40,7 @@ it('signs in, logs a meal and shows its gluten risk', async () => {
   const entryCard = page.getByRole('button').filter({ hasText: MEAL_TEXT }).first();
   await expect
     .poll(() => entryCard.textContent(), { timeout: 30_000 })
-    .toContain('High gluten risk');
+    .not.toMatch(/Analysis (pending|failed)/);
+  expect(await entryCard.textContent()).toContain('High gluten risk');
   expect(pageErrors).toEqual([]);
 });

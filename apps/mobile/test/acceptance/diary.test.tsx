@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { listEntries, logMeal, openLog, seedEntries } from '../diarySteps';
 import { renderSignedInApp } from '../renderApp';
 import { enterText, openTab, pressButton } from '../userSteps';
@@ -23,7 +23,8 @@ it('shows a logged meal as pending, then as high risk from wheat with calories',
   await logMeal('pasta with pesto');
   expect(await screen.findByText('Analysis pending')).toBeOnTheScreen();
   releaseRequest();
-  await screen.findByText('High gluten risk');
+  await waitForElementToBeRemoved(() => screen.queryByText('Analysis pending'));
+  expect(screen.getByText('High gluten risk')).toBeOnTheScreen();
   await pressButton(/pasta with pesto/);
 
   expect(await screen.findByText(/made with wheat/)).toBeOnTheScreen();

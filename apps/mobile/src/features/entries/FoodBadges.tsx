@@ -16,7 +16,7 @@ const ANALYSIS_STATUSES: Record<Exclude<AnalysisState, 'done'>, StatusLabelProps
   failed: { label: 'Analysis failed', icon: 'alert-circle-outline' },
 };
 
-/** The gluten risk of a meal or drink, or else its analysis state, and any avoid-list match. */
+/** The gluten risk of a meal or drink, its unfinished analysis and any avoid-list match. */
 export function FoodBadges({ entry }: { entry: LocalEntry }): ReactNode {
   const profile = useProfile();
   const analysis = useRecord('analyses', entry.id);
@@ -25,14 +25,15 @@ export function FoodBadges({ entry }: { entry: LocalEntry }): ReactNode {
 
   const { isAssessed, glutenRisk, ingredients } = resolvedEntry;
   const analysisState = getAnalysisState(entry, analysis);
-  // A pending or failed analysis takes precedence over a warning from the device's own parse.
-  const showsRisk = analysisState === 'none' ? isRiskVisible(resolvedEntry) : isAssessed;
+  const showsRisk = isRiskVisible(resolvedEntry);
+  const showsState = analysisState === 'none' ? !showsRisk : !isAssessed;
 
   return (
     <Row gap="xs" isWrapping>
-      {showsRisk || analysisState === 'done' ? (
+      {showsRisk && (
         <RiskBadge glutenRisk={glutenRisk} isProminent={isRiskProminent(glutenRisk, profile)} />
-      ) : (
+      )}
+      {showsState && analysisState !== 'done' && (
         <StatusLabel {...ANALYSIS_STATUSES[analysisState]} />
       )}
       {findExcludedIngredients(ingredients, profile).length > 0 && (

@@ -197,6 +197,17 @@ describe('sync indicator', () => {
   });
 });
 
+it('shows a warning but never low risk while the analysis is pending', async () => {
+  const app = await renderSignedInApp();
+  app.setConnected(false);
+
+  await logMeal('pasta');
+  await logMeal('rice');
+
+  await waitFor(() => expect(screen.getAllByText('Analysis pending')).toHaveLength(2));
+  expect(screen.getByText(/gluten risk/)).toHaveTextContent('High gluten risk');
+});
+
 describe('profile', () => {
   it('colors only high risk with dietType reducing', async () => {
     await renderSignedInApp({
