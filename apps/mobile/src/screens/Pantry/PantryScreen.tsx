@@ -15,6 +15,7 @@ import { useSession } from '@/features/session/sessionContext';
 import { useProfile } from '@/features/session/useRecords';
 import { useStoredValue } from '@/features/session/useStoredValue';
 import type { StackScreenProps } from '@/navigation/routes';
+import { useDiscardConfirmation } from '@/navigation/useDiscardConfirmation';
 import { addDraftItems, clearSubmittedDraft, PANTRY_DRAFT } from '@/stores/pantry/pantryDraft';
 import { generateSuggestions } from '@/stores/recipes/suggestions';
 import { ClearDraftButton } from './ClearDraftButton';
@@ -37,15 +38,18 @@ export function PantryScreen({ navigation }: StackScreenProps<'Pantry'>): ReactN
   const [autocompleteKey, setAutocompleteKey] = useState(0);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isDraftEmpty = draft.photoKey === null && draft.items.length === 0;
+  const hasTypedText = typedText.trim() !== '';
   const hasTypedItems =
-    typedText.trim() !== '' &&
-    typedText.split(',').every(({ length }) => length <= MAX_FOOD_NAME_LENGTH);
+    hasTypedText && typedText.split(',').every(({ length }) => length <= MAX_FOOD_NAME_LENGTH);
 
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', () => clearSubmittedDraft(session).catch(showError)),
-    [navigation, session, showError],
-  );
+  useDiscardConfirmation(hasTypedText);
+  useEffect(() => {
+    // `beforeRemove` is also emitted for a removal that the discard confirmation prevents.
+    if (hasTypedText) return;
+    return navigation.addListener('beforeRemove', () =>
+      clearSubmittedDraft(session).catch(showError),
+    );
+  }, [hasTypedText, navigation, session, showError]);
 
   async function addTypedItems(): Promise<void> {
     await addDraftItems(session, parsePantryText(typedText));

@@ -91,6 +91,19 @@ describe('the pantry items', () => {
     expect(await screen.findByText(/Uses 3 of your ingredients/)).toBeOnTheScreen();
   });
 
+  it('are kept with the typed text when the user declines to discard it', async () => {
+    const { device } = await renderPantry();
+    await suggestMeal('eggs, leek, feta');
+    await pressButton('Back');
+    await enterText('Add an ingredient', 'rice, peas');
+
+    await pressButton('Back');
+    await device.dialogs.pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Add an ingredient')).toHaveDisplayValue('rice, peas');
+    expect(listItemNames()).toEqual(['Egg', 'Leek', 'Feta']);
+  });
+
   it('start empty after a suggestion, with the previous items one press away', async () => {
     await renderPantry();
     await suggestMeal('eggs, leek, feta');
