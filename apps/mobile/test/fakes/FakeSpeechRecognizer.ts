@@ -12,8 +12,9 @@ export class FakeSpeechRecognizer implements SpeechRecognizer {
     this.listener = listener;
   }
 
+  /** Uses no `act`: it would clear the queue of the async `act` in which the app calls this. */
   stopRecognition() {
-    void Promise.resolve().then(() => this.endRecognition('finished'));
+    void Promise.resolve().then(() => this.emitEnd('finished'));
   }
 
   async emitTranscript(transcript: string) {
@@ -22,8 +23,12 @@ export class FakeSpeechRecognizer implements SpeechRecognizer {
   }
 
   endRecognition(reason: SpeechEndReason) {
+    act(() => this.emitEnd(reason));
+  }
+
+  private emitEnd(reason: SpeechEndReason) {
     const { listener } = this;
     this.listener = null;
-    act(() => listener?.onEnd(reason));
+    listener?.onEnd(reason);
   }
 }
