@@ -1,7 +1,6 @@
-import { range } from 'es-toolkit';
+import { difference, range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import {
-  createDailyMeals,
   createMeal,
   createReaction,
   createTriggeredReactions,
@@ -17,13 +16,22 @@ describe('a diary with fewer than 15 meals', () => {
     expect(getTriggerNames([...createTriggeredReactions('milk'), ...otherMeals])).toEqual(['milk']);
   });
 
-  it('does not list the daily salt of 13 dinners', () => {
-    const reactions = [18, 21, 23, 26].map((day) => createReaction(getTime(day, 22)));
+  it('lists a trigger whose 10 meals are spread over the window', () => {
+    const entries = createTriggeredReactions('milk', { days: [...range(2, 7), ...range(20, 25)] });
 
-    expect(getTriggerNames([...createDailyMeals('salt', { dayCount: 13 }), ...reactions])).toEqual(
-      [],
-    );
+    expect(getTriggerNames(entries)).toEqual(['milk']);
   });
+
+  it.each([{ unloggedDays: [16] }, { unloggedDays: [19, 24] }, { unloggedDays: [17, 19, 24, 27] }])(
+    'does not list the salt in 14 days of dinners without days $unloggedDays',
+    ({ unloggedDays }) => {
+      const loggedDays = difference(range(16, 30), unloggedDays);
+      const dinners = loggedDays.map((day) => createMeal(getTime(day, 19), 'salt'));
+      const reactions = [18, 21, 23, 26].map((day) => createReaction(getTime(day, 22)));
+
+      expect(getTriggerNames([...dinners, ...reactions])).toEqual([]);
+    },
+  );
 });
 
 describe('a second result with a pValue between 0.025 and 0.1', () => {

@@ -7,8 +7,9 @@ const MAX_P_VALUE = 0.1;
 const MAX_STRICT_P_VALUE = 0.025;
 /** With fewer meals, the binomial test has too little time without the trigger to compare with. */
 const MIN_COMPARISON_MEAL_COUNT = 15;
-/** A trigger in every dinner has this many meals on the 14th day. */
-const MIN_STAPLE_MEAL_COUNT = 13;
+/** A staple is in at least this many meals within `STAPLE_PERIOD_DAYS`, or five a week. */
+const MIN_STAPLE_MEAL_COUNT = 10;
+const STAPLE_PERIOD_DAYS = 14;
 const MAX_SMALL_DIARY_INGREDIENT_COUNT = 40;
 
 export interface DiarySize {
@@ -17,10 +18,17 @@ export interface DiarySize {
   ingredientCount: number;
 }
 
-/** True when the trigger precedes every episode and is no daily staple, which does so by chance. */
+function isStaple({ meals }: Association): boolean {
+  return meals.some((firstMeal, index) => {
+    const lastMeal = meals[index + MIN_STAPLE_MEAL_COUNT - 1];
+    return lastMeal !== undefined && lastMeal.dayOffset - firstMeal.dayOffset < STAPLE_PERIOD_DAYS;
+  });
+}
+
+/** True when the trigger precedes every episode and is no staple, which does so by chance. */
 function isConsistent(association: Association, { mealCount }: DiarySize): boolean {
-  const { precedesEveryEpisode, shortLagShare, meals } = association;
-  const isSparse = mealCount < MIN_COMPARISON_MEAL_COUNT && meals.length < MIN_STAPLE_MEAL_COUNT;
+  const { precedesEveryEpisode, shortLagShare } = association;
+  const isSparse = mealCount < MIN_COMPARISON_MEAL_COUNT && !isStaple(association);
   return precedesEveryEpisode && (isSparse || shortLagShare <= MAX_ASSESSABLE_SHARE);
 }
 
