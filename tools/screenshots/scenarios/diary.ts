@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 import type { AccountOptions } from '../accounts';
 import { DIARY_TIME, seedDiaryWeek, seedPhotoMeal } from '../fixtures/diaryEntries';
+import { deleteRecordsRemotely } from '../remoteDeletion';
 import type { Scenario } from '../scenario';
 import {
   enterText,
@@ -189,6 +190,11 @@ export const scenarios: Scenario[] = [
     },
     { account: {}, preparePage: (page) => failRequests(page, '/ai/', 400, 'invalid_request') },
   ),
+  createScenario('entry-deleted', async (page) => {
+    await openEntry(page, /Pasta with pesto/);
+    await deleteRecordsRemotely(page, 'entries');
+    await waitForText(page, 'has been deleted');
+  }),
   createScenario('entry-editor', async (page) => {
     await openEntry(page, /Pasta with pesto/);
     await pressButton(page, 'Edit entry');

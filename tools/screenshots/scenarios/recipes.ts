@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 import { NOODLES_TEXT, seedRecipes } from '../fixtures/recipes';
+import { deleteRecordsRemotely } from '../remoteDeletion';
 import type { Scenario } from '../scenario';
 import { enterText, openTab, pressButton, scrollToText, waitForText } from '../steps';
 
@@ -51,6 +52,11 @@ export const scenarios: Scenario[] = [
     'recipe-detail-notes',
     [OPEN_FRITTATA, (page) => scrollToText(page, 'Always check the packaging')],
     'Per serving',
+  ),
+  createScenario(
+    'recipe-detail-deleted',
+    [OPEN_FRITTATA, (page) => deleteRecordsRemotely(page, 'recipes')],
+    'no longer here',
   ),
   createScenario('recipe-detail-photo', [/^Lemon salmon traybake/], 'Start cooking'),
   createScenario('recipe-detail-gluten', [/^Mum’s chicken noodles/], 'Use tamari', {

@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 import { seedScans } from '../fixtures/scans';
+import { deleteRecordsRemotely } from '../remoteDeletion';
 import type { Scenario } from '../scenario';
 import {
   enterText,
@@ -75,8 +76,15 @@ export const scenarios: Scenario[] = [
     ],
     'isn’t a barcode',
   ),
+  createScenario(
+    'scan-unread-photo',
+    [...PHOTO_STEPS, (page) => pressButton(page, 'Close')],
+    'Read label',
+    { account: { usedCallCount: 10 } },
+  ),
   createScenario('scan-permission', [], 'Turn on camera', { query: { undetermined: 'camera' } }),
   createScenario('scan-denied', [], 'Camera access is off', { query: { denied: 'camera' } }),
+  createScenario('scan-camera-failed', [], 'didn’t start', { query: { camera: 'false' } }),
   createScenario('product-result-contains', PHOTO_STEPS, 'Contains gluten', {
     account: IBS_ACCOUNT,
   }),
@@ -90,6 +98,12 @@ export const scenarios: Scenario[] = [
   createScenario('product-result-unknown-product', [], 'Photograph label', {
     query: { barcode: '8712345678906' },
   }),
+  createScenario(
+    'product-result-naming',
+    [(page) => pressButton(page, /Name this product/)],
+    'Save name',
+    { query: { barcode: '8712345678906' } },
+  ),
   createScenario('product-result-gap', createOpenScanSteps(/^Tomato/), 'Glare', ACCOUNT_WITH_SCANS),
   createScenario(
     'product-result-likely-free',
@@ -148,6 +162,12 @@ export const scenarios: Scenario[] = [
       (page) => pressButton(page, 'Check this whole list'),
     ],
     'Edit the list',
+  ),
+  createScenario(
+    'product-result-deleted',
+    [...createOpenScanSteps(/^Tomato/), (page) => deleteRecordsRemotely(page, 'scans')],
+    'This scan was deleted',
+    ACCOUNT_WITH_SCANS,
   ),
   createScenario('scan-history-list', [openHistory], 'Dark soy sauce', ACCOUNT_WITH_SCANS),
   createScenario(

@@ -7,7 +7,26 @@ async function submitEmail(page: Page, email = 'sam@example.com'): Promise<void>
   await pressButton(page, 'Email me a code');
 }
 
+async function failStorageReads(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    const storageError = new Error('Injected by a scenario');
+    Storage.prototype.getItem = () => {
+      throw storageError;
+    };
+    // The app reports the error, which would otherwise fail the scenario.
+    window.addEventListener('error', (event) => {
+      if (event.error === storageError) event.preventDefault();
+    });
+  });
+}
+
 export const scenarios: Scenario[] = [
+  {
+    name: 'launch-storage-failed',
+    account: 'signed_out',
+    preparePage: failStorageReads,
+    runSteps: (page) => waitForText(page, 'couldn’t be opened'),
+  },
   {
     name: 'welcome-default',
     account: 'signed_out',

@@ -17,6 +17,8 @@ export const previewParametersSchema = z.object({
   offline: z.stringbool().default(false),
   /** The clock's initial time. */
   time: z.iso.datetime({ offset: true }).optional(),
+  /** Whether the camera starts or reports an error. */
+  camera: z.stringbool().default(true),
   /** The text that the camera sees. */
   label: z
     .string()

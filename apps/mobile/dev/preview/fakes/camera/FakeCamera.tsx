@@ -7,7 +7,13 @@ const SCAN_INTERVAL_MS = 1200;
 const barcode = parameters.barcode ?? '5012345678900';
 
 /** Shows a drawn packet. Without the `barcode` parameter, a click scans its barcode. */
-export function FakeCamera({ ref, isTorchOn, onBarcodeScanned, onReady }: CameraProps): ReactNode {
+export function FakeCamera({
+  ref,
+  isTorchOn,
+  onBarcodeScanned,
+  onReady,
+  onError,
+}: CameraProps): ReactNode {
   const isScanningBarcodes = onBarcodeScanned !== undefined;
 
   function scanBarcode(): void {
@@ -27,7 +33,7 @@ export function FakeCamera({ ref, isTorchOn, onBarcodeScanned, onReady }: Camera
     <img
       alt=""
       src={isScanningBarcodes ? drawBarcodePhoto(barcode) : drawLabelPhoto(parameters.label)}
-      onLoad={onReady}
+      onLoad={parameters.camera ? onReady : onError}
       onClick={scanBarcode}
       style={{
         position: 'absolute',
