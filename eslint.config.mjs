@@ -99,6 +99,22 @@ export default defineConfig(
     },
   },
   {
+    files: ['{apps,packages,tools}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    languageOptions: {
+      parserOptions: {
+        project: ['./apps/*/tsconfig.json', './packages/*/tsconfig.json', './tools/tsconfig.json'],
+        tsconfigRootDir: import.meta.dirname,
+      },
+    },
+    rules: {
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      // Event handlers such as those of `useAsyncAction` return a promise that never rejects.
+      '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: false }],
+    },
+  },
+  {
     files: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-function-return-type': 'off',
