@@ -1,4 +1,5 @@
 import { capitalize, minBy, uniq } from 'es-toolkit';
+import { formatList } from '../text';
 import { type Classification, type FindingKind, type GlutenFinding, SEVERITIES } from './types';
 
 const KINDS_BY_CERTAINTY = Object.keys(SEVERITIES);
@@ -25,8 +26,7 @@ const REASONS: Record<FindingKind, (grains: string | null) => string> = {
 
 function formatGrains(classifications: Classification[]): string | null {
   const grains = uniq(classifications.flatMap(({ grain }) => grain ?? []));
-  const lastGrain = grains.pop() ?? null;
-  return grains.length > 0 ? `${grains.join(', ')} and ${lastGrain}` : lastGrain;
+  return formatList(grains) || null;
 }
 
 /** Merges the classifications of one ingredient or statement into its most severe finding. */

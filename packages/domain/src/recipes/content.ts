@@ -51,8 +51,3 @@ export function formatMinutes(totalMinutes: number): string {
 export function formatRecipeSummary({ minutes, servings }: RecipeContent): string {
   return minutes === null ? `Serves ${servings}` : `${formatMinutes(minutes)} · serves ${servings}`;
 }
-
-/** Joins `names` as "a, b and c". Hermes has no `Intl.ListFormat`. */
-export function formatNameList(names: string[]): string {
-  return compact([names.slice(0, -1).join(', '), names.at(-1)]).join(' and ');
-}

@@ -1,3 +1,4 @@
+export { formatList } from './lists';
 export * from './normalization';
 export * from './tokenization';
 export { isTransposition } from './transposition';

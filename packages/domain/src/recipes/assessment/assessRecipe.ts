@@ -1,7 +1,8 @@
 import { compact, uniq } from 'es-toolkit';
 import truncate from 'es-toolkit/compat/truncate';
 import type { DietSettings } from '../../records';
-import { formatNameList, getFoodIngredients, isGroupHeading, type RecipeContent } from '../content';
+import { formatList } from '../../text';
+import { getFoodIngredients, isGroupHeading, type RecipeContent } from '../content';
 import {
   assessIngredient,
   type FindingKind,
@@ -79,7 +80,7 @@ function formatFindingNames(findings: RecipeFinding[]): string {
     }),
   );
   const otherCount = names.length - MAX_NOTE_NAME_COUNT;
-  return formatNameList(
+  return formatList(
     compact([...names.slice(0, MAX_NOTE_NAME_COUNT), otherCount > 0 && `${otherCount} more`]),
   );
 }

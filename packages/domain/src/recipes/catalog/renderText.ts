@@ -1,7 +1,6 @@
 import { compact, groupBy, sortBy, uniq, upperFirst } from 'es-toolkit';
 import pluralize from 'pluralize';
-import { collapseWhitespace } from '../../text';
-import { formatNameList } from '../content';
+import { collapseWhitespace, formatList } from '../../text';
 import type { SlotOption } from './compileCatalog';
 
 export interface NamedOption extends SlotOption {
@@ -19,7 +18,7 @@ const OPTIONAL_TEXT_PATTERN = /\[([^\]]*)\]/g;
 const AROMATIC_FOOD_IDS = new Set(['garlic', 'ginger', 'chilli', 'jalapeno']);
 
 function formatNames(options: NamedOption[]): string {
-  return formatNameList(options.map(({ name }) => name));
+  return formatList(options.map(({ name }) => name));
 }
 
 function formatDuration(totalMinutes: number): string {
@@ -114,7 +113,7 @@ export function renderStep(step: string, optionsByKey: OptionsByKey): string {
 export function renderTitle(title: string, optionsByKey: OptionsByKey): string {
   const text = renderText(title, optionsByKey, (options, field) => {
     const names = options.map(({ name, titleName }) => (field === 'names' ? name : titleName));
-    return formatNameList(names.slice(0, field === undefined ? 1 : 2));
+    return formatList(names.slice(0, field === undefined ? 1 : 2));
   });
   return upperFirst(text);
 }

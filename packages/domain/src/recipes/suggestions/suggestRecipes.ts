@@ -1,7 +1,8 @@
 import { compact, sortBy } from 'es-toolkit';
+import { formatList } from '../../text';
 import { getCompiledTemplates } from '../catalog/compileCatalog';
 import { getTotalMinutes, renderRecipe, type SelectedOption } from '../catalog/renderRecipe';
-import { formatNameList, type RecipeContent } from '../content';
+import type { RecipeContent } from '../content';
 import { matchesTimeFilter } from '../filters';
 import { fillSlots } from './fillSlots';
 import { createInventory, type InventoryInput } from './inventory';
@@ -34,7 +35,7 @@ const MAX_SUGGESTION_COUNT = 20;
 function formatSummary(usedNames: string[], missingNames: string[]): string {
   return compact([
     usedNames.length > 0 && `Uses ${usedNames.length} of your ingredients.`,
-    missingNames.length > 0 ? `To buy: ${formatNameList(missingNames)}.` : 'Nothing to buy.',
+    missingNames.length > 0 ? `To buy: ${formatList(missingNames)}.` : 'Nothing to buy.',
   ]).join(' ');
 }
 
@@ -80,8 +81,6 @@ export function suggestRecipes({
       .slice(0, MAX_SUGGESTION_COUNT)
       .map(toSuggestion),
     omittedNote:
-      omittedNames.length > 0
-        ? `Left out because of gluten: ${formatNameList(omittedNames)}.`
-        : null,
+      omittedNames.length > 0 ? `Left out because of gluten: ${formatList(omittedNames)}.` : null,
   };
 }

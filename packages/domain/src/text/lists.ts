@@ -1,0 +1,5 @@
+/** Joins `items` as "a, b and c". Hermes has no `Intl.ListFormat`. */
+export function formatList(items: readonly string[], conjunction: 'and' | 'or' = 'and'): string {
+  if (items.length < 2) return items.join('');
+  return `${items.slice(0, -1).join(', ')} ${conjunction} ${items.at(-1)}`;
+}
