@@ -44,3 +44,16 @@ it('does not play down a warning from a partial list', () => {
     'Read the whole list on the packet before you eat this.',
   ]);
 });
+
+it('advises a diagnosed user against traces that a partial list names', () => {
+  const assessment = assessLabelText('Nuts, salt. May contain wheat.', { incompleteCause: 'gap' });
+
+  const advice = getVerdictAdvice(assessment, {
+    ...DEFAULT_DIET_SETTINGS,
+    celiacStatus: 'diagnosed',
+  });
+
+  expect(advice).toEqual([
+    'With coeliac disease, traces matter. It is safest to choose another product.',
+  ]);
+});

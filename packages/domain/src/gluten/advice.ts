@@ -73,17 +73,25 @@ function getSituation({ outcome, flagged }: LabelAssessment): Situation {
   return SINGLE_KIND_SITUATIONS[kind] ?? outcome;
 }
 
+/** True if the advice plays nothing down, and therefore also holds for a partial list. */
+function isCautiousAdvice(situation: Situation, audience: Audience): boolean {
+  return ['may_contain', 'traces'].includes(situation) && ['celiac', 'strict'].includes(audience);
+}
+
 /** Returns the sentences shown under a verdict. The settings never change the verdict itself. */
 export function getVerdictAdvice(
   assessment: LabelAssessment,
   { dietType, celiacStatus }: DietSettings,
 ): string[] {
   const audience = celiacStatus === 'diagnosed' ? 'celiac' : dietType;
+  const situation = getSituation(assessment);
   // A partial list may hide more than its flags show, so it gets no advice that plays them down.
   const isPartial = assessment.outcome === 'may_contain' && assessment.incompleteCause !== null;
   const needsTest = celiacStatus === 'not_tested' && assessment.outcome === 'contains';
   return [
-    ADVICE[isPartial ? 'unreadable' : getSituation(assessment)][audience],
+    ADVICE[isPartial && !isCautiousAdvice(situation, audience) ? 'unreadable' : situation][
+      audience
+    ],
     needsTest ? UNTESTED_ADVICE[audience] : undefined,
   ].filter((sentence) => sentence !== undefined);
 }

@@ -8,6 +8,7 @@ import {
   type ProductScanFields,
 } from '../records';
 import { addStoredAssessment, createEmptyReading } from './labelScans';
+import { canConfirmList } from './nextActions';
 import {
   getStoredReport,
   hasAdditionalWarning,
@@ -97,6 +98,17 @@ export function createBarcodeScan(input: BarcodeScanInput): ProductScanFields {
     hasConfirmedClaim: false,
     scannedAt: nowMs,
   });
+}
+
+/** Returns the user's photo that awaits reading or confirmation, if a lookup's result is unknown. */
+export function findUnfinishedScan<Scan extends ProductScanFields>(
+  { barcode, verdict, incompleteCause }: ProductScanFields,
+  scans: Scan[],
+): Scan | undefined {
+  if (barcode === null || incompleteCause === null || isWarning(verdict)) return undefined;
+  const scan = findBarcodeScans(scans, barcode).find(({ source }) => source !== 'product_record');
+  if (!scan?.incompleteCause) return undefined;
+  return scan.incompleteCause === 'not_read' || canConfirmList(scan) ? scan : undefined;
 }
 
 function expireLookup<Scan extends ProductScanFields>(scan: Scan, nowMs: number): Scan {

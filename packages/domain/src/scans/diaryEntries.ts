@@ -1,4 +1,4 @@
-import { uniqBy, upperFirst } from 'es-toolkit';
+import { capitalize, uniqBy, upperFirst } from 'es-toolkit';
 import { createEntryFields, type EntryTime, getIngredientKey } from '../diary';
 import { resolveFoodName } from '../foods';
 import { assessScan, getScanRisk } from '../gluten';
@@ -12,18 +12,20 @@ import {
 } from '../records';
 
 const TITLE_INGREDIENT_COUNT = 3;
+const BRACKETED_SUFFIX = / [([{].*/s;
 
 /** Returns the product's name, or else its first ingredients or its barcode. */
 export function getScanTitle({ productName, ingredients, barcode }: ProductScanFields): string {
   if (productName !== null) return productName;
   if (ingredients.length === 0) return barcode === null ? 'Unnamed product' : `Product ${barcode}`;
 
-  const fullList = ingredients.join(', ');
   const excerpt = ingredients
     .slice(0, TITLE_INGREDIENT_COUNT)
+    .map((ingredient) => ingredient.replace(BRACKETED_SUFFIX, ''))
     .join(', ')
     .slice(0, MAX_PRODUCT_NAME_LENGTH);
-  return upperFirst(excerpt === fullList ? excerpt : `${excerpt}…`);
+  const title = excerpt === excerpt.toUpperCase() ? capitalize(excerpt) : upperFirst(excerpt);
+  return excerpt === ingredients.join(', ') ? title : `${title}…`;
 }
 
 /** Creates a meal with the ingredients and risk of `scan`, which needs no analysis. */

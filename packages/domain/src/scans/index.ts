@@ -1,4 +1,9 @@
-export { createBarcodeScan, type ProductLookup, refreshScans } from './barcodeScans';
+export {
+  createBarcodeScan,
+  findUnfinishedScan,
+  type ProductLookup,
+  refreshScans,
+} from './barcodeScans';
 export { createScanEntryFields, getScanTitle } from './diaryEntries';
 export {
   addStoredAssessment,

@@ -30,7 +30,8 @@ export function getNextAction(
   if (isLookup) return 'photograph';
   if (scan.source === 'typed') return 'edit';
 
-  const isIllegible = incompleteCause === 'no_text' || incompleteCause === 'illegible';
+  const isIllegible =
+    scan.ingredientsText === '' || incompleteCause === 'no_text' || incompleteCause === 'illegible';
   if (isIllegible && canRequestRetake) return 'retake';
   return canConfirmList(scan) ? 'confirm' : 'type';
 }

@@ -10,6 +10,7 @@ import {
   createBarcodeScan,
   createLabelScan,
   createScanEntryFields,
+  findUnfinishedScan,
   getNextAction,
   getScanTitle,
   isSubmittable,
@@ -205,11 +206,31 @@ describe('isSubmittable', () => {
   });
 });
 
+describe('findUnfinishedScan', () => {
+  it.each([
+    [CLEAN_TEXT, 'cropped', true, OFFLINE],
+    ['', 'not_read', true, OFFLINE],
+    ['', 'no_text', false, OFFLINE],
+    [CLEAN_TEXT, null, false, OFFLINE],
+    [CLEAN_TEXT, 'cropped', false, createLookup(WHEAT_TEXT)],
+    [CLEAN_TEXT, 'cropped', false, createLookup(CLEAN_TEXT)],
+  ] as const)(
+    'returns a scan of %j with cause %s: %s (lookup %#)',
+    (text, incompleteCause, expected, lookup) => {
+      const scans = [createScan(text, { incompleteCause })];
+      const lookupScan = createBarcodeScan({ barcode: BARCODE, lookup, scans, nowMs: NOW_MS });
+
+      expect(findUnfinishedScan(lookupScan, scans) === scans[0]).toBe(expected);
+    },
+  );
+});
+
 describe('getNextAction', () => {
   it.each([
     [CLEAN_TEXT, 'ocr', 'cropped', true, 'confirm'],
     [CLEAN_TEXT, 'ocr', 'illegible', true, 'retake'],
     [CLEAN_TEXT, 'ocr', 'illegible', false, 'confirm'],
+    ['', 'ocr', 'start_missing', true, 'retake'],
     ['', 'ocr', 'no_text', false, 'type'],
     ['', 'ocr', 'not_read', true, 'repeat_reading'],
     ['Состав: рис, соль.', 'ocr', 'unsupported_language', true, 'type'],
@@ -243,6 +264,7 @@ describe('getScanTitle', () => {
   it.each([
     ['rice, salt', 'Rice, salt'],
     ['rice, sugar, salt, honey', 'Rice, sugar, salt…'],
+    ['RICE, OIL (PALM, RAPESEED), SALT', 'Rice, oil, salt…'],
     ['', `Product ${BARCODE}`],
   ])('names an unnamed scan of %j %j', (text, expectedTitle) => {
     expect(getScanTitle(createScan(text))).toBe(expectedTitle);

@@ -14,7 +14,10 @@ function isUsableOwnReading(scan: ProductScanFields): scan is OwnReading {
 }
 
 /** Returns the scans of `barcode`, the newest first. */
-export function findBarcodeScans(scans: ProductScanFields[], barcode: string): ProductScanFields[] {
+export function findBarcodeScans<Scan extends ProductScanFields>(
+  scans: Scan[],
+  barcode: string,
+): Scan[] {
   const matches = scans.filter((scan) => scan.barcode === barcode);
   return orderBy(matches, ['scannedAt'], ['desc']);
 }

@@ -2,7 +2,7 @@ import { getVerdictAdvice, isWarning, type LabelAssessment } from '@platesift/do
 import type { DietSettings } from '@platesift/domain/records';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/layout/Card';
 import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
@@ -12,8 +12,8 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { OUTCOME_DISPLAYS } from './outcomeDisplays';
 import { getVerdictSummary } from './verdictSummary';
 
-/** A longer headline would take three lines of the display size on a narrow phone. */
-const MAX_DISPLAY_HEADLINE_LENGTH = 20;
+/** The window width that a headline needs for each character to fit one line at the display size. */
+const DISPLAY_WIDTH_PER_CHARACTER = 20;
 
 interface VerdictCardProps {
   assessment: LabelAssessment;
@@ -31,13 +31,15 @@ export function VerdictCard({
   isCompact = false,
 }: VerdictCardProps): ReactNode {
   const { colors } = useTheme();
+  const { width } = useWindowDimensions();
   const { headline, tone, icon } = OUTCOME_DISPLAYS[assessment.outcome];
   const hasGeneralAdvice = tip === undefined || isWarning(assessment.outcome);
   const advice = compact([
     ...(hasGeneralAdvice ? getVerdictAdvice(assessment, settings) : []),
     tip,
   ]);
-  const largeVariant = headline.length > MAX_DISPLAY_HEADLINE_LENGTH ? 'headline' : 'display';
+  const largeVariant =
+    headline.length * DISPLAY_WIDTH_PER_CHARACTER > width ? 'headline' : 'display';
   const Heading = isCompact ? Row : Column;
 
   return (

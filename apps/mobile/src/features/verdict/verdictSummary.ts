@@ -35,7 +35,9 @@ function summarizeFlags(flags: GlutenFlag[]): string | undefined {
   const shownNames = names
     .filter((name) => name.length <= MAX_NAMED_INGREDIENT_LENGTH)
     .slice(0, MAX_NAMED_INGREDIENT_COUNT);
-  if (shownNames.length === 0) return flags[0]?.reason;
+  if (shownNames.length === 0) {
+    return (flags.find(({ kind }) => kind === 'advisory') ?? flags[0])?.reason;
+  }
 
   const hiddenCount = names.length - shownNames.length;
   const nameList = joinWords(hiddenCount > 0 ? [...shownNames, `${hiddenCount} more`] : shownNames);

@@ -24,6 +24,9 @@ import { getTip } from './tips';
 import { useScanNavigation } from './useScanNavigation';
 import { useVerdictFeedback } from './useVerdictFeedback';
 
+/** A longer text would push the reasons for a warning off the screen. */
+const MAX_LEADING_TEXT_LENGTH = 300;
+
 interface ScanResultProps {
   scan: Scan;
   canRequestRetake: boolean;
@@ -45,6 +48,8 @@ export function ScanResult({ scan, canRequestRetake }: ScanResultProps): ReactNo
 
   const text = scan.ingredientsText;
   const photos = <LabelPhotos photoKeys={scan.labelPhotoKeys} />;
+  const findings = <FindingList assessment={assessment} />;
+  const areFindingsFirst = isWarning(outcome) && text.length > MAX_LEADING_TEXT_LENGTH;
   const canEdit = scan.source !== 'product_record' && text !== '';
 
   return (
@@ -67,6 +72,7 @@ export function ScanResult({ scan, canRequestRetake }: ScanResultProps): ReactNo
         <Notice tone="warning" message="Reports differ: check the packet." />
       )}
       {canConfirmClaim(scan, profile) && <ClaimSwitch scan={scan} />}
+      {areFindingsFirst && findings}
       {text !== '' && (
         <LabelTextCard
           text={text}
@@ -77,7 +83,7 @@ export function ScanResult({ scan, canRequestRetake }: ScanResultProps): ReactNo
       )}
       {/* The text precedes the photo, so that a short screen shows what the user is confirming. */}
       {!isWarning(outcome) && photos}
-      <FindingList assessment={assessment} />
+      {!areFindingsFirst && findings}
       <SensitivityNotes
         fodmapNotes={getLabelFodmapNotes(text, profile)}
         excludedIngredients={findExcludedLabelIngredients(text, profile)}

@@ -230,3 +230,13 @@ describe('scan history', () => {
     await waitFor(() => expect(screen.queryByText('Rice cakes')).toBeNull());
   });
 });
+
+it('summarizes a warning by its gluten advisory rather than by an unreadable one', async () => {
+  const ingredientsText =
+    'Ingredients: nuts, salt. Contains: peanuts, walnuts … May contain traces of gluten.';
+
+  await renderResult({ ingredientsText, source: 'ocr', incompleteCause: 'gap' });
+
+  expect(await screen.findAllByText(/^The maker warns/)).toHaveLength(2);
+  expect(screen.getAllByText(/could not all be read/)).toHaveLength(1);
+});

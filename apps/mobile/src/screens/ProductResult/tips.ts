@@ -27,7 +27,7 @@ const CAUSE_TIPS: Record<IncompleteCause, string> = {
 
 /** Returns what the user should do about an unknown result, or about a reassuring photo. */
 export function getTip(
-  { source }: ScanInput,
+  { source, ingredientsText }: ScanInput,
   { outcome, incompleteCause }: LabelAssessment,
   nextAction: NextAction | null,
 ): string | undefined {
@@ -35,6 +35,9 @@ export function getTip(
     return 'Check the packet for a “may contain” line. A photo can miss it.';
   }
   if (incompleteCause === null || nextAction === null) return undefined;
+  if (incompleteCause === 'start_missing' && ingredientsText === '') {
+    return CAUSE_TIPS.no_ingredient_list;
+  }
 
   const tip = CAUSE_TIPS[incompleteCause];
   if (tip !== SHARPNESS_TIP || nextAction === 'retake') return tip;

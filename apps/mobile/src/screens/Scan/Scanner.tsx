@@ -10,6 +10,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { RemainingCallsNotice } from '@/features/paywall/RemainingCallsNotice';
 import { ProgressCard } from '@/features/scans/ProgressCard';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { BarcodeForm } from './BarcodeForm';
 import { CameraBackdrop } from './CameraBackdrop';
 import { CameraToggles } from './CameraToggles';
@@ -39,9 +40,14 @@ export function Scanner({
   ...captureOptions
 }: ScannerProps): ReactNode {
   const isFocused = useIsFocused();
+  const isShortWindow = useIsShortWindow();
   const camera = useCamera();
   const capture = useLabelCapture(captureOptions);
-  const lookup = useBarcodeLookup(captureOptions.onScanSaved);
+  const lookup = useBarcodeLookup((scanId) => {
+    // An unread photo of an earlier product must not become part of the next label.
+    capture.clearDraft();
+    captureOptions.onScanSaved(scanId);
+  });
   const [isTypingBarcode, setIsTypingBarcode] = useState(false);
   const progress = capture.progress ?? lookup.progress;
   useAndroidBack(() => progress?.onCancel(), isFocused && progress !== null);
@@ -88,6 +94,8 @@ export function Scanner({
   }
 
   const isLabelMode = mode === 'label';
+  // On a short window, the hints and the unread photos together would leave no room for the frame.
+  const hasHints = !(isShortWindow && isLabelMode && capture.isCollecting);
 
   return (
     <Screen
@@ -113,9 +121,10 @@ export function Scanner({
         </Column>
       ) : (
         <>
-          {isLabelMode && <RemainingCallsNotice />}
-          <Viewfinder mode={mode} />
-          {(isLabelMode && unreadPhotos) || modeSelector}
+          {isLabelMode && hasHints && <RemainingCallsNotice />}
+          <Viewfinder mode={mode} hasHint={hasHints} />
+          {isLabelMode && unreadPhotos}
+          {!(isLabelMode && capture.isMultiPhoto) && modeSelector}
           {isLabelMode ? (
             <LabelControls camera={camera} capture={capture} />
           ) : (

@@ -12,17 +12,19 @@ const HINTS: Record<ScanMode, string> = {
 };
 
 /** The frame is only a guide: a photo keeps everything that the preview shows. */
-export function Viewfinder({ mode }: { mode: ScanMode }): ReactNode {
+export function Viewfinder({ mode, hasHint }: { mode: ScanMode; hasHint: boolean }): ReactNode {
   const { colors } = useTheme();
 
   return (
     <Column isFlexible align="center" justify="center" style={styles.container}>
       <View style={[styles.frame, styles[mode], { borderColor: colors.text }]} />
-      <View style={[styles.hint, { backgroundColor: colors.background }]}>
-        <Text variant="label" align="center" maxFontSizeMultiplier={1.4}>
-          {HINTS[mode]}
-        </Text>
-      </View>
+      {hasHint && (
+        <View style={[styles.hint, { backgroundColor: colors.background }]}>
+          <Text variant="label" align="center" maxFontSizeMultiplier={1.4}>
+            {HINTS[mode]}
+          </Text>
+        </View>
+      )}
     </Column>
   );
 }

@@ -4,7 +4,12 @@ import { createApiClient } from '@/api/client';
 import { fetchProduct, putProductSubmission } from '@/api/products';
 import { listScans } from '@/stores/scans/scanRecords';
 import { renderSignedInApp, type TestApp } from '../../../test/renderApp';
-import { createBarcode, submitTypedLabel, takeLabelPhoto } from '../../../test/scanSteps';
+import {
+  createBarcode,
+  createScanRecord,
+  submitTypedLabel,
+  takeLabelPhoto,
+} from '../../../test/scanSteps';
 import { createEmail, fetchSignInCode, nodeHttpAdapter, testServerUrl } from '../../../test/server';
 import { enterText, openTab, pressButton } from '../../../test/userSteps';
 
@@ -79,6 +84,20 @@ describe('scanning', () => {
     await pressButton('Look up');
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('reopens the unconfirmed photo of a barcode instead of requesting another', async () => {
+    const barcode = createBarcode();
+    const app = await renderSignedInApp({
+      seed: (session) =>
+        createScanRecord(session, { barcode, source: 'ocr', incompleteCause: 'cropped' }),
+    });
+    await openTab('Scan');
+
+    await app.device.camera.scanBarcode(barcode);
+
+    expect(await screen.findByText('Yes, that’s all')).toBeOnTheScreen();
+    expect(listScans(app.session)).toHaveLength(1);
   });
 
   it('shows nothing of the previous product after Rescan', async () => {

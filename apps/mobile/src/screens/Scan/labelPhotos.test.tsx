@@ -3,7 +3,12 @@ import { listScans } from '@/stores/scans/scanRecords';
 import { createLabelPhotoUri } from '../../../test/photos';
 import { renderSignedInApp, type TestApp } from '../../../test/renderApp';
 import { dropResponse, respondWithError } from '../../../test/runtime/fakes/FakeNetwork';
-import { openLabelScanner, submitTypedLabel, takeLabelPhoto } from '../../../test/scanSteps';
+import {
+  createBarcode,
+  openLabelScanner,
+  submitTypedLabel,
+  takeLabelPhoto,
+} from '../../../test/scanSteps';
 import { openTab, pressButton, pressControl } from '../../../test/userSteps';
 
 const CLEAN_LABEL = 'Ingredients: rice flour, sugar, sunflower oil, salt.';
@@ -274,6 +279,31 @@ describe('free allowance', () => {
     await pressButton('Type the label for free');
 
     expect(await screen.findByText('Check this whole list')).toBeOnTheScreen();
+  });
+
+  it('offers the barcode mode after the paywall is closed', async () => {
+    await renderLabelScanner({ usedCallCount: 10 });
+    await pressButton('Take photo');
+    await pressButton('Close');
+
+    await pressControl('radio', 'Barcode');
+
+    expect(await screen.findByText('Point the camera at the barcode')).toBeOnTheScreen();
+  });
+
+  it('discards an unread photo once a barcode is scanned', async () => {
+    const app = await renderLabelScanner({ usedCallCount: 10 });
+    await pressButton('Take photo');
+    await pressButton('Close');
+    await pressControl('radio', 'Barcode');
+    await screen.findByText('Point the camera at the barcode');
+
+    await app.device.camera.scanBarcode(createBarcode());
+    await pressButton('Rescan');
+    await pressControl('radio', 'Label photo');
+
+    await screen.findByLabelText('Take photo');
+    expect(screen.queryByLabelText('Remove photo 1')).toBeNull();
   });
 
   it('does not read on the device when no call was left', async () => {

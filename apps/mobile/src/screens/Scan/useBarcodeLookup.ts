@@ -7,7 +7,7 @@ import { useSession } from '@/features/session/sessionContext';
 import { playHaptic } from '@/hooks/haptics';
 import { useAppNavigation } from '@/navigation/routes';
 import type { BarcodeEvent } from '@/services/camera';
-import { resolveBarcode } from '@/stores/scans/barcodeLookup';
+import { findOrCreateBarcodeScan } from '@/stores/scans/barcodeLookup';
 
 /** After a canceled or failed lookup, the barcode is still in view and would start it again. */
 const RETRY_COOLDOWN_MS = 3000;
@@ -25,17 +25,14 @@ export function useBarcodeLookup(onScanSaved: (scanId: string) => void): Barcode
   const { createSignal, cancelRequest } = useCancellation();
   const cooldownRef = useRef({ barcode: '', endsAt: 0 });
 
-  async function saveBarcodeScan(barcode: string): Promise<string> {
-    const fields = await resolveBarcode(session, barcode, createSignal());
-    return session.records.createRecord('scans', fields);
-  }
-
   const [lookUpBarcode, isPending] = useAsyncAction(async (barcode: string) => {
     playHaptic('impact');
-    const scanId = await saveBarcodeScan(barcode).catch((error: unknown) => {
-      cooldownRef.current = { barcode, endsAt: session.clock.getNowMs() + RETRY_COOLDOWN_MS };
-      throw error;
-    });
+    const scanId = await findOrCreateBarcodeScan(session, barcode, createSignal()).catch(
+      (error: unknown) => {
+        cooldownRef.current = { barcode, endsAt: session.clock.getNowMs() + RETRY_COOLDOWN_MS };
+        throw error;
+      },
+    );
     onScanSaved(scanId);
   });
 

@@ -23,12 +23,15 @@ export interface LabelCapture {
   photoKeys: string[];
   /** True if a new photo is added to `photoKeys` instead of being read at once. */
   isCollecting: boolean;
+  /** True if the user chose to collect photos, rather than having one left from a failed reading. */
+  isMultiPhoto: boolean;
   canAddPhoto: boolean;
   progress: ScanProgress | null;
   toggleCollecting: () => void;
   addPhoto: (getPhotoUri: () => Promise<string | null>) => Promise<void>;
   addLibraryPhoto: () => Promise<void>;
   removePhoto: (photoKey: string) => void;
+  clearDraft: () => void;
   readPhotos: () => Promise<void>;
   typeLabel: () => void;
 }
@@ -84,12 +87,14 @@ export function useLabelCapture({
   return {
     photoKeys: draft.photoKeys,
     isCollecting,
+    isMultiPhoto,
     canAddPhoto: !isAdding && !isReading && draft.photoKeys.length < MAX_LABEL_PHOTO_COUNT,
     progress,
     toggleCollecting: () => setIsMultiPhoto(!isMultiPhoto),
     addPhoto,
     addLibraryPhoto: () => addPhoto(() => photoPicker.pickPhoto('library')),
     removePhoto: (photoKey) => setDraft(createDraft(without(draft.photoKeys, photoKey))),
+    clearDraft,
     // A photo that is still being taken may hold the allergen advice.
     readPhotos: async () => (isAdding ? undefined : readDraft(draft)),
     typeLabel,

@@ -1,4 +1,4 @@
-import { createBarcodeScan, type ProductLookup } from '@platesift/domain/scans';
+import { createBarcodeScan, findUnfinishedScan, type ProductLookup } from '@platesift/domain/scans';
 import type { ProductScanFields } from '@platesift/domain/records';
 import { hasErrorCode } from '../../api/ApiError';
 import type { ApiClient } from '../../api/client';
@@ -30,4 +30,15 @@ export async function resolveBarcode(
   const lookup = await lookUpProduct(session.api, barcode, signal);
   const nowMs = session.clock.getNowMs();
   return createBarcodeScan({ barcode, lookup, scans: listScans(session), nowMs });
+}
+
+/** Resolves to the id of a new scan, or of an unfinished one that spares the user another photo. */
+export async function findOrCreateBarcodeScan(
+  session: Session,
+  barcode: string,
+  signal: AbortSignal,
+): Promise<string> {
+  const fields = await resolveBarcode(session, barcode, signal);
+  const unfinishedScan = findUnfinishedScan(fields, listScans(session));
+  return unfinishedScan?.id ?? session.records.createRecord('scans', fields);
 }
