@@ -39,7 +39,7 @@ export async function runSyncLoad({
     const body = (await response.json()) as SyncResponse & { code: string };
     if (response.ok) return body;
     errorCodes.push(body.code);
-    throw new Error(`POST /sync answered ${response.status} ${body.code}`);
+    throw new Error(`POST /sync returned status ${response.status} ${body.code}`);
   }
 
   async function runUser(token: string) {

@@ -4,7 +4,7 @@ import { enterText, pressButton, pressControl, scrollToText, waitForText } from 
 
 type Steps = Scenario['runSteps'];
 
-/** The answers of a user with coeliac disease and IBS, in the order of the steps. */
+/** The answers of a user with celiac disease and IBS, in the order of the steps. */
 const STEP_ANSWERS: [role: 'radio' | 'checkbox', name: string | RegExp][][] = [
   [
     ['radio', /Strictly gluten-free/],

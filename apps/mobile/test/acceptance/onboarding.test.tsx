@@ -10,7 +10,7 @@ import {
 import { renderSignedInApp } from '../renderApp';
 import { enterText, pressButton, pressControl } from '../userSteps';
 
-it('sets the app up for a user with newly diagnosed coeliac disease', async () => {
+it('completes onboarding for a user with newly diagnosed celiac disease', async () => {
   const app = await renderSignedInApp({ profile: null });
 
   await pressControl('radio', /Strictly gluten-free/);
@@ -35,7 +35,7 @@ it('sets the app up for a user with newly diagnosed coeliac disease', async () =
   });
 });
 
-it('sets the app up for a user with IBS', async () => {
+it('completes onboarding for a user with IBS', async () => {
   const app = await renderSignedInApp({ profile: null });
 
   await pressControl('radio', /No restriction/);
@@ -66,7 +66,7 @@ it('sets the app up for a user with IBS', async () => {
   });
 });
 
-it('sets the app up for a curious user who gives only the required answers', async () => {
+it('completes onboarding for a user who gives only the required answers', async () => {
   const app = await renderSignedInApp({ profile: null });
 
   await answerRequiredQuestions();

@@ -117,7 +117,7 @@ it('corrects updatedAt by the offset from the server clock', async () => {
   expect(device.getEntry(entryId)?.updatedAt).toBeLessThan(Date.now() + millisecondsInDay);
 });
 
-it('lets a deletion defeat a later edit', async () => {
+it('lets a deletion supersede a later edit', async () => {
   const { first, second, entryId } = await createDevicesWithEntry();
   await first.deleteEntry(entryId);
   await first.runSync();

@@ -8,7 +8,7 @@ interface TimeZone {
   getUtcOffsetMinutes(timeMs: number): number;
 }
 
-/** Uses the offset in force at `occurredAt`, which differs from today's across a clock change. */
+/** Uses the UTC offset at `occurredAt`, which a daylight saving transition may since have changed. */
 export function createEntryTime(occurredAt: number, timeZone: TimeZone): EntryTime {
   return { occurredAt, utcOffsetMinutes: timeZone.getUtcOffsetMinutes(occurredAt) };
 }
@@ -37,7 +37,7 @@ export function getWallClock({ occurredAt, utcOffsetMinutes }: EntryTime): Date 
 export function resolveWallClock(wallClock: Date, timeZone: TimeZone): number {
   const subtractOffsetAt = (timeMs: number): number =>
     wallClock.getTime() - timeZone.getUtcOffsetMinutes(timeMs) * millisecondsInMinute;
-  // The first result is wrong when a clock change lies between it and `wallClock`.
+  // The first result is wrong when a daylight saving transition lies between it and `wallClock`.
   return subtractOffsetAt(subtractOffsetAt(wallClock.getTime()));
 }
 

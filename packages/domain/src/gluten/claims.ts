@@ -61,21 +61,24 @@ export function hasDeniedClaim(text: string, item: Item, section: Section): bool
 /** Returns the words that describe the food at `index`, including a remark in brackets. */
 function getDescription(item: Item, index: number, section: Section): Token[] {
   const isSameFood = (token: Token): boolean => !hasAnyRole(token, ['conjunction', 'preposition']);
-  const before = item.tokens.slice(Math.max(index - MAX_CLAIM_DISTANCE, 0), index);
-  const after = takeWhile(item.tokens.slice(index + 1, index + 1 + MAX_CLAIM_DISTANCE), isSameFood);
+  const precedingTokens = item.tokens.slice(Math.max(index - MAX_CLAIM_DISTANCE, 0), index);
+  const followingTokens = takeWhile(
+    item.tokens.slice(index + 1, index + 1 + MAX_CLAIM_DISTANCE),
+    isSameFood,
+  );
   // In "flour gluten-free oats", which lacks a comma, the claim belongs to the oats.
-  const claimIndex = after.findIndex((token) => isClaimToken(token, section));
-  const precedesOtherFood = after.slice(claimIndex + 1).some(isFood);
+  const claimIndex = followingTokens.findIndex((token) => isClaimToken(token, section));
+  const precedesOtherFood = followingTokens.slice(claimIndex + 1).some(isFood);
 
   const remark = item.children[0];
   const hasRemark =
     remark !== undefined &&
-    index + after.length === item.tokens.length - 1 &&
+    index + followingTokens.length === item.tokens.length - 1 &&
     remark.tokens.length <= MAX_CLAIM_DISTANCE &&
     !hasOtherFood(remark, section);
   return [
-    ...takeRightWhile(before, isSameFood),
-    ...(precedesOtherFood ? [] : after),
+    ...takeRightWhile(precedingTokens, isSameFood),
+    ...(precedesOtherFood ? [] : followingTokens),
     ...(hasRemark ? remark.tokens : []),
   ];
 }
@@ -94,8 +97,8 @@ export function getIngredientClaim(
 
 /** True for "*gluten-free", which covers only the ingredients that have the same mark. */
 function isFootnote(text: string, item: Item): boolean {
-  const before = text.slice(Math.max(item.start - MAX_FOOTNOTE_MARK_LENGTH, 0), item.start);
-  return /[*†‡°]\s*$/.test(before) && text[item.end] !== '*';
+  const precedingText = text.slice(Math.max(item.start - MAX_FOOTNOTE_MARK_LENGTH, 0), item.start);
+  return /[*†‡°]\s*$/.test(precedingText) && text[item.end] !== '*';
 }
 
 /** True for "these sausages are gluten-free", but not for "this dish has a gluten-free sauce". */

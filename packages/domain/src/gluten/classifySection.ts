@@ -86,10 +86,10 @@ function createStatementRange(
   section: Section,
   terms: Classification[],
 ): ClassifiedRange {
-  const named: Classification[] = hasGlutenReference(section)
+  const explicitClassifications: Classification[] = hasGlutenReference(section)
     ? [...terms, { kind: 'source', grain: null }]
     : terms;
-  const classifications = named.map(
+  const classifications = explicitClassifications.map(
     section.kind === 'advisory' ? convertToAdvisory : convertToDeclaration,
   );
   if (warnsCeliacs(section)) classifications.push({ kind: 'gluten_warning', grain: null });

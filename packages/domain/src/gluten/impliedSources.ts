@@ -40,18 +40,18 @@ function findQualifiers(tokens: Token[], index: number): (Token | undefined)[] {
   const isQualifier = (token: Token): boolean =>
     token.text === tokens[index]?.text || !hasAnyRole(token, TRANSPARENT_ROLES);
 
-  const before = tokens.slice(Math.max(index - MAX_QUALIFIER_DISTANCE, 0), index);
-  const after = tokens
+  const precedingTokens = tokens.slice(Math.max(index - MAX_QUALIFIER_DISTANCE, 0), index);
+  const followingTokens = tokens
     .slice(index + 1, index + 1 + MAX_QUALIFIER_DISTANCE)
     .filter((token) => token.kind !== 'quantity' && !hasRole(token, 'modifier'));
-  const hasConnector = hasRole(after[0], 'connector');
+  const hasConnector = hasRole(followingTokens[0], 'connector');
   const sharesQualifierLastLanguage = languages.some(
-    (language) => !isQualifierFirst(language) && after[0]?.term?.languages.has(language),
+    (language) => !isQualifierFirst(language) && followingTokens[0]?.term?.languages.has(language),
   );
   return [
-    languages.some(isQualifierFirst) ? before.findLast(isQualifier) : undefined,
-    hasConnector ? after[1] : undefined,
-    sharesQualifierLastLanguage ? after[0] : undefined,
+    languages.some(isQualifierFirst) ? precedingTokens.findLast(isQualifier) : undefined,
+    hasConnector ? followingTokens[1] : undefined,
+    sharesQualifierLastLanguage ? followingTokens[0] : undefined,
   ];
 }
 
@@ -84,7 +84,7 @@ function isLastFood({ tokens }: Item, index: number): boolean {
 }
 
 /** True if the sub-list gives the food's composition, unlike "biscuit (contains milk, soya)". */
-function hasDecidingSubList(item: Item, index: number): boolean {
+function hasCompositionSubList(item: Item, index: number): boolean {
   const token = item.tokens[index];
   const children = getMainChildren(item);
   if (hasRole(token, 'unspecifiedSource')) {
@@ -116,7 +116,7 @@ function namesFlavoring({ tokens }: Item, index: number): boolean {
 /** Classifies a food such as flour, biscuit or soy sauce, which names no grain itself. */
 export function classifyImpliedSource(item: Item, index: number): Classification | null {
   const token = item.tokens[index];
-  if (hasDecidingSubList(item, index)) return null;
+  if (hasCompositionSubList(item, index)) return null;
   if (hasRole(token, 'unspecifiedSource')) return UNSPECIFIED_SOURCE;
 
   if (hasAnyRole(token, ['milledProduct', 'genericCereal'])) {

@@ -37,8 +37,8 @@ export function assessScan(scan: ScanInput, settings: DietSettings): LabelAssess
   // The user's settings or claim may lift a shared warning that the text explains. Any other comes
   // from a different report, or from the server's rules, which can be newer than the phone's.
   const defaultOutcome = assessLabelText(ingredientsText, { source }).outcome;
-  const isDisputed = hasConflict && isReassuring(assessment.outcome);
-  if (!isDisputed && getSeverityRank(defaultOutcome) >= sharedRank) return assessment;
+  const isContradicted = hasConflict && isReassuring(assessment.outcome);
+  if (!isContradicted && getSeverityRank(defaultOutcome) >= sharedRank) return assessment;
   return { ...assessment, outcome: sharedVerdict, verdict: sharedVerdict };
 }
 

@@ -17,25 +17,28 @@ const MAX_LEAD_IN_TOKEN_COUNT = 12;
 /** "Contains 2% or less of" and "contains one or more of" continue an ingredient list. */
 const AMOUNT_WORDS = new Set(['less', 'one', 'two', 'not', 'moins', 'menos']);
 
-/** Returns the brackets that have a partner. Photos and typing often lose one of a pair. */
+/** Returns the balanced brackets. Photos and typing often lose one of a pair. */
 export function findPairedBrackets(tokens: Token[]): Set<Token> {
   const pairedBrackets = new Set<Token>();
   const openBrackets: Token[] = [];
   for (const token of tokens) {
     if (token.kind === 'open') openBrackets.push(token);
-    const partner = token.kind === 'close' ? openBrackets.pop() : undefined;
-    if (partner) pairedBrackets.add(partner).add(token);
+    const openingBracket = token.kind === 'close' ? openBrackets.pop() : undefined;
+    if (openingBracket) pairedBrackets.add(openingBracket).add(token);
   }
   return pairedBrackets;
 }
 
 /** Without a colon, "ingredients" is a heading only at the start of a sentence or before a food. */
 function isHeading(tokens: Token[], index: number, clause: Clause): boolean {
-  const following = tokens.slice(index + 1, index + 1 + LOOKAHEAD_TOKEN_COUNT);
-  if (following[0]?.kind === 'colon') return true;
+  const followingTokens = tokens.slice(index + 1, index + 1 + LOOKAHEAD_TOKEN_COUNT);
+  if (followingTokens[0]?.kind === 'colon') return true;
   if (clause.cue === 'advisory' || clause.cue === 'declaration') return false;
-  if (following.some(isProse)) return false;
-  return clause.tokens.length === 0 || (following[0]?.kind !== 'stop' && following.some(isFood));
+  if (followingTokens.some(isProse)) return false;
+  return (
+    clause.tokens.length === 0 ||
+    (followingTokens[0]?.kind !== 'stop' && followingTokens.some(isFood))
+  );
 }
 
 /** True for the "trace" of the nutrition rows "Fat trace trace" and "Fibre trace 0.1 g". */

@@ -29,9 +29,13 @@ function splitMembers(tokens: Token[]): Token[][] {
 
 /** True for "wheat" and "de blé", but not for "wheat flour", "wheat 20%" or "made with wheat". */
 function isAllergenName(member: Token[]): boolean {
-  const [name, next, ...rest] = hasRole(member[0], 'connector') ? member.slice(1) : member;
+  const [name, next, ...remainingTokens] = hasRole(member[0], 'connector')
+    ? member.slice(1)
+    : member;
   // Prose after the name is the next statement, on a packet that omits its full stops.
-  return isNegatable(name) && (next === undefined || (isProse(next) && !rest.some(isFood)));
+  return (
+    isNegatable(name) && (next === undefined || (isProse(next) && !remainingTokens.some(isFood)))
+  );
 }
 
 function isOtherShortName(member: Token[]): boolean {

@@ -44,7 +44,7 @@ interface ClauseContext {
   followsHeading: boolean;
   followsList: boolean;
   /** True after an advisory, and before one that continues the same sentence. */
-  isBesideAdvisory: boolean;
+  isAdjacentToAdvisory: boolean;
   isInNutritionTable: boolean;
 }
 
@@ -66,8 +66,8 @@ export function getKnownWordShare(tokens: Token[]): number {
 }
 
 function isFollowedByWeight(tokens: Token[], index: number): boolean {
-  const following = tokens.slice(index + 1, index + 1 + MAX_WEIGHT_TOKEN_COUNT);
-  return /^(: )?\d[\d ]*m?g\b/.test(following.map((token) => token.text).join(' '));
+  const followingTokens = tokens.slice(index + 1, index + 1 + MAX_WEIGHT_TOKEN_COUNT);
+  return /^(: )?\d[\d ]*m?g\b/.test(followingTokens.map((token) => token.text).join(' '));
 }
 
 function hasOnlyNutrientAmounts(tokens: Token[]): boolean {
@@ -120,7 +120,8 @@ function isAllergenRemark(clause: Clause, context: ClauseContext): boolean {
     foods.some((food) => hasAnyRole(food, GRAIN_ROLES)) &&
     foods.every((food) => hasAnyRole(food, DECLARED_ROLES)) &&
     !tokens.some((token) => hasRole(token, 'inclusion') || token.kind === 'quantity') &&
-    (context.isBesideAdvisory || tokens.some((token) => isProse(token) || hasRole(token, 'denial')))
+    (context.isAdjacentToAdvisory ||
+      tokens.some((token) => isProse(token) || hasRole(token, 'denial')))
   );
 }
 
@@ -170,12 +171,13 @@ export function parseSections(text: string): Section[] {
     if (cue === 'nutrition' || cue === 'heading') isInNutritionTable = cue === 'nutrition';
     const followsHeading = clauses[index - 1]?.cue === 'heading';
     const negatedTokens = findNegatedTokens(tokens, cue === 'advisory' || cue === 'declaration');
-    const isBesideAdvisory = followsAdvisory || continuesIntoAdvisory(clause, clauses[index + 1]);
+    const isAdjacentToAdvisory =
+      followsAdvisory || continuesIntoAdvisory(clause, clauses[index + 1]);
     const context = {
       negatedTokens,
       followsHeading,
       followsList,
-      isBesideAdvisory,
+      isAdjacentToAdvisory,
       isInNutritionTable,
     };
     const kind = classifyClause(clause, context);

@@ -20,27 +20,27 @@ const INHERITED_ROLES: Role[] = [
 ];
 
 const INFLECTIONS = [
-  { ending: 's', baseEndings: [''], languages: ['en', 'fr', 'es', 'de', 'nl'] },
-  { ending: 'es', baseEndings: [''], languages: ['en', 'fr', 'es', 'de'] },
-  { ending: 'ies', baseEndings: ['y'], languages: ['en'] },
-  { ending: 'x', baseEndings: [''], languages: ['fr'] },
-  { ending: 'e', baseEndings: [''], languages: ['fr', 'de', 'nl'] },
-  { ending: 'n', baseEndings: [''], languages: ['de', 'nl'] },
-  { ending: 'en', baseEndings: [''], languages: ['de', 'nl'] },
-  { ending: 'er', baseEndings: [''], languages: ['de'] },
-  { ending: 'em', baseEndings: [''], languages: ['de'] },
-  { ending: 'a', baseEndings: ['o'], languages: ['es', 'it'] },
-  { ending: 'as', baseEndings: ['o'], languages: ['es'] },
-  { ending: 'i', baseEndings: ['o', 'e'], languages: ['it'] },
-  { ending: 'e', baseEndings: ['a', 'o'], languages: ['it'] },
+  { suffix: 's', baseSuffixes: [''], languages: ['en', 'fr', 'es', 'de', 'nl'] },
+  { suffix: 'es', baseSuffixes: [''], languages: ['en', 'fr', 'es', 'de'] },
+  { suffix: 'ies', baseSuffixes: ['y'], languages: ['en'] },
+  { suffix: 'x', baseSuffixes: [''], languages: ['fr'] },
+  { suffix: 'e', baseSuffixes: [''], languages: ['fr', 'de', 'nl'] },
+  { suffix: 'n', baseSuffixes: [''], languages: ['de', 'nl'] },
+  { suffix: 'en', baseSuffixes: [''], languages: ['de', 'nl'] },
+  { suffix: 'er', baseSuffixes: [''], languages: ['de'] },
+  { suffix: 'em', baseSuffixes: [''], languages: ['de'] },
+  { suffix: 'a', baseSuffixes: ['o'], languages: ['es', 'it'] },
+  { suffix: 'as', baseSuffixes: ['o'], languages: ['es'] },
+  { suffix: 'i', baseSuffixes: ['o', 'e'], languages: ['it'] },
+  { suffix: 'e', baseSuffixes: ['a', 'o'], languages: ['it'] },
 ] as const;
 
 function findInflectedTerm(word: string): Term | undefined {
   const { terms } = getTermIndex();
-  for (const { ending, baseEndings, languages } of INFLECTIONS) {
-    if (!word.endsWith(ending) || word.length - ending.length < MIN_STEM_LENGTH) continue;
-    for (const baseEnding of baseEndings) {
-      const term = terms.get(word.slice(0, -ending.length) + baseEnding);
+  for (const { suffix, baseSuffixes, languages } of INFLECTIONS) {
+    if (!word.endsWith(suffix) || word.length - suffix.length < MIN_STEM_LENGTH) continue;
+    for (const baseSuffix of baseSuffixes) {
+      const term = terms.get(word.slice(0, -suffix.length) + baseSuffix);
       if (term && languages.some((language) => term.languages.has(language))) return term;
     }
   }

@@ -59,8 +59,12 @@ function joinSpacedLetters(text: string, words: WordToken[]): WordToken[] {
   });
   return runs.flatMap((run) => {
     if (run.length < MIN_SPACED_LETTER_COUNT) return run;
-    const joined = run.reduce((word, { text, end }) => ({ ...word, text: word.text + text, end }));
-    return splitCompound(joined.text).some(findWordTerm) ? joined : run;
+    const joinedWord = run.reduce((word, { text, end }) => ({
+      ...word,
+      text: word.text + text,
+      end,
+    }));
+    return splitCompound(joinedWord.text).some(findWordTerm) ? joinedWord : run;
   });
 }
 

@@ -19,7 +19,7 @@ export interface ProductSubmission {
 interface ProductRecordInput {
   barcode: string;
   submissions: ProductSubmission[];
-  /** The account that asks. Its own submission needs no second account. */
+  /** The requesting account. Its own submission needs no second account. */
   viewerId: string | null;
   nowMs: number;
 }

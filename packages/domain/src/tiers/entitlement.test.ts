@@ -17,14 +17,14 @@ const premium: Entitlement = {
 };
 
 describe('resolveEntitlement', () => {
-  it('keeps the cached allowance before quotaResetsAt', () => {
+  it('keeps the cached quota before quotaResetsAt', () => {
     expect(resolveEntitlement(exhausted, quotaResetsAt - 1)).toEqual(exhausted);
   });
 
   it.each([
     ['2027-02-01T00:00Z', '2027-03-01T00:00Z'],
     ['2027-04-15T09:00Z', '2027-05-01T00:00Z'],
-  ])('restores the allowance at %s, until %s', (now, expectedResetTime) => {
+  ])('restores the quota at %s, until %s', (now, expectedResetTime) => {
     expect(resolveEntitlement(exhausted, Date.parse(now))).toMatchObject({
       remainingCallCount: 10,
       quotaResetsAt: Date.parse(expectedResetTime),

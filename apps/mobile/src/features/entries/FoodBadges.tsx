@@ -16,7 +16,7 @@ const ANALYSIS_STATUSES: Record<Exclude<AnalysisState, 'done'>, StatusLabelProps
   failed: { label: 'Analysis failed', icon: 'alert-circle-outline' },
 };
 
-/** The gluten risk of a meal or drink, its unfinished analysis and any avoid-list match. */
+/** The gluten risk of a meal or drink, its unfinished analysis and any excluded ingredient. */
 export function FoodBadges({ entry }: { entry: LocalEntry }): ReactNode {
   const profile = useProfile();
   const analysis = useRecord('analyses', entry.id);

@@ -13,7 +13,7 @@ interface IngredientChipProps {
   onRemove: () => void;
 }
 
-/** A gluten risk takes precedence over a match with the avoid list. */
+/** A gluten risk takes precedence over a match with `excludedIngredients`. */
 export function IngredientChip({ ingredient, onRemove }: IngredientChipProps): ReactNode {
   const profile = useProfile();
   const { glutenRisk } = assessMealIngredients([ingredient], profile);

@@ -32,7 +32,7 @@ describe('form', () => {
     expect(getMealField()).toHaveDisplayValue('a'.repeat(2005));
   });
 
-  it('refuses a time in the future and keeps the text', async () => {
+  it('rejects a time in the future and keeps the text', async () => {
     await renderSignedInApp();
     await enterMeal('rice');
 

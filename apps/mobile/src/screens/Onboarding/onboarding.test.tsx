@@ -24,7 +24,7 @@ it('asks for the diet type before continuing', async () => {
   expect(screen.getByLabelText('Step 1 of 7')).toBeOnTheScreen();
 });
 
-it('does not ask about coeliac testing twice', async () => {
+it('does not ask about celiac testing twice', async () => {
   await pressControl('radio', /Cutting down/);
   await continueToSteps('Do you eat gluten-free oats?', 'Do you have IBS?');
 

@@ -110,7 +110,7 @@ describe('NativeMapView', () => {
     id: 'v1',
     lat: 51.5,
     lon: 0,
-    icon: 'coffee',
+    icon: 'coffee-outline',
     tone: 'primary',
     isProminent: true,
     accessibilityLabel: 'Green Loaf',

@@ -55,7 +55,7 @@ async function readRequestedEntry(
   if (!isAnalyzable(entry)) {
     throw new ApiError(
       'invalid_request',
-      `Entry ${entryId} is no meal or drink with text or photo`,
+      `Entry ${entryId} must have type "meal" or "drink", and text or a photoKey`,
     );
   }
   return entry;

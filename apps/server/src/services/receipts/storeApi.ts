@@ -16,7 +16,9 @@ export async function sendStoreRequest(url: string, init: RequestInit): Promise<
 
 export function assertSuccess({ status }: StoreResponse): void {
   if (status < 300) return;
-  throw Object.assign(new Error(`The store answered ${status}`), { code: `HTTP_${status}` });
+  throw Object.assign(new Error(`The store API returned status ${status}`), {
+    code: `HTTP_${status}`,
+  });
 }
 
 export function parseStoreResponse(response: StoreResponse): unknown {

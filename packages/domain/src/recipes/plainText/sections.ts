@@ -64,7 +64,7 @@ function selectSection(
     const isIntroduction =
       !currentHeading && sections.ingredients.length + sections.steps.length === 0;
     if (!isIntroduction) return 'steps';
-    // The notes are not checked for gluten, so a line in doubt becomes an ingredient.
+    // The notes are not checked for gluten, so an ambiguous line becomes an ingredient.
     return /[.!]$/.test(line.text) ? 'notes' : 'ingredients';
   }
   return sections.steps.length === 0 || hasQuantity(line) ? 'ingredients' : 'steps';

@@ -23,7 +23,7 @@ const MISSING_FACTOR = 2;
 const PERISHABLE_FACTOR = 2.25;
 const PERISHABLE_CATEGORIES: FoodCategory[] = ['meat', 'curedMeat', 'fish', 'shellfish'];
 const WEAK_BASE_PENALTY = 3;
-/** Any missing ingredient means a trip to a shop. */
+/** Subtracted once if any ingredient is missing. */
 const SHOPPING_PENALTY = 1;
 const COVERAGE_BONUS = 7;
 const IBS_TRIGGER_FACTOR = 1.25;

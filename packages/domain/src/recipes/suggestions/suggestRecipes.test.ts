@@ -178,7 +178,7 @@ describe('suggestRecipes with generated pantries', () => {
       .map((suggestion) => ({ ...suggestion, pantryItems })),
   );
 
-  it('marks only pantry items and staples as had', () => {
+  it('sets have only for pantry items and staples', () => {
     const unownedIngredients = results.flatMap(({ recipe, stapleIndexes, pantryItems }) =>
       recipe.ingredients.filter(
         ({ have, foodId }, index) =>
