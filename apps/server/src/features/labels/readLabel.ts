@@ -7,8 +7,8 @@ import { type PhotoReading, readLabelPhoto } from './readLabelPhoto';
 /** Reads the photos of one label as one text, and assesses it with the default diet settings. */
 export async function readLabel(ocrPool: OcrPool, photos: Buffer[]): Promise<ReadLabelResponse> {
   const readings: PhotoReading[] = [];
-  await ocrPool.runJob(async (recognizeLines) => {
-    for (const photo of photos) readings.push(await readLabelPhoto(recognizeLines, photo));
+  await ocrPool.runJob(async (engine) => {
+    for (const photo of photos) readings.push(await readLabelPhoto(engine, photo));
   });
   const { text, uncertainRanges, incompleteCause } = combineReadings(readings);
   const assessment = assessLabelText(text, { source: 'ocr', incompleteCause });

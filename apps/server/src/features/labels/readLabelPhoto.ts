@@ -1,14 +1,19 @@
 import type { GlutenFlag } from '@platesift/domain/gluten';
+import type { OcrEngine } from '../../services/ocr/ocrPool';
 import type { RecognizeLines } from '../../services/ocr/types';
 import { assessCompleteness, type Completeness } from './completeness/assessCompleteness';
-import { decodePhoto } from './imaging/grayImage';
 import { createPageText } from './layout/pageText';
 import { arrangeRows, getText } from './layout/rows';
 import type { LineReading } from './recognition/lineReadings';
 import { findUprightPage, type SampledPage } from './recognition/orientation';
-import { readAllLines, readWholePage, rereadDoubtfulLines } from './recognition/passes';
+import {
+  readAllLines,
+  readOverlookedPrint,
+  readWholePage,
+  rereadDoubtfulLines,
+} from './recognition/passes';
 import { correctSpelling } from './recognition/spelling';
-import { appendMissedFindings, findTermFlags } from './transcript/missedFindings';
+import { appendMissedFindings, findTermFlags, isHalfReadClaim } from './transcript/missedFindings';
 import { transcribePage } from './transcript/transcribePage';
 import { createTranscript, type Transcript } from './transcript/transcripts';
 
@@ -16,6 +21,20 @@ export interface PhotoReading extends Transcript, Completeness {}
 
 function isExactTerm({ kind }: GlutenFlag): boolean {
   return kind !== 'misreading';
+}
+
+function isCertainTerm(flag: GlutenFlag): boolean {
+  return isExactTerm(flag) && !isHalfReadClaim(flag);
+}
+
+/** True if the reading would reassure, or if only unread print may be what prevents that. */
+function needsOverlookedPrint(
+  { incompleteCause, isStatementPanel }: Completeness,
+  flags: GlutenFlag[],
+): boolean {
+  // A user's settings can lift a warning about oats.
+  if (flags.some((flag) => isCertainTerm(flag) && flag.grain !== 'oats')) return false;
+  return incompleteCause === null || incompleteCause === 'low_confidence' || isStatementPanel;
 }
 
 function findLineFlags(readings: LineReading[]): GlutenFlag[] {
@@ -43,12 +62,10 @@ async function readPageLines(
   };
 }
 
-/** Reads one photo in up to three passes. A later pass runs only if it could change the verdict. */
-export async function readLabelPhoto(
-  recognizeLines: RecognizeLines,
-  photo: Buffer,
-): Promise<PhotoReading> {
-  const sampledPage = await findUprightPage(recognizeLines, await decodePhoto(photo));
+/** Reads one photo in up to four passes. A later pass runs only if it could change the verdict. */
+export async function readLabelPhoto(engine: OcrEngine, photo: Buffer): Promise<PhotoReading> {
+  const { recognizeLines } = engine;
+  const sampledPage = await findUprightPage(engine, photo);
   const { page } = sampledPage;
   const { readings, flags } = await readPageLines(recognizeLines, sampledPage);
   const pageText = createPageText(arrangeRows(readings.map(correctSpelling)));
@@ -57,6 +74,11 @@ export async function readLabelPhoto(
   const hasExactTerm = flags.some(isExactTerm);
   if (completeness.incompleteCause !== null && !hasExactTerm) {
     flags.push(...findTermFlags(await readWholePage(recognizeLines, page, readings)));
+  }
+  if (needsOverlookedPrint(completeness, flags)) {
+    const lineGroups = await readOverlookedPrint(engine, photo, page, readings);
+    const overlookedFlags = lineGroups.flatMap(findLineFlags);
+    flags.push(...overlookedFlags.filter(isCertainTerm));
   }
 
   // Noise that is read as text sometimes resembles a food, so only exact gluten terms are kept.

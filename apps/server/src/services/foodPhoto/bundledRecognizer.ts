@@ -17,7 +17,7 @@ export function createBundledRecognizer(ocrPool: OcrPool): BundledRecognizer {
   return {
     async recognizeFoods(jpeg, scene) {
       const [foodIds, packageFoods] = await Promise.all([
-        classifierPool.classifyPhoto({ jpeg, scene }),
+        classifierPool.runTask('classifyPhoto', { jpeg, scene }),
         readPackageFoods(ocrPool, jpeg),
       ]);
       const classifiedFoods = foodIds.flatMap((foodId) => getFood(foodId) ?? []);

@@ -16,25 +16,28 @@ function createPool(limits) {
 
 it('refuses a photo beyond maxQueueLength and completes the admitted ones', async () => {
   const pool = createPool({ maxQueueLength: 1 });
-  const admittedResults = [pool.classifyPhoto(request), pool.classifyPhoto(request)];
+  const admittedResults = [
+    pool.runTask('classifyPhoto', request),
+    pool.runTask('classifyPhoto', request),
+  ];
 
-  await expect(pool.classifyPhoto(request)).rejects.toMatchObject(UNAVAILABLE_ERROR);
+  await expect(pool.runTask('classifyPhoto', request)).rejects.toMatchObject(UNAVAILABLE_ERROR);
   expect(await Promise.all(admittedResults)).toEqual([[], []]);
 });
 
 it('kills a process that exceeds timeoutMs', async () => {
   const pool = createPool({ timeoutMs: 100 });
 
-  await expect(pool.classifyPhoto(request)).rejects.toMatchObject(UNAVAILABLE_ERROR);
+  await expect(pool.runTask('classifyPhoto', request)).rejects.toMatchObject(UNAVAILABLE_ERROR);
   expect(getClassifierProcess().signalCode).toBe('SIGKILL');
 });
 
 it('fails only the photo in progress when the process crashes', async () => {
   const pool = createPool();
-  await pool.classifyPhoto(request);
+  await pool.runTask('classifyPhoto', request);
   process.kill(getClassifierProcess().pid, 'SIGSTOP');
-  const interruptedResult = pool.classifyPhoto(request);
-  const queuedResult = pool.classifyPhoto(request);
+  const interruptedResult = pool.runTask('classifyPhoto', request);
+  const queuedResult = pool.runTask('classifyPhoto', request);
 
   setTimeout(() => getClassifierProcess().kill('SIGKILL'));
 
@@ -44,16 +47,16 @@ it('fails only the photo in progress when the process crashes', async () => {
 
 it('replaces a process that crashed while idle', async () => {
   const pool = createPool();
-  await pool.classifyPhoto(request);
+  await pool.runTask('classifyPhoto', request);
 
   process.kill(getClassifierProcess().pid, 'SIGKILL');
   await once(getClassifierProcess(), 'exit');
 
-  expect(await pool.classifyPhoto(request)).toEqual([]);
+  expect(await pool.runTask('classifyPhoto', request)).toEqual([]);
 });
 
 it('lets the process exit when the channel to its parent closes', async () => {
-  await createPool().classifyPhoto(request);
+  await createPool().runTask('classifyPhoto', request);
 
   getClassifierProcess().disconnect();
 

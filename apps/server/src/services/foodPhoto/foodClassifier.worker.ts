@@ -1,11 +1,15 @@
-// The entry of the classifier process. Only the IPC channel keeps it alive, so it ends with its
-// parent. An error ends it too, because a failure inside WebAssembly can leave the heap corrupt.
+import sharp from 'sharp';
+import { serveTasks } from '../processPool';
 import { loadEfficientNet } from './classifier/efficientNet';
 import { type ClassificationRequest, classifyPhoto } from './classifier/photoClassification';
 
 const modelPromise = loadEfficientNet();
+const tasks = {
+  classifyPhoto: async (request: ClassificationRequest): Promise<string[]> =>
+    classifyPhoto(await modelPromise, request),
+};
 
-process.on('message', async (request: ClassificationRequest) => {
-  const foodIds = await classifyPhoto(await modelPromise, request);
-  if (process.connected) process.send?.(foodIds);
-});
+export type ClassifierTasks = typeof tasks;
+
+sharp.cache(false);
+serveTasks(tasks);

@@ -31,7 +31,7 @@ export function findProductFood({ words }: OcrLine): Food | undefined {
 /** Returns the foods that the packages in `jpeg` name in English. */
 export async function readPackageFoods(ocrPool: OcrPool, jpeg: Buffer): Promise<Food[]> {
   try {
-    const lines = await ocrPool.runJob(async (recognizeLines) => {
+    const lines = await ocrPool.runJob(async ({ recognizeLines }) => {
       const image = await sharp(jpeg)
         .resize(MAX_SIDE_PIXELS, MAX_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
         .grayscale()

@@ -12,7 +12,7 @@ async function startPool(limits: Partial<OcrLimits> = {}) {
   const [[thread]] = await Promise.all([once(process, 'worker'), pool.warmUp()]);
 
   async function readWords(image: Buffer) {
-    const lines = await pool.runJob((recognizeLines) =>
+    const lines = await pool.runJob(({ recognizeLines }) =>
       recognizeLines(image, { language: 'en', layout: 'block' }),
     );
     return lines.flatMap(({ words }) => words.map(({ text }) => text));

@@ -2,10 +2,11 @@ import { assessLabelText } from '@platesift/domain/gluten';
 import type { IncompleteCause } from '@platesift/domain/records';
 import { tokenizeWords } from '@platesift/domain/text';
 import { groupBy } from 'es-toolkit';
-import type { Page } from '../imaging/page';
+import { getWidth } from '../../../services/ocr/imaging/geometry';
+import type { Page } from '../../../services/ocr/imaging/page';
 import type { PageText } from '../layout/pageText';
 import { getWords, type LineReading } from '../recognition/lineReadings';
-import { isLegible, isText } from '../recognition/words';
+import { isLegible, isText, joinWords } from '../recognition/words';
 import { checkPassages, checkSeparateStatements, type Surroundings } from './passageChecks';
 import { findListPassages, findStatementPassages, type Passage } from './passages';
 
@@ -17,6 +18,22 @@ export interface Completeness {
 }
 
 const MIN_PRINTED_LINE_GLYPH_COUNT = 8;
+/** In text heights. The letters of a blurred line merge into few glyphs. */
+const MIN_PRINTED_LINE_LENGTH = 8;
+/** Characters per text height of a line's length. Print has about 1.5. */
+const MIN_CHARACTER_DENSITY = 0.6;
+
+function isPrintedLine(line: LineReading): boolean {
+  return (
+    line.glyphs.length >= MIN_PRINTED_LINE_GLYPH_COUNT ||
+    getWidth(line) >= line.textHeight * MIN_PRINTED_LINE_LENGTH
+  );
+}
+
+function isUnread(line: LineReading): boolean {
+  const characterDensity = (joinWords(line.words).length * line.textHeight) / getWidth(line);
+  return !isText(line.words) || characterDensity < MIN_CHARACTER_DENSITY;
+}
 
 function explainMissingList(
   { text, rows }: PageText,
@@ -39,10 +56,8 @@ export function assessCompleteness(
   readings: LineReading[],
   pageText: PageText,
 ): Completeness {
-  const printedLines = readings.filter(
-    ({ glyphs }) => glyphs.length >= MIN_PRINTED_LINE_GLYPH_COUNT,
-  );
-  const surroundings = { page, unreadLines: printedLines.filter(({ words }) => !isText(words)) };
+  const printedLines = readings.filter(isPrintedLine);
+  const surroundings = { page, unreadLines: printedLines.filter(isUnread) };
 
   const lists = findListPassages(pageText);
   const statements = findStatementPassages(pageText);

@@ -1,6 +1,11 @@
 import { compact, median, windowed } from 'es-toolkit';
-import { getCenterX, getCoveringInterval, getWidth, type Interval } from '../imaging/geometry';
-import type { GrayImage } from '../imaging/grayImage';
+import {
+  getCenterX,
+  getCoveringInterval,
+  getWidth,
+  type Interval,
+} from '../../../services/ocr/imaging/geometry';
+import type { GrayImage } from '../../../services/ocr/imaging/grayImage';
 import { getPitch, MAX_ROW_PITCH, MIN_ROW_PITCH, type Row } from '../layout/rows';
 import { joinWords } from '../recognition/words';
 import { findGlare, getGlareLevel, type GlareSearch } from './glare';

@@ -1,8 +1,12 @@
 import { medianBy } from 'es-toolkit';
-import { getWidth, intersectIntervals, type Interval } from '../imaging/geometry';
-import { type GrayImage, samplePixel } from '../imaging/grayImage';
-import { getValueAt } from '../imaging/polyline';
-import { measureLevels } from '../imaging/textBands';
+import {
+  getWidth,
+  intersectIntervals,
+  type Interval,
+} from '../../../services/ocr/imaging/geometry';
+import { type GrayImage, samplePixel } from '../../../services/ocr/imaging/grayImage';
+import { getValueAt } from '../../../services/ocr/imaging/polyline';
+import { measureLevels } from '../../../services/ocr/imaging/textBands';
 import type { Row } from '../layout/rows';
 import { getCharacterWidth, getMinGapWidth } from './typography';
 

@@ -1,7 +1,7 @@
 import type { IncompleteCause } from '@platesift/domain/records';
-import { getCoveringInterval } from '../imaging/geometry';
-import type { Page } from '../imaging/page';
-import { areCollinear } from '../imaging/textBands';
+import { getCoveringInterval } from '../../../services/ocr/imaging/geometry';
+import type { Page } from '../../../services/ocr/imaging/page';
+import { areCollinear } from '../../../services/ocr/imaging/textBands';
 import { getPitch, MAX_ROW_PITCH, MIN_ROW_PITCH, overlapsHorizontally } from '../layout/rows';
 import { getWords, type LineReading } from '../recognition/lineReadings';
 import { getMeanConfidence, isDoubtfulWord, isLegible, joinWords } from '../recognition/words';
@@ -94,20 +94,38 @@ function hasLowConfidence({ rows }: Evidence): boolean {
   );
 }
 
+function haveSimilarSize(row: LineReading, line: LineReading): boolean {
+  return Math.abs(line.textHeight / row.textHeight - 1) < MAX_SIZE_DIFFERENCE;
+}
+
 /** Print of the list's size, inside the list or just below it, could be an allergen statement. */
 function hasUnreadLine({ rows, unreadLines }: Evidence): boolean {
   return unreadLines.some((line) =>
     rows.some((row) => {
       const pitch = getPitch(row, line);
-      const hasSimilarSize = Math.abs(line.textHeight / row.textHeight - 1) < MAX_SIZE_DIFFERENCE;
       return (
-        hasSimilarSize &&
+        haveSimilarSize(row, line) &&
         overlapsHorizontally(row, line) &&
         pitch > MIN_ROW_PITCH &&
         pitch <= MAX_ROW_PITCH
       );
     }),
   );
+}
+
+/** A statement at the list's left margin can also be smaller, or lower down, as below a table. */
+function hasUnreadAlignedLine({ rows, unreadLines }: Evidence): boolean {
+  const lastRow = rows.at(-1);
+  if (!lastRow) return false;
+  return unreadLines.some((line) => {
+    const pitch = getPitch(lastRow, line);
+    return (
+      line.polarity === lastRow.polarity &&
+      Math.abs(line.left - lastRow.left) < lastRow.textHeight &&
+      pitch > MIN_ROW_PITCH &&
+      (pitch <= MAX_ROW_PITCH || haveSimilarSize(lastRow, line))
+    );
+  });
 }
 
 function hasSkippedLine({ unreadLines }: Evidence): boolean {
@@ -137,6 +155,7 @@ const CHECKS: Check[] = [
   ['gap', isSplitVertically],
   ['low_confidence', hasLowConfidence],
   ['low_confidence', hasUnreadLine],
+  ['low_confidence', hasUnreadAlignedLine],
   ['low_confidence', hasSkippedLine],
 ];
 

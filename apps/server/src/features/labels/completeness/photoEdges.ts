@@ -1,8 +1,8 @@
 import { range, windowed } from 'es-toolkit';
-import { getCenterX, type Interval } from '../imaging/geometry';
-import { samplePixel } from '../imaging/grayImage';
-import type { Page } from '../imaging/page';
-import { getValueAt } from '../imaging/polyline';
+import { getCenterX, type Interval } from '../../../services/ocr/imaging/geometry';
+import { samplePixel } from '../../../services/ocr/imaging/grayImage';
+import { containsPoint, type Page } from '../../../services/ocr/imaging/page';
+import { getValueAt } from '../../../services/ocr/imaging/polyline';
 import type { Row } from '../layout/rows';
 import { getCharacterWidth, getPrintedInterval } from './typography';
 
@@ -25,13 +25,13 @@ export function isNearSide(
 ): boolean {
   const margin = getCharacterWidth(row) * characterCount;
   const x = getPrintedInterval(row)[side] + (side === 'left' ? -margin : margin);
-  return !page.containsPoint(x, getY(row, x, -0.5));
+  return !containsPoint(page, x, getY(row, x, -0.5));
 }
 
 /** True if the photo extends `depth` text heights below the baseline, or above it if negative. */
 export function isVisibleAtDepth(page: Page, row: Row, depth: number): boolean {
   return [row.left + 1, getCenterX(row), row.right - 1].every((x) =>
-    page.containsPoint(x, getY(row, x, depth)),
+    containsPoint(page, x, getY(row, x, depth)),
   );
 }
 
@@ -40,7 +40,7 @@ export function hasPrintBelow(page: Page, row: Row, column: Interval): boolean {
   const step = Math.ceil(row.textHeight / 8);
   return NEXT_ROW_DEPTHS.some((depth) => {
     const levels = range(Math.ceil(column.left), column.right, step)
-      .filter((x) => page.containsPoint(x, getY(row, x, depth)))
+      .filter((x) => containsPoint(page, x, getY(row, x, depth)))
       .map((x) => samplePixel(page.image, x, getY(row, x, depth)));
     const strokes = windowed(levels, 2).filter(
       ([level = 0, nextLevel = 0]) => nextLevel - level > row.contrast * STROKE_CONTRAST_RATIO,

@@ -1,4 +1,8 @@
-import { getCoveringInterval, getWidth, type Interval } from '../imaging/geometry';
+import {
+  getCoveringInterval,
+  getWidth,
+  type Interval,
+} from '../../../services/ocr/imaging/geometry';
 import type { Row } from '../layout/rows';
 import { joinWords } from '../recognition/words';
 

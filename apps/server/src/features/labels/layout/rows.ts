@@ -1,8 +1,17 @@
 import { dropWhile, maxBy, minBy, sortBy } from 'es-toolkit';
-import { fitBaseline } from '../imaging/baseline';
-import { getCenterX, getCoveringInterval, getWidth, intersectIntervals } from '../imaging/geometry';
-import { getValueAt } from '../imaging/polyline';
-import { areCollinear, getBaselineDistance, type TextBand } from '../imaging/textBands';
+import { fitBaseline } from '../../../services/ocr/imaging/baseline';
+import {
+  getCenterX,
+  getCoveringInterval,
+  getWidth,
+  intersectIntervals,
+} from '../../../services/ocr/imaging/geometry';
+import { getValueAt } from '../../../services/ocr/imaging/polyline';
+import {
+  areCollinear,
+  getBaselineDistance,
+  type TextBand,
+} from '../../../services/ocr/imaging/textBands';
 import type { LineReading } from '../recognition/lineReadings';
 import { isText, joinWords } from '../recognition/words';
 

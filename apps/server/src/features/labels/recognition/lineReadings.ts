@@ -1,10 +1,10 @@
 import type { Language } from '@platesift/domain/labels';
 import { chunk, sumBy } from 'es-toolkit';
 import type { RecognizeLines } from '../../../services/ocr/types';
-import { getWidth, type Interval } from '../imaging/geometry';
-import { encodePgm, type GrayImage } from '../imaging/grayImage';
-import { type LineFormat, renderLineImage } from '../imaging/lineImage';
-import type { TextLine } from '../imaging/textLines';
+import { getWidth, type Interval } from '../../../services/ocr/imaging/geometry';
+import { encodePgm, type GrayImage } from '../../../services/ocr/imaging/grayImage';
+import { type LineFormat, renderLineImage } from '../../../services/ocr/imaging/lineImage';
+import type { TextLine } from '../../../services/ocr/imaging/textLines';
 import { isLegible, removeStrayMarks, type Word } from './words';
 
 interface PositionedWord extends Word, Interval {}
@@ -32,8 +32,8 @@ const MAX_PASS_LENGTH = 4000;
 /** Gravel or fabric yields hundreds of lines, none of which is legible. */
 const MAX_ILLEGIBLE_LENGTH = 700;
 
-/** Uses a second worker if one is idle, and otherwise prepares a line while another is read. */
-const PARALLEL_LINE_COUNT = 2;
+/** More than the workers, so that a line is prepared while others are read. */
+const PARALLEL_LINE_COUNT = 4;
 
 function sumLengths(lines: TextLine[]): number {
   return sumBy(lines, (line) => getWidth(line) / line.textHeight);

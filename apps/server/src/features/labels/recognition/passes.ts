@@ -1,8 +1,11 @@
 import { detectLanguage, type Language } from '@platesift/domain/labels';
+import { difference, maxBy, minBy, zip } from 'es-toolkit';
+import type { OcrEngine } from '../../../services/ocr/ocrPool';
 import { OcrTimeoutError } from '../../../services/ocr/errors';
 import type { RecognizeLines } from '../../../services/ocr/types';
-import { encodePgm } from '../imaging/grayImage';
-import type { Page } from '../imaging/page';
+import { encodePgm } from '../../../services/ocr/imaging/grayImage';
+import type { Page } from '../../../services/ocr/imaging/page';
+import type { TextBand } from '../../../services/ocr/imaging/textBands';
 import {
   getWords,
   type LineReading,
@@ -14,18 +17,21 @@ import type { SampledPage } from './orientation';
 import {
   countKnownWords,
   getMeanConfidence,
+  isDoubtfulWord,
+  isLegible,
   isReliable,
   isText,
   joinWords,
   removeStrayMarks,
 } from './words';
-import { difference, maxBy, minBy, zip } from 'es-toolkit';
 
 /** More lines than this are texture, on which Tesseract's line detection takes half a minute. */
 const MAX_WHOLE_PAGE_LINE_COUNT = 250;
 const MIN_UNREAD_GLYPH_COUNT = 10;
 /** When two readings are compared, one known word counts as this much mean confidence. */
 const KNOWN_WORD_SCORE = 5;
+/** In text heights, for each view of the overlooked print. */
+const MAX_ILLEGIBLE_VIEW_LENGTH = 25;
 
 function selectLanguage(readings: LineReading[]): Language {
   return detectLanguage(joinWords(getWords(readings))) ?? 'en';
@@ -65,6 +71,31 @@ export async function rereadDoubtfulLines(
     preferred: [...settled, ...pairs.map((pair) => maxBy(pair, scoreReading))],
     rejected: [...settled, ...pairs.map((pair) => minBy(pair, scoreReading))],
   };
+}
+
+/** Upside-down or underlined print is read as confident nonsense, but without known words. */
+function getReadWordBands({ words, baseline, textHeight, polarity }: LineReading): TextBand[] {
+  const isRead = isReliable(words) || (isLegible(words) && countKnownWords(words) > 0);
+  return words
+    .filter((word) => isRead && !isDoubtfulWord(word))
+    .map(({ left, right }) => ({ left, right, baseline, textHeight, polarity }));
+}
+
+/** Reads the print that is not among `readings`. Each group of lines has its own coordinates. */
+export async function readOverlookedPrint(
+  { findOverlookedPrint, recognizeLines }: OcrEngine,
+  photo: Buffer,
+  page: Page,
+  readings: LineReading[],
+): Promise<LineReading[][]> {
+  const readWords = readings.flatMap(getReadWordBands);
+  const pass = { recognizeLines, language: selectLanguage(readings), format: STANDARD_FORMAT };
+  const views = await findOverlookedPrint({ photo, page, readWords });
+  return Promise.all(
+    views.map(({ image, lines }) =>
+      readLines({ ...pass, image }, lines, MAX_ILLEGIBLE_VIEW_LENGTH),
+    ),
+  );
 }
 
 /** Reads the page with Tesseract's own line detection, which finds some lines that ours does not. */

@@ -33,7 +33,7 @@ function isCoveredBy(flag: GlutenFlag, other: GlutenFlag): boolean {
 }
 
 /** True for "gluten" outside a statement, which is what remains of a badly read "gluten free". */
-function isHalfReadClaim({ grain, kind }: GlutenFlag): boolean {
+export function isHalfReadClaim({ grain, kind }: GlutenFlag): boolean {
   return grain === null && (kind === 'source' || kind === 'misreading');
 }
 

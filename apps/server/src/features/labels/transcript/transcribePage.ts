@@ -2,7 +2,7 @@ import { assessLabelText, type LabelAssessment } from '@platesift/domain/gluten'
 import type { TextRange } from '@platesift/domain/text';
 import { findGaps } from '../completeness/gaps';
 import { findListPassages } from '../completeness/passages';
-import type { Page } from '../imaging/page';
+import type { Page } from '../../../services/ocr/imaging/page';
 import {
   type IndexedRow,
   isEnumeration,

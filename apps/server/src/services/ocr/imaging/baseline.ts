@@ -1,5 +1,5 @@
 import { median, medianBy, sortBy } from 'es-toolkit';
-import type { Box } from '../../../services/ocr/types';
+import type { Box } from '../types';
 import { getCenterX, getCoveringInterval, getHeight } from './geometry';
 import { divideInterval, getValueAt, type Polyline } from './polyline';
 

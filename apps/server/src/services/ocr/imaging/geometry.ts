@@ -1,4 +1,4 @@
-import type { Box } from '../../../services/ocr/types';
+import type { Box } from '../types';
 
 /** A horizontal extent in pixels. */
 export interface Interval {
@@ -32,4 +32,11 @@ export function getCoveringInterval(intervals: Interval[]): Interval {
     left: Math.min(...intervals.map(({ left }) => left)),
     right: Math.max(...intervals.map(({ right }) => right)),
   };
+}
+
+/** Rotates clockwise, with y pointing down. */
+export function rotateVector(x: number, y: number, degrees: number): { x: number; y: number } {
+  const cosine = Math.cos((degrees * Math.PI) / 180);
+  const sine = Math.sin((degrees * Math.PI) / 180);
+  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
 }

@@ -1,5 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
-import type { Box } from '../../../services/ocr/types';
+import type { Box } from '../types';
 import { transformImage, type GrayImage } from './grayImage';
 
 /** `dark` is dark print on a light background. */
@@ -14,6 +13,7 @@ const MIN_INK_CONTRAST = 6;
 const INK_DEVIATION_RATIO = 0.7;
 const MIN_GLYPH_SIDE = 6;
 const MAX_GLYPH_SIDE = 400;
+const MIN_UNDERLINE_LENGTH = 36;
 
 /** Erases the 4-connected component at `startIndex` from `mask` and returns its bounding box. */
 function extractComponent(mask: Uint8Array, width: number, startIndex: number): Box {
@@ -34,20 +34,31 @@ function extractComponent(mask: Uint8Array, width: number, startIndex: number): 
   return box;
 }
 
-async function extractGlyphs(mask: Uint8Array, width: number): Promise<Box[]> {
+/** An underline joins the letters that it touches into one component. */
+function eraseUnderlines(mask: Uint8Array): void {
+  let end = 0;
+  for (let start = mask.indexOf(1); start !== -1; start = mask.indexOf(1, end)) {
+    end = start;
+    while (mask[end] === 1) end += 1;
+    if (end - start >= MIN_UNDERLINE_LENGTH) mask.fill(0, start, end);
+  }
+}
+
+function extractGlyphs(mask: Uint8Array, width: number): Box[] {
   const glyphs: Box[] = [];
   for (let index = mask.indexOf(1); index !== -1; index = mask.indexOf(1, index)) {
     const box = extractComponent(mask, width, index);
     const longSide = Math.max(box.right - box.left, box.bottom - box.top);
     if (longSide >= MIN_GLYPH_SIDE && longSide <= MAX_GLYPH_SIDE) glyphs.push(box);
   }
-  // One mask takes tens of milliseconds, so other requests are served before the next step.
-  await setImmediate();
   return glyphs;
 }
 
 /** Finds the glyph-sized marks that are darker or lighter than their neighborhood. */
-export async function findGlyphs(image: GrayImage): Promise<GlyphsByPolarity> {
+export async function findGlyphs(
+  image: GrayImage,
+  { erasesUnderlines = false } = {},
+): Promise<GlyphsByPolarity> {
   const blurImage = (source: GrayImage): Promise<GrayImage> =>
     transformImage(source, (pipeline) => pipeline.blur(NEIGHBORHOOD_SIGMA));
   const { pixels, width } = image;
@@ -59,8 +70,9 @@ export async function findGlyphs(image: GrayImage): Promise<GlyphsByPolarity> {
   }
   const { pixels: meanDeviations } = await blurImage({ ...image, pixels: deviations });
 
-  const darkMask = new Uint8Array(pixels.length);
-  const lightMask = new Uint8Array(pixels.length);
+  // A Buffer's `indexOf` is several times faster than a Uint8Array's.
+  const darkMask = Buffer.alloc(pixels.length);
+  const lightMask = Buffer.alloc(pixels.length);
   for (let index = 0; index < pixels.length; index += 1) {
     const difference = (pixels[index] ?? 0) - (means[index] ?? 0);
     const threshold = Math.max(
@@ -70,8 +82,9 @@ export async function findGlyphs(image: GrayImage): Promise<GlyphsByPolarity> {
     if (difference < -threshold) darkMask[index] = 1;
     if (difference > threshold) lightMask[index] = 1;
   }
+  if (erasesUnderlines) [darkMask, lightMask].forEach(eraseUnderlines);
   return {
-    dark: await extractGlyphs(darkMask, width),
-    light: await extractGlyphs(lightMask, width),
+    dark: extractGlyphs(darkMask, width),
+    light: extractGlyphs(lightMask, width),
   };
 }

@@ -1,5 +1,5 @@
 import { countBy, maxBy, range, sortBy, sumBy } from 'es-toolkit';
-import type { Box } from '../../../services/ocr/types';
+import type { Box } from '../types';
 import { getCenterX, getCenterY, getHeight, getWidth } from './geometry';
 import type { GlyphsByPolarity } from './glyphs';
 
@@ -14,6 +14,8 @@ const MIN_MARK_SIZE = 9;
 const MAX_NEIGHBOR_DISTANCE = 1.3;
 const MAX_SIZE_DIFFERENCE = 0.2;
 const PEAK_RADIUS_DEGREES = 8;
+/** Line detection follows a smaller tilt by itself. */
+const MIN_CORRECTED_DEGREES = 7;
 
 /** Returns the angles, from -90 to 90 degrees, between adjacent glyphs of the same size. */
 function getNeighborAngles(glyphs: Box[]): number[] {
@@ -59,4 +61,10 @@ export function estimateTextAngle({ dark, light }: GlyphsByPolarity): number {
         (histogram[getBin(angle + offset)] ?? 0) * (PEAK_RADIUS_DEGREES + 1 - Math.abs(offset)),
     );
   return maxBy([0, ...range(-90, 90)], getDensity) ?? 0;
+}
+
+/** Returns the clockwise rotation that aligns the text with the nearest axis, or 0 if it is small. */
+export function getTiltCorrection(textAngle: number): number {
+  const tilt = textAngle - Math.round(textAngle / 90) * 90;
+  return Math.abs(tilt) < MIN_CORRECTED_DEGREES ? 0 : -tilt;
 }

@@ -17,11 +17,28 @@ async function renderGrayImage(pipeline: Sharp): Promise<GrayImage> {
 }
 
 /** Enlarges a small photo, so that thresholding keeps its glyphs apart. */
-export async function decodePhoto(photo: Buffer): Promise<GrayImage> {
+async function openPhoto(photo: Buffer): Promise<Sharp> {
   const pipeline = sharp(photo, { autoOrient: true });
   const { width, height } = await pipeline.metadata();
   const side = Math.min(MAX_PHOTO_SIDE_PIXELS, Math.max(width, height) * MAX_ENLARGEMENT);
-  return renderGrayImage(pipeline.resize(side, side, { fit: 'inside' }));
+  return pipeline.resize(side, side, { fit: 'inside' });
+}
+
+export async function decodePhoto(photo: Buffer): Promise<GrayImage> {
+  return renderGrayImage(await openPhoto(photo));
+}
+
+/** Returns red minus blue, in which white, gray and black are all mid-gray. */
+export async function decodeColorDifference(photo: Buffer): Promise<GrayImage> {
+  const pipeline = (await openPhoto(photo)).toColorspace('srgb');
+  const { data, info } = await pipeline.raw().toBuffer({ resolveWithObject: true });
+  const { width, height, channels } = info;
+  const pixels = new Uint8Array(width * height);
+  for (let index = 0; index < pixels.length; index += 1) {
+    const offset = index * channels;
+    pixels[index] = (255 + (data[offset] ?? 0) - (data[offset + 2] ?? 0)) / 2;
+  }
+  return { pixels, width, height };
 }
 
 export function transformImage(
@@ -29,6 +46,12 @@ export function transformImage(
   addOperations: (pipeline: Sharp) => Sharp,
 ): Promise<GrayImage> {
   return renderGrayImage(addOperations(sharp(pixels, { raw: { width, height, channels: 1 } })));
+}
+
+/** Rotates clockwise. The result grows to hold the whole image. */
+export async function rotateImage(image: GrayImage, degrees: number): Promise<GrayImage> {
+  if (degrees === 0) return image;
+  return transformImage(image, (pipeline) => pipeline.rotate(degrees, { background: 'gray' }));
 }
 
 /** Interpolates bilinearly. A point outside the image has the value of the nearest edge. */

@@ -1,5 +1,5 @@
 import { difference, median, medianBy, orderBy, percentile, sumBy } from 'es-toolkit';
-import type { Box } from '../../../services/ocr/types';
+import type { Box } from '../types';
 import { fitBaseline } from './baseline';
 import { getCenterX, getWidth, intersectIntervals } from './geometry';
 import { chainGlyphs } from './glyphChains';
@@ -46,7 +46,12 @@ function estimateTextHeight(glyphs: Box[], baseline: Polyline): number {
 }
 
 /** Returns null when the chain has the shape or gray levels of texture rather than print. */
-function measureLine(image: GrayImage, glyphs: Box[], polarity: Polarity): TextLine | null {
+function measureLine(
+  image: GrayImage,
+  glyphs: Box[],
+  polarity: Polarity,
+  minContrast: number,
+): TextLine | null {
   const baseline = fitBaseline(glyphs);
   const width = getWidth(baseline);
   const textHeight = estimateTextHeight(glyphs, baseline);
@@ -56,9 +61,7 @@ function measureLine(image: GrayImage, glyphs: Box[], polarity: Polarity): TextL
   const band = { left: baseline.left, right: baseline.right, baseline, textHeight, polarity };
   const { contrast, backgroundBias } = measureLevels(image, band);
   const minBias = glyphs.length >= MIN_LONG_LINE_GLYPH_COUNT ? MIN_LONG_LINE_BIAS : MIN_BIAS;
-  return backgroundBias > minBias && contrast >= MIN_CONTRAST
-    ? { ...band, glyphs, contrast }
-    : null;
+  return backgroundBias > minBias && contrast >= minContrast ? { ...band, glyphs, contrast } : null;
 }
 
 function continuesLine(fragment: TextLine, line: TextLine): boolean {
@@ -84,12 +87,13 @@ function isInsideLine(fragment: TextLine, line: TextLine): boolean {
   );
 }
 
-function mergeFragments(image: GrayImage, fragments: TextLine[]): TextLine[] {
+function mergeFragments(image: GrayImage, fragments: TextLine[], minContrast: number): TextLine[] {
   let lines: TextLine[] = [];
   for (const fragment of fragments) {
     const continuedLines = lines.filter((line) => continuesLine(fragment, line));
     const glyphs = [fragment, ...continuedLines].flatMap((line) => line.glyphs);
-    const merged = continuedLines.length > 0 ? measureLine(image, glyphs, fragment.polarity) : null;
+    const merged =
+      continuedLines.length > 0 ? measureLine(image, glyphs, fragment.polarity, minContrast) : null;
     if (merged) lines = [...difference(lines, continuedLines), merged];
     else if (!lines.some((line) => isInsideLine(fragment, line))) lines.push(fragment);
   }
@@ -102,20 +106,28 @@ export function measureMainLines(lines: TextLine[], getValue: (line: TextLine) =
 }
 
 /** Returns the roughly horizontal lines of print, those with the most glyphs first. */
-export function findTextLines(image: GrayImage, glyphs: GlyphsByPolarity): TextLine[] {
+export function findTextLines(
+  image: GrayImage,
+  glyphs: GlyphsByPolarity,
+  minContrast: number,
+): TextLine[] {
   const fragments = POLARITIES.flatMap((polarity) =>
     orderBy(chainGlyphs(glyphs[polarity]), ['length'], ['desc'])
       .slice(0, MAX_CHAIN_COUNT)
       .filter((chain) => chain.length > 1)
-      .flatMap((chain) => measureLine(image, chain, polarity) ?? []),
+      .flatMap((chain) => measureLine(image, chain, polarity, minContrast) ?? []),
   );
   const getProminence = (line: TextLine): number =>
     sumBy(line.glyphs, getWidth) *
     Math.min(line.glyphs.length, MIN_LONG_LINE_GLYPH_COUNT) *
     line.contrast;
-  const merged = mergeFragments(image, orderBy(fragments, [getProminence], ['desc']));
-  const lines = orderBy(merged, [(line) => line.glyphs.length], ['desc']);
+  const merged = mergeFragments(image, orderBy(fragments, [getProminence], ['desc']), minContrast);
+  return orderBy(merged, [(line) => line.glyphs.length], ['desc']);
+}
 
+/** Omits short lines that are much fainter than the body text, because most are texture. */
+export function findDistinctLines(image: GrayImage, glyphs: GlyphsByPolarity): TextLine[] {
+  const lines = findTextLines(image, glyphs, MIN_CONTRAST);
   const faintContrast = measureMainLines(lines, (line) => line.contrast) * FAINT_CONTRAST_RATIO;
   return lines.filter(
     (line) => line.contrast > faintContrast || line.glyphs.length >= MIN_FAINT_LINE_GLYPH_COUNT,

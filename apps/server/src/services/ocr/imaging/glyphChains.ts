@@ -1,5 +1,5 @@
 import { meanBy, medianBy } from 'es-toolkit';
-import type { Box } from '../../../services/ocr/types';
+import type { Box } from '../types';
 import { getCenterY, getHeight, getWidth, intersectIntervals } from './geometry';
 
 interface Chain {
