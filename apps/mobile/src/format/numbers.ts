@@ -37,6 +37,11 @@ export function formatNumber(value: number, maximumFractionDigits = 0): string {
   return formatInLocale(value, { maximumFractionDigits });
 }
 
+/** Formats `count` with its noun: "1 reaction", "2 reactions". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
 /** Formats a `ratio` of 0.875 as "88%". */
 export function formatPercent(ratio: number): string {
   return formatInLocale(ratio, { style: 'percent' });

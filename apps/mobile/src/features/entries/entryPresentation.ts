@@ -1,9 +1,9 @@
 import { formatInlineSymptom } from '@platesift/domain/diary';
 import type { DiaryEntryFields, EntryType, GlutenRisk } from '@platesift/domain/records';
+import { formatList } from '@platesift/domain/text';
 import { upperFirst } from 'es-toolkit';
 import type { IconName } from '@/components/media/Icon';
 import { getErrorCodeMessage } from '@/features/errors/getErrorMessage';
-import { joinWords } from '@/format/words';
 import type { Tone } from '@/theme/colors';
 
 interface Presentation {
@@ -31,6 +31,6 @@ export const PARTIAL_MACROS_NOTE = 'Leaves out foods that weren’t recognised.'
 
 export function getEntryTitle({ type, text, reactions }: DiaryEntryFields): string {
   const symptoms = reactions.map(({ symptom }) => formatInlineSymptom(symptom));
-  if (symptoms.length > 0) return upperFirst(joinWords(symptoms));
+  if (symptoms.length > 0) return upperFirst(formatList(symptoms));
   return text || `${ENTRY_TYPES[type].label} photo`;
 }

@@ -7,11 +7,11 @@ import {
   type PatternWindow,
   type SymptomAnalysis,
 } from '@platesift/domain/patterns';
+import { formatList } from '@platesift/domain/text';
 import { millisecondsInHour } from 'date-fns/constants';
 import { groupBy, upperFirst } from 'es-toolkit';
 import { formatDay } from '@/format/dates';
-import { formatNumber } from '@/format/numbers';
-import { formatCount, joinWords } from '@/format/words';
+import { formatCount, formatNumber } from '@/format/numbers';
 import type { Tone } from '@/theme/colors';
 
 const MAX_TITLE_NAME_COUNT = 3;
@@ -43,7 +43,7 @@ function getTriggerNames(result: PatternResult): string[] {
 
 /** Gives merged triggers equal weight, as in "Coffee or milk". */
 export function formatResultTitle(result: PatternResult): string {
-  return upperFirst(joinWords(getTriggerNames(result).slice(0, MAX_TITLE_NAME_COUNT), 'or'));
+  return upperFirst(formatList(getTriggerNames(result).slice(0, MAX_TITLE_NAME_COUNT), 'or'));
 }
 
 /** Returns null when `result` has one trigger. Names the triggers that the title omits. */
@@ -51,7 +51,7 @@ export function describeMergedTriggers(result: PatternResult): string | null {
   const names = getTriggerNames(result);
   if (names.length === 1) return null;
   const otherNames = names.slice(MAX_TITLE_NAME_COUNT);
-  const combination = otherNames.length > 0 ? `with ${joinWords(otherNames)}` : 'together';
+  const combination = otherNames.length > 0 ? `with ${formatList(otherNames)}` : 'together';
   return `You have these ${combination}, so they can’t be told apart.`;
 }
 

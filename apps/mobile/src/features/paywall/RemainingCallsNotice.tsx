@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Chip } from '@/components/chips/Chip';
 import { Row } from '@/components/layout/Row';
 import { useEntitlement } from '@/features/subscription/useEntitlement';
-import { formatCount } from '@/format/words';
+import { formatCount } from '@/format/numbers';
 import { useRequestPremium } from './PaywallProvider';
 
 /** Renders nothing for Premium. A press opens the paywall. */

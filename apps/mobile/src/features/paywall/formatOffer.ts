@@ -1,4 +1,4 @@
-import { formatCount } from '@/format/words';
+import { formatCount } from '@/format/numbers';
 import type { PremiumOffer } from '@/services/purchases';
 
 /** Returns "£3.99 a month" or "£9.99 every 3 months". */

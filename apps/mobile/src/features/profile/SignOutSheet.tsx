@@ -5,7 +5,7 @@ import { Text } from '@/components/text/Text';
 import { useAsyncAction } from '@/features/errors/useAsyncAction';
 import { useRuntime } from '@/features/session/runtimeContext';
 import { useSession } from '@/features/session/sessionContext';
-import { formatCount } from '@/format/words';
+import { formatCount } from '@/format/numbers';
 import { useServices } from '@/services/servicesContext';
 import { syncBeforeSignOut } from '@/stores/profile/signOut';
 

@@ -3,11 +3,10 @@ import {
   FODMAP_GROUP_DESCRIPTIONS,
   type FodmapNote,
 } from '@platesift/domain/sensitivities';
-import { normalizeText } from '@platesift/domain/text';
+import { formatList, normalizeText } from '@platesift/domain/text';
 import { upperFirst } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/feedback/Notice';
-import { joinWords } from '@/format/words';
 
 interface SensitivityNotesProps {
   fodmapNotes: FodmapNote[];
@@ -44,9 +43,9 @@ export function SensitivityNotes({
 
 function describeExclusion({ excludedIngredient: { name }, names }: ExclusionMatch): string {
   const isOnlyMatch = names.every((match) => normalizeText(match) === normalizeText(name));
-  return isOnlyMatch ? upperFirst(name) : `${upperFirst(name)}: ${joinWords(names)}`;
+  return isOnlyMatch ? upperFirst(name) : `${upperFirst(name)}: ${formatList(names)}`;
 }
 
 function describeFodmaps({ group, names }: FodmapNote): string {
-  return `${FODMAP_GROUP_DESCRIPTIONS[group].label} in ${joinWords(names)}.`;
+  return `${FODMAP_GROUP_DESCRIPTIONS[group].label} in ${formatList(names)}.`;
 }

@@ -1,7 +1,7 @@
 import { getScanRisk, type GlutenFlag, type LabelAssessment } from '@platesift/domain/gluten';
 import type { IncompleteCause } from '@platesift/domain/records';
+import { formatList } from '@platesift/domain/text';
 import { uniq } from 'es-toolkit';
-import { joinWords } from '@/format/words';
 
 /** A longer ingredient, usually one with a sub-list, is left to the list of findings. */
 const MAX_NAMED_INGREDIENT_LENGTH = 40;
@@ -40,7 +40,9 @@ function summarizeFlags(flags: GlutenFlag[]): string | undefined {
   }
 
   const hiddenCount = names.length - shownNames.length;
-  const nameList = joinWords(hiddenCount > 0 ? [...shownNames, `${hiddenCount} more`] : shownNames);
+  const nameList = formatList(
+    hiddenCount > 0 ? [...shownNames, `${hiddenCount} more`] : shownNames,
+  );
   return `The label lists ${nameList}.`;
 }
 

@@ -13,7 +13,7 @@ import { IngredientList } from '@/features/recipes/IngredientList';
 import { RunningTimers } from '@/features/recipes/timers/RunningTimers';
 import { type StoredRecipe, useRecipe } from '@/features/recipes/useRecipe';
 import { useScaledRecipe } from '@/features/recipes/useScaledRecipe';
-import { formatCount } from '@/format/words';
+import { formatCount } from '@/format/numbers';
 import type { StackScreenProps } from '@/navigation/routes';
 import { CompletionPage } from './CompletionPage';
 import { CookStep } from './CookStep';

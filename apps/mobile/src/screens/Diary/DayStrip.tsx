@@ -8,7 +8,7 @@ import { Row } from '@/components/layout/Row';
 import { Text } from '@/components/text/Text';
 import { useRecords } from '@/features/session/useRecords';
 import { formatDay } from '@/format/dates';
-import { formatCount } from '@/format/words';
+import { formatCount } from '@/format/numbers';
 import { selectEntriesByDay, type LocalEntry } from '@/stores/diary/selectors';
 import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';

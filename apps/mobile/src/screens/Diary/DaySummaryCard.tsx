@@ -7,7 +7,7 @@ import { Text } from '@/components/text/Text';
 import { PARTIAL_MACROS_NOTE } from '@/features/entries/entryPresentation';
 import { MacroSummary } from '@/features/foods/MacroSummary';
 import { useProfile, useRecords } from '@/features/session/useRecords';
-import { formatCount } from '@/format/words';
+import { formatCount } from '@/format/numbers';
 import type { LocalEntry } from '@/stores/diary/selectors';
 
 const COUNTED_TYPES = ['meal', 'drink', 'note'] as const;

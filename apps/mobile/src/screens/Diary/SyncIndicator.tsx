@@ -1,3 +1,4 @@
+import { formatList } from '@platesift/domain/text';
 import { compact } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,7 +13,7 @@ import { getEntryTitle } from '@/features/entries/entryPresentation';
 import { StatusLabel } from '@/features/entries/StatusLabel';
 import { getErrorCodeMessage, getErrorMessage } from '@/features/errors/getErrorMessage';
 import { useSession } from '@/features/session/sessionContext';
-import { formatCount, joinWords } from '@/format/words';
+import { formatCount } from '@/format/numbers';
 import { useAppNavigation } from '@/navigation/routes';
 import { selectUnsyncedEntries } from '@/stores/diary/selectors';
 import { GUTTER, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
@@ -33,7 +34,7 @@ export function SyncIndicator(): ReactNode {
     return null;
   }
 
-  const pendingItems = joinWords(
+  const pendingItems = formatList(
     compact([
       changeCount > 0 && formatCount(changeCount, 'change'),
       photoCount > 0 && formatCount(photoCount, 'photo'),

@@ -1,3 +1,4 @@
+import { formatList } from '@platesift/domain/text';
 import { createDiningCard, DINING_CARD_LANGUAGES, getLanguageName } from '@platesift/domain/venues';
 import type { ReactNode } from 'react';
 import { IconButton } from '@/components/buttons/IconButton';
@@ -9,7 +10,6 @@ import { Screen } from '@/components/layout/Screen';
 import { Disclaimer } from '@/components/text/Disclaimer';
 import { usePreference } from '@/features/session/usePreference';
 import { useProfile } from '@/features/session/useRecords';
-import { joinWords } from '@/format/words';
 import type { StackScreenProps } from '@/navigation/routes';
 import { DINING_CARD_LANGUAGE } from '@/stores/venues/preferences';
 import { DiningCardView } from './DiningCardView';
@@ -64,7 +64,7 @@ export function DiningCardScreen({ navigation }: StackScreenProps<'DiningCard'>)
         <Notice
           tone="warning"
           icon="translate"
-          message={`Not translated: ${joinWords(card.untranslatedNames)}. Check that staff understand.`}
+          message={`Not translated: ${formatList(card.untranslatedNames)}. Check that staff understand.`}
         />
       )}
       <DiningCardView

@@ -1,6 +1,7 @@
 import { canMarkGlutenFree } from '@platesift/domain/meals';
 import { getPantryItemKey } from '@platesift/domain/recipes';
 import type { FoodReference } from '@platesift/domain/records';
+import { formatList } from '@platesift/domain/text';
 import { upperFirst } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Chip } from '@/components/chips/Chip';
@@ -11,7 +12,6 @@ import type { IconName } from '@/components/media/Icon';
 import { Text } from '@/components/text/Text';
 import { useErrorSnackbar } from '@/features/errors/useErrorSnackbar';
 import { useSession } from '@/features/session/sessionContext';
-import { joinWords } from '@/format/words';
 import { toggleDraftItem, updateDraftItem } from '@/stores/pantry/pantryDraft';
 import type { Tone } from '@/theme/colors';
 
@@ -41,7 +41,7 @@ export function PantryItems({ items }: { items: FoodReference[] }): ReactNode {
       </ChipGroup>
       {unknownNames.length > 0 && (
         <Text variant="detail" color="mutedText">
-          We don’t know {joinWords(unknownNames)}. Try another name, with commas between foods.
+          We don’t know {formatList(unknownNames)}. Try another name, with commas between foods.
         </Text>
       )}
       {markableItems.length > 0 && (

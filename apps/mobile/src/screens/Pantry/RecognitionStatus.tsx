@@ -4,7 +4,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { Row } from '@/components/layout/Row';
 import { Text } from '@/components/text/Text';
 import { getErrorMessage } from '@/features/errors/getErrorMessage';
-import { formatCount } from '@/format/words';
+import { formatCount } from '@/format/numbers';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/theme/ThemeProvider';
 

@@ -14,7 +14,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { Text } from '@/components/text/Text';
 import { FoodAutocomplete } from '@/features/foods/FoodAutocomplete';
 import { usePreference } from '@/features/session/usePreference';
-import { formatCount } from '@/format/words';
+import { formatCount } from '@/format/numbers';
 import { PANTRY_STAPLES } from '@/stores/pantry/pantryDraft';
 import { splitTypedFood } from './splitTypedFood';
 

@@ -2,8 +2,7 @@ import type { PatternAnalysis } from '@platesift/domain/patterns';
 import { sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/layout/Card';
-import { formatNumber } from '@/format/numbers';
-import { formatCount } from '@/format/words';
+import { formatCount, formatNumber } from '@/format/numbers';
 import { BarRow } from './BarRow';
 import { ChartHeading } from './ChartHeading';
 

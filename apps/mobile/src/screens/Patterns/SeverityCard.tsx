@@ -17,7 +17,7 @@ import {
   formatWindowDay,
 } from '@/features/patterns/patternText';
 import { formatDay } from '@/format/dates';
-import { formatCount } from '@/format/words';
+import { formatCount } from '@/format/numbers';
 import { ChartHeading } from './ChartHeading';
 import { SeverityChart } from './SeverityChart';
 

@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/buttons/Button';
 import { Column } from '@/components/layout/Column';
 import { SectionHeading } from '@/components/text/SectionHeading';
-import { formatCount } from '@/format/words';
+import { formatCount } from '@/format/numbers';
 import { ResultCard } from './ResultCard';
 import { SeverityCard } from './SeverityCard';
 import { TestingAdviceNotice } from './TestingAdviceNotice';

@@ -5,7 +5,7 @@ import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { useSession } from '@/features/session/sessionContext';
 import { formatDate } from '@/format/dates';
-import { formatCount } from '@/format/words';
+import { formatCount } from '@/format/numbers';
 import type { Scan } from '@/stores/scans/scanRecords';
 import { ProductNameSheet } from './ProductNameSheet';
 import { useAddToDiary } from './useAddToDiary';

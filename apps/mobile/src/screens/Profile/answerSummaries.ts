@@ -3,7 +3,7 @@ import type { ProfileFields } from '@platesift/domain/records';
 import { compact } from 'es-toolkit';
 import { DIET_TYPE_LABELS, IBS_PATTERN_LABELS } from '@/features/profile/answerLabels';
 import type { ProfileSection } from '@/features/profile/profileSections';
-import { formatCount } from '@/format/words';
+import { formatCount } from '@/format/numbers';
 
 function summarizeGluten({ dietType, celiacStatus }: ProfileFields): string {
   return compact([DIET_TYPE_LABELS[dietType], celiacStatus === 'diagnosed' && 'Coeliac']).join(

@@ -14,7 +14,7 @@ import { Text } from '@/components/text/Text';
 import { StoredPhoto } from '@/features/photos/StoredPhoto';
 import { getCategoryIcon } from '@/features/recipes/categoryIcons';
 import type { StoredRecipe } from '@/features/recipes/useRecipe';
-import { formatCount } from '@/format/words';
+import { formatCount } from '@/format/numbers';
 import { spacing } from '@/theme/tokens';
 import { CookedHistory } from './CookedHistory';
 

@@ -15,7 +15,7 @@ import { useAsyncAction } from '@/features/errors/useAsyncAction';
 import { useErrorSnackbar } from '@/features/errors/useErrorSnackbar';
 import { useSession } from '@/features/session/sessionContext';
 import { useRecords } from '@/features/session/useRecords';
-import { formatCount } from '@/format/words';
+import { formatCount } from '@/format/numbers';
 import type { StackScreenProps } from '@/navigation/routes';
 import { useServices } from '@/services/servicesContext';
 import { selectShoppingLists } from '@/stores/recipes/selectors';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
 import { Text } from '@/components/text/Text';
-import { formatCount } from '@/format/words';
+import { formatCount } from '@/format/numbers';
 import { CityAlternatives } from './CityAlternatives';
 import type { VenueSearch } from './useVenueSearch';
 

@@ -6,7 +6,7 @@ import {
   formatMeanSeverity,
   formatWindowDay,
 } from '@/features/patterns/patternText';
-import { formatCount } from '@/format/words';
+import { formatCount } from '@/format/numbers';
 import { lightTheme } from '@/theme/colors';
 import { html, type Html } from './html';
 
