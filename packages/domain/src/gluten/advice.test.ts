@@ -33,11 +33,11 @@ it.each([
   ['not_tested', true],
   ['tested_negative', false],
   ['diagnosed', false],
-] as const)('mentions coeliac tests to a user with status %s: %s', (celiacStatus, expected) => {
+] as const)('mentions celiac tests to a user with status %s: %s', (celiacStatus, expected) => {
   expect(getAdvice('Rye, salt', { celiacStatus }).includes('Coeliac tests')).toBe(expected);
 });
 
-it('does not play down a warning from a partial list', () => {
+it('does not understate a warning from a partial list', () => {
   const assessment = assessLabelText('Sugar, wheat dextrose', { incompleteCause: 'cropped' });
 
   expect(getVerdictAdvice(assessment, DEFAULT_DIET_SETTINGS)).toEqual([

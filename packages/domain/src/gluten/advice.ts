@@ -2,55 +2,59 @@ import type { DietSettings } from '../records';
 import type { FindingKind, LabelAssessment } from './types';
 
 type Audience = 'celiac' | DietSettings['dietType'];
-type Situation = LabelAssessment['outcome'] | 'traces' | 'oats' | 'derivative';
+type AdviceCategory = LabelAssessment['outcome'] | 'traces' | 'oats' | 'derivative';
 
-const NOT_AVOIDING = 'You are not avoiding gluten, so this is for information only.';
-const CHECK_WHOLE_LIST = 'Read the whole list on the packet before you eat this.';
+const UNRESTRICTED_DIET_ADVICE = 'You are not avoiding gluten, so this is for information only.';
+const INCOMPLETE_LIST_ADVICE = 'Read the whole list on the packet before you eat this.';
 const DERIVATIVE_ADVICE =
   'These ingredients are generally considered suitable for a gluten-free diet.';
-const OATS_SETTING =
+const OATS_SETTING_ADVICE =
   'Oats are flagged unless they are labelled gluten-free and you accept them in your profile.';
-const CHECK_CLAIM = 'Recipes change, so check for the claim each time you buy it.';
+const CLAIM_ADVICE = 'Recipes change, so check for the claim each time you buy it.';
 
-const ADVICE: Record<Situation, Partial<Record<Audience, string>>> = {
+const ADVICE: Record<AdviceCategory, Partial<Record<Audience, string>>> = {
   contains: {
     celiac: 'Not suitable with coeliac disease.',
     strict: 'Not suitable for a strict gluten-free diet.',
     reducing: 'You are cutting down on gluten, so you may prefer a gluten-free alternative.',
-    none: NOT_AVOIDING,
+    none: UNRESTRICTED_DIET_ADVICE,
   },
   may_contain: {
     celiac: 'With coeliac disease, leave this unless the packet or the maker rules gluten out.',
     strict: 'On a strict diet, check the packet or ask the maker first.',
     reducing: 'Check the highlighted words if you want to keep gluten low.',
-    none: NOT_AVOIDING,
+    none: UNRESTRICTED_DIET_ADVICE,
   },
   traces: {
     celiac: 'With coeliac disease, traces matter. It is safest to choose another product.',
     strict: 'On a strict diet, it is safest to avoid products that warn of traces.',
     reducing:
       'Gluten is not listed as an ingredient. Traces may matter less when you are cutting down.',
-    none: NOT_AVOIDING,
+    none: UNRESTRICTED_DIET_ADVICE,
   },
   oats: {
-    celiac: `Ask your dietitian whether oats suit you. ${OATS_SETTING}`,
-    strict: OATS_SETTING,
+    celiac: `Ask your dietitian whether oats suit you. ${OATS_SETTING_ADVICE}`,
+    strict: OATS_SETTING_ADVICE,
     reducing: 'Only the oats are flagged. They may matter less when you are cutting down.',
-    none: NOT_AVOIDING,
+    none: UNRESTRICTED_DIET_ADVICE,
   },
   derivative: {
     celiac: `${DERIVATIVE_ADVICE} Ask your dietitian if you are unsure.`,
     strict: DERIVATIVE_ADVICE,
     reducing: DERIVATIVE_ADVICE,
-    none: NOT_AVOIDING,
+    none: UNRESTRICTED_DIET_ADVICE,
   },
-  unreadable: { celiac: CHECK_WHOLE_LIST, strict: CHECK_WHOLE_LIST, reducing: CHECK_WHOLE_LIST },
+  unreadable: {
+    celiac: INCOMPLETE_LIST_ADVICE,
+    strict: INCOMPLETE_LIST_ADVICE,
+    reducing: INCOMPLETE_LIST_ADVICE,
+  },
   no_gluten_ingredients: {
     celiac: 'With coeliac disease, look for a gluten-free claim and any “may contain” line.',
     strict: 'On a strict diet, check the packet for a “may contain” line.',
     reducing: 'This fits with cutting down on gluten.',
   },
-  likely_free: { celiac: CHECK_CLAIM, strict: CHECK_CLAIM },
+  likely_free: { celiac: CLAIM_ADVICE, strict: CLAIM_ADVICE },
 };
 
 const UNTESTED_ADVICE: Partial<Record<Audience, string>> = {
@@ -59,23 +63,23 @@ const UNTESTED_ADVICE: Partial<Record<Audience, string>> = {
     'Coeliac tests need gluten in the diet. Ask a doctor about a test before cutting it out.',
 };
 
-/** The situations of a "may contain" outcome whose flags are all of one kind. */
-const SINGLE_KIND_SITUATIONS: Partial<Record<FindingKind, Situation>> = {
+/** The categories of a "may contain" outcome whose flags are all of one kind. */
+const CATEGORY_BY_FINDING_KIND: Partial<Record<FindingKind, AdviceCategory>> = {
   advisory: 'traces',
   oats: 'oats',
   processed_derivative: 'derivative',
 };
 
-function getSituation({ outcome, flagged }: LabelAssessment): Situation {
+function getAdviceCategory({ outcome, flagged }: LabelAssessment): AdviceCategory {
   const kind = flagged[0]?.kind;
   const hasSingleKind = kind !== undefined && flagged.every((flag) => flag.kind === kind);
   if (outcome !== 'may_contain' || !hasSingleKind) return outcome;
-  return SINGLE_KIND_SITUATIONS[kind] ?? outcome;
+  return CATEGORY_BY_FINDING_KIND[kind] ?? outcome;
 }
 
-/** True if the advice plays nothing down, and therefore also holds for a partial list. */
-function isCautiousAdvice(situation: Situation, audience: Audience): boolean {
-  return ['may_contain', 'traces'].includes(situation) && ['celiac', 'strict'].includes(audience);
+/** True if the advice understates no risk, and therefore also holds for a partial list. */
+function isConservativeAdvice(category: AdviceCategory, audience: Audience): boolean {
+  return ['may_contain', 'traces'].includes(category) && ['celiac', 'strict'].includes(audience);
 }
 
 /** Returns the sentences shown under a verdict. The settings never change the verdict itself. */
@@ -84,12 +88,12 @@ export function getVerdictAdvice(
   { dietType, celiacStatus }: DietSettings,
 ): string[] {
   const audience = celiacStatus === 'diagnosed' ? 'celiac' : dietType;
-  const situation = getSituation(assessment);
-  // A partial list may hide more than its flags show, so it gets no advice that plays them down.
+  const category = getAdviceCategory(assessment);
+  // A partial list may hide more than its flags show, so it gets no advice that understates them.
   const isPartial = assessment.outcome === 'may_contain' && assessment.incompleteCause !== null;
   const needsTest = celiacStatus === 'not_tested' && assessment.outcome === 'contains';
   return [
-    ADVICE[isPartial && !isCautiousAdvice(situation, audience) ? 'unreadable' : situation][
+    ADVICE[isPartial && !isConservativeAdvice(category, audience) ? 'unreadable' : category][
       audience
     ],
     needsTest ? UNTESTED_ADVICE[audience] : undefined,

@@ -58,26 +58,34 @@ function findLastKnownReport({ barcode, scans, nowMs }: BarcodeScanInput): Share
 }
 
 /** The user's own reading can confirm a product or add a warning, but never removes one. */
-function mergeReports(shared: SharedReport, own: SharedReport): SharedReport {
-  if (own.incompleteCause === 'outdated_record' && own.updatedAt < shared.updatedAt) return shared;
+function mergeReports(sharedReport: SharedReport, userReport: SharedReport): SharedReport {
+  if (
+    userReport.incompleteCause === 'outdated_record' &&
+    userReport.updatedAt < sharedReport.updatedAt
+  )
+    return sharedReport;
 
-  const needsConfirmation = !isWarning(shared.verdict) && shared.incompleteCause !== null;
-  const selected = needsConfirmation || hasAdditionalWarning(own, shared) ? own : shared;
-  const warnings = [shared.verdict, own.verdict].filter(isWarning);
+  const needsConfirmation =
+    !isWarning(sharedReport.verdict) && sharedReport.incompleteCause !== null;
+  const selectedReport =
+    needsConfirmation || hasAdditionalWarning(userReport, sharedReport) ? userReport : sharedReport;
+  const warnings = [sharedReport.verdict, userReport.verdict].filter(isWarning);
   return {
-    ...selected,
-    ...summarizeProductRecord(shared, own),
-    verdict: maxBy(warnings, getSeverityRank) ?? selected.verdict,
-    updatedAt: Math.max(shared.updatedAt, own.updatedAt),
+    ...selectedReport,
+    ...summarizeProductRecord(sharedReport, userReport),
+    verdict: maxBy(warnings, getSeverityRank) ?? selectedReport.verdict,
+    updatedAt: Math.max(sharedReport.updatedAt, userReport.updatedAt),
   };
 }
 
 function resolveReport(input: BarcodeScanInput): SharedReport | null {
   const { lookup } = input;
   const product = lookup.status === 'found' ? lookup.product : null;
-  const shared = lookup.status === 'unavailable' ? findLastKnownReport(input) : product;
-  const own = deriveOwnReport(input);
-  return shared && own ? mergeReports(shared, own) : (shared ?? own);
+  const sharedReport = lookup.status === 'unavailable' ? findLastKnownReport(input) : product;
+  const userReport = deriveOwnReport(input);
+  return sharedReport && userReport
+    ? mergeReports(sharedReport, userReport)
+    : (sharedReport ?? userReport);
 }
 
 /** Resolves a barcode from the server's answer and the user's earlier scans. */
@@ -125,9 +133,9 @@ function addLatestWarning<Scan extends ProductScanFields>(
   nowMs: number,
 ): Scan {
   const { barcode, verdict, ingredientsText } = scan;
-  const isOtherWarning = (other: Scan): boolean =>
-    isWarning(other.verdict) &&
-    (other.verdict !== verdict || other.ingredientsText !== ingredientsText);
+  const isOtherWarning = (otherScan: Scan): boolean =>
+    isWarning(otherScan.verdict) &&
+    (otherScan.verdict !== verdict || otherScan.ingredientsText !== ingredientsText);
   if (barcode === null || verdict === 'contains' || !scans.some(isOtherWarning)) return scan;
 
   const report = resolveReport({ barcode, lookup: { status: 'unavailable' }, scans, nowMs });

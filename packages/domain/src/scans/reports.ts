@@ -20,24 +20,32 @@ function getOutcome(report: Report, viewerOptions: LabelOptions): LabelOutcome {
   }).outcome;
 }
 
-/** True if `report` gives a more severe warning than `other` under any settings or claim. */
-export function hasAdditionalWarning(report: Report, other: Report): boolean {
+/** True if `report` gives a more severe warning than `otherReport` under any settings or claim. */
+export function hasAdditionalWarning(report: Report, otherReport: Report): boolean {
   return VIEWER_OPTIONS.some((options) => {
     const outcome = getOutcome(report, options);
     return (
-      isWarning(outcome) && getSeverityRank(outcome) > getSeverityRank(getOutcome(other, options))
+      isWarning(outcome) &&
+      getSeverityRank(outcome) > getSeverityRank(getOutcome(otherReport, options))
     );
   });
 }
 
-/** Returns the summary of `shared` to store with `own`, which the server may not have seen yet. */
-export function summarizeProductRecord(shared: SharedReport, own: Report): ProductRecordSummary {
-  const areReadable = [shared, own].every((report) => getOutcome(report, {}) !== 'unreadable');
-  const differsFromOwn =
-    areReadable && (hasAdditionalWarning(shared, own) || hasAdditionalWarning(own, shared));
+/** Returns the summary of `sharedReport` to store with `userReport`, which the server may not have seen yet. */
+export function summarizeProductRecord(
+  sharedReport: SharedReport,
+  userReport: Report,
+): ProductRecordSummary {
+  const areReadable = [sharedReport, userReport].every(
+    (report) => getOutcome(report, {}) !== 'unreadable',
+  );
+  const differsFromUserReport =
+    areReadable &&
+    (hasAdditionalWarning(sharedReport, userReport) ||
+      hasAdditionalWarning(userReport, sharedReport));
   return {
-    ...pick(shared, ['verdict', 'sourceScanCount', 'updatedAt']),
-    hasConflict: shared.hasConflict || differsFromOwn,
+    ...pick(sharedReport, ['verdict', 'sourceScanCount', 'updatedAt']),
+    hasConflict: sharedReport.hasConflict || differsFromUserReport,
   };
 }
 
