@@ -38,7 +38,7 @@ export const SOFTWARE_CREDITS: Credit[] = [
   {
     icon: 'image-search-outline',
     title: 'Recognising food in photos',
-    text: 'EfficientNet-B0 from TensorFlow Hub, trained on ImageNet, under Apache 2.0',
+    text: 'EfficientNet-B0 from TensorFlow Hub, trained on ImageNet',
     url: 'https://tfhub.dev/tensorflow/efficientnet/b0/classification/1',
   },
   {
