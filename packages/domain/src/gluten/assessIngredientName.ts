@@ -4,7 +4,7 @@ import { classifySection } from './classifySection';
 import { createFinding } from './findings';
 import type { GlutenFinding } from './types';
 
-export interface IngredientNameOptions {
+interface IngredientNameOptions {
   settings?: DietSettings;
   /** True if the user stated that this is the gluten-free variant. A named grain still counts. */
   isGlutenFree?: boolean;

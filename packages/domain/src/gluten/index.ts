@@ -3,12 +3,4 @@ export { assessIngredientName } from './assessIngredientName';
 export { assessLabelText, type LabelOptions } from './assessLabelText';
 export { getGlutenRisk, getSeverityRank, isReassuring, isWarning } from './outcomes';
 export { assessScan, getScanRisk, getStoredAssessment, type ScanInput } from './scans';
-export type {
-  FindingKind,
-  GlutenFinding,
-  GlutenFlag,
-  Grain,
-  LabelAssessment,
-  LabelNote,
-  Severity,
-} from './types';
+export type { FindingKind, GlutenFlag, Grain, LabelAssessment } from './types';
