@@ -1,10 +1,8 @@
-import type { Page } from 'playwright-core';
 import { NOODLES_TEXT, seedRecipes } from '../fixtures/recipes';
 import { deleteRecordsRemotely } from '../remoteDeletion';
 import type { Scenario } from '../scenario';
-import { enterText, openTab, pressButton, scrollToText, waitForText } from '../steps';
-
-type Step = string | RegExp | ((page: Page) => Promise<unknown>);
+import { enterText, scrollToText, waitForText } from '../steps';
+import { createScenarioFactory, type Step } from '../tabScenarios';
 
 const OPEN_FRITTATA = /^Spinach and potato frittata/;
 const OPEN_PASTE_FORM = ['Add a recipe', /^Paste a recipe/];
@@ -15,25 +13,7 @@ const PASTE_NOODLES: Step[] = [
 ];
 const START_TIMER = [OPEN_FRITTATA, 'Start cooking', 'Start 8 min timer'];
 
-/** Starts on the Recipes tab. A step that is not a function names a button to press. */
-function createScenario(
-  name: string,
-  steps: Step[],
-  expectedText: string,
-  overrides: Partial<Scenario> = {},
-): Scenario {
-  return {
-    name,
-    account: { seed: seedRecipes },
-    async runSteps(page) {
-      await openTab(page, 'Recipes');
-      for (const step of steps)
-        await (typeof step === 'function' ? step(page) : pressButton(page, step));
-      await waitForText(page, expectedText);
-    },
-    ...overrides,
-  };
-}
+const createScenario = createScenarioFactory('Recipes', { account: { seed: seedRecipes } });
 
 export const scenarios: Scenario[] = [
   createScenario('recipes-empty', [], 'Saved recipes appear here.', { account: {} }),

@@ -1,18 +1,8 @@
-import type { Page } from 'playwright-core';
 import { seedScans } from '../fixtures/scans';
 import { deleteRecordsRemotely } from '../remoteDeletion';
 import type { Scenario } from '../scenario';
-import {
-  enterText,
-  openTab,
-  pressButton,
-  pressControl,
-  scrollToText,
-  stallRequests,
-  waitForText,
-} from '../steps';
-
-type Step = (page: Page) => Promise<unknown>;
+import { enterText, pressButton, pressControl, scrollToText, stallRequests } from '../steps';
+import { createScenarioFactory, type Step } from '../tabScenarios';
 
 const ACCOUNT_WITH_SCANS = { account: { seed: seedScans } };
 const IBS_ACCOUNT: Scenario['account'] = {
@@ -30,26 +20,10 @@ const openHistory: Step = (page) => pressButton(page, 'Scan history');
 const PHOTO_STEPS = [selectLabelMode, takePhoto];
 
 function createOpenScanSteps(title: RegExp): Step[] {
-  return [openHistory, (page) => pressButton(page, title)];
+  return [openHistory, title];
 }
 
-/** Opens the Scan tab, runs `steps` and waits for `expectedText`. */
-function createScenario(
-  name: string,
-  steps: Step[],
-  expectedText: string,
-  options: Partial<Scenario> = {},
-): Scenario {
-  return {
-    name,
-    ...options,
-    async runSteps(page) {
-      await openTab(page, 'Scan');
-      for (const runStep of steps) await runStep(page);
-      await waitForText(page, expectedText);
-    },
-  };
-}
+const createScenario = createScenarioFactory('Scan');
 
 export const scenarios: Scenario[] = [
   createScenario('scan-barcode', [], 'Point the camera'),
@@ -69,19 +43,12 @@ export const scenarios: Scenario[] = [
   }),
   createScenario(
     'scan-invalid-barcode',
-    [
-      (page) => pressButton(page, 'Type the barcode'),
-      (page) => enterText(page, 'Barcode number', '5012345678901'),
-      (page) => pressButton(page, 'Look up'),
-    ],
+    ['Type the barcode', (page) => enterText(page, 'Barcode number', '5012345678901'), 'Look up'],
     'isn’t a barcode',
   ),
-  createScenario(
-    'scan-unread-photo',
-    [...PHOTO_STEPS, (page) => pressButton(page, 'Close')],
-    'Read label',
-    { account: { usedCallCount: 10 } },
-  ),
+  createScenario('scan-unread-photo', [...PHOTO_STEPS, 'Close'], 'Read label', {
+    account: { usedCallCount: 10 },
+  }),
   createScenario('scan-permission', [], 'Turn on camera', { query: { undetermined: 'camera' } }),
   createScenario('scan-denied', [], 'Camera access is off', { query: { denied: 'camera' } }),
   createScenario('scan-camera-failed', [], 'didn’t start', { query: { camera: 'false' } }),
@@ -98,12 +65,9 @@ export const scenarios: Scenario[] = [
   createScenario('product-result-unknown-product', [], 'Photograph label', {
     query: { barcode: '8712345678906' },
   }),
-  createScenario(
-    'product-result-naming',
-    [(page) => pressButton(page, /Name this product/)],
-    'Save name',
-    { query: { barcode: '8712345678906' } },
-  ),
+  createScenario('product-result-naming', [/Name this product/], 'Save name', {
+    query: { barcode: '8712345678906' },
+  }),
   createScenario('product-result-gap', createOpenScanSteps(/^Tomato/), 'Glare', ACCOUNT_WITH_SCANS),
   createScenario(
     'product-result-likely-free',
@@ -140,7 +104,7 @@ export const scenarios: Scenario[] = [
   ),
   createScenario(
     'label-editor-photo',
-    [...createOpenScanSteps(/^Tomato/), (page) => pressButton(page, 'Edit text')],
+    [...createOpenScanSteps(/^Tomato/), 'Edit text'],
     'Make it match',
     ACCOUNT_WITH_SCANS,
   ),
@@ -148,7 +112,7 @@ export const scenarios: Scenario[] = [
     'label-editor-warning',
     [
       selectLabelMode,
-      (page) => pressButton(page, 'Type the label'),
+      'Type the label',
       (page) => enterText(page, 'Ingredients', 'Maize, sugar, barley malt flavouring, oats, sa'),
     ],
     'Contains gluten',
@@ -157,9 +121,9 @@ export const scenarios: Scenario[] = [
     'product-result-typing-error',
     [
       selectLabelMode,
-      (page) => pressButton(page, 'Type the label'),
+      'Type the label',
       (page) => enterText(page, 'Ingredients', 'Sugar, wheta starch, cocoa, salt'),
-      (page) => pressButton(page, 'Check this whole list'),
+      'Check this whole list',
     ],
     'Edit the list',
   ),

@@ -5,13 +5,13 @@ import type { Scenario } from '../scenario';
 import {
   enterText,
   failRequests,
-  openTab,
   pressButton,
   pressControl,
   scrollToText,
   stallRequests,
   waitForText,
 } from '../steps';
+import { createScenarioFactory } from '../tabScenarios';
 
 const EMPTY_AREA_LOCATION = '52.3,-3.7';
 
@@ -32,22 +32,7 @@ const ACCOUNT_WITH_SAVED_VENUES: AccountOptions = {
     ]),
 };
 
-/** Opens the tab, runs `options.runSteps` and waits for `expectedText`. */
-function createScenario(
-  name: string,
-  expectedText: string,
-  options: Partial<Scenario> = {},
-): Scenario {
-  return {
-    name,
-    ...options,
-    async runSteps(page) {
-      await openTab(page, 'Places');
-      await options.runSteps?.(page);
-      await waitForText(page, expectedText);
-    },
-  };
-}
+const createScenario = createScenarioFactory('Places');
 
 async function openVenue(page: Page, name: string): Promise<void> {
   await enterText(page, 'Place or city', name);
@@ -55,100 +40,100 @@ async function openVenue(page: Page, name: string): Promise<void> {
 }
 
 export const scenarios: Scenario[] = [
-  createScenario('venues-map', 'gluten-free listings'),
-  createScenario('venues-map-preview', 'Search this area', {
-    async runSteps(page) {
-      await pressButton(page, /^Green Loaf,/);
-      await page.mouse.move(4, 260);
-      await page.mouse.wheel(0, -200);
-    },
-  }),
-  createScenario('venues-map-legend', 'Always ask staff', {
-    runSteps: (page) => pressButton(page, 'What the pins mean'),
-  }),
-  createScenario('venues-map-empty', 'No places within', {
+  createScenario('venues-map', [], 'gluten-free listings'),
+  createScenario(
+    'venues-map-preview',
+    [/^Green Loaf,/, (page) => page.mouse.move(4, 260), (page) => page.mouse.wheel(0, -200)],
+    'Search this area',
+  ),
+  createScenario('venues-map-legend', ['What the pins mean'], 'Always ask staff'),
+  createScenario('venues-map-empty', [], 'No places within', {
     query: { location: EMPTY_AREA_LOCATION },
   }),
-  createScenario('venues-map-error', 'Places didn’t load', {
+  createScenario('venues-map-error', [], 'Places didn’t load', {
     preparePage: (page) => failRequests(page, '/venues'),
   }),
-  createScenario('venues-map-city', 'gluten-free listings', {
-    query: { denied: 'location' },
-    async runSteps(page) {
-      await enterText(page, 'City or town', 'Paris');
-      await page.keyboard.press('Enter');
+  createScenario(
+    'venues-map-city',
+    [(page) => enterText(page, 'City or town', 'Paris'), (page) => page.keyboard.press('Enter')],
+    'gluten-free listings',
+    {
+      query: { denied: 'location' },
     },
-  }),
-  createScenario('venues-radius', '10 km', {
-    runSteps: (page) => pressButton(page, /^Search within/),
-  }),
-  createScenario('venues-list', 'Green Loaf', {
-    runSteps: (page) => pressButton(page, 'Show list'),
-  }),
-  createScenario('venues-list-loading', 'Looking for places', {
+  ),
+  createScenario('venues-radius', [/^Search within/], '10 km'),
+  createScenario('venues-list', ['Show list'], 'Green Loaf'),
+  createScenario('venues-list-loading', [], 'Looking for places', {
     query: { map: 'false' },
     preparePage: (page) => stallRequests(page, '/venues'),
   }),
-  createScenario('venues-list-empty', 'No places within', {
+  createScenario('venues-list-empty', [], 'No places within', {
     query: { map: 'false', location: EMPTY_AREA_LOCATION },
   }),
-  createScenario('venues-location-prompt', 'Use my location', {
+  createScenario('venues-location-prompt', [], 'Use my location', {
     query: { undetermined: 'location' },
   }),
-  createScenario('venues-location-denied', 'Where are you eating?', {
+  createScenario('venues-location-denied', [], 'Where are you eating?', {
     query: { denied: 'location' },
   }),
-  createScenario('venues-search-cities', 'France', {
-    runSteps: (page) => enterText(page, 'Place or city', 'Paris'),
-  }),
-  createScenario('venues-search-names', 'Cities', {
-    runSteps: (page) => enterText(page, 'Place or city', 'green'),
-  }),
-  createScenario('venues-search-empty', 'Check the spelling', {
-    runSteps: (page) => enterText(page, 'Place or city', 'qzxqzx'),
-  }),
-  createScenario('venues-offline', 'Pandan Corner', {
-    account: ACCOUNT_WITH_SAVED_VENUES,
-    async runSteps(page) {
-      await pressButton(page, 'Saved places');
-      await waitForText(page, 'Pandan Corner');
-      await pressButton(page, 'Back');
-      await page.context().setOffline(true);
+  createScenario(
+    'venues-search-cities',
+    [(page) => enterText(page, 'Place or city', 'Paris')],
+    'France',
+  ),
+  createScenario(
+    'venues-search-names',
+    [(page) => enterText(page, 'Place or city', 'green')],
+    'Cities',
+  ),
+  createScenario(
+    'venues-search-empty',
+    [(page) => enterText(page, 'Place or city', 'qzxqzx')],
+    'Check the spelling',
+  ),
+  createScenario(
+    'venues-offline',
+    [
+      'Saved places',
+      (page) => waitForText(page, 'Pandan Corner'),
+      'Back',
+      (page) => page.context().setOffline(true),
+    ],
+    'Pandan Corner',
+    {
+      account: ACCOUNT_WITH_SAVED_VENUES,
     },
+  ),
+  createScenario('venues-offline-empty', [], 'Map needs a connection', {
+    query: { offline: 'true' },
   }),
-  createScenario('venues-offline-empty', 'Map needs a connection', { query: { offline: 'true' } }),
-  createScenario('saved-venues', 'Pandan Corner', {
+  createScenario('saved-venues', ['Saved places'], 'Pandan Corner', {
     account: ACCOUNT_WITH_SAVED_VENUES,
-    runSteps: (page) => pressButton(page, 'Saved places'),
   }),
-  createScenario('saved-venues-empty', 'No saved places yet', {
-    runSteps: (page) => pressButton(page, 'Saved places'),
-  }),
-  createScenario('venue-detail', 'Before you order', {
-    runSteps: (page) => openVenue(page, 'Green Loaf'),
-  }),
-  createScenario('venue-detail-hours', 'Opening hours', {
-    async runSteps(page) {
-      await openVenue(page, 'Saffron Steps');
-      await scrollToText(page, 'Times are local');
-    },
-  }),
-  createScenario('venue-detail-missing-data', 'Before you order', {
-    runSteps: (page) => openVenue(page, 'Blue Heron Noodles'),
-  }),
-  createScenario('dining-card', 'My dietary needs', {
-    runSteps: (page) => pressButton(page, 'Dining card'),
-  }),
-  createScenario('dining-card-translated', 'Not translated', {
-    account: {
-      profile: {
-        celiacStatus: 'diagnosed',
-        excludedIngredients: [{ name: 'Quorn' }],
+  createScenario('saved-venues-empty', ['Saved places'], 'No saved places yet'),
+  createScenario('venue-detail', [(page) => openVenue(page, 'Green Loaf')], 'Before you order'),
+  createScenario(
+    'venue-detail-hours',
+    [(page) => openVenue(page, 'Saffron Steps'), (page) => scrollToText(page, 'Times are local')],
+    'Opening hours',
+  ),
+  createScenario(
+    'venue-detail-missing-data',
+    [(page) => openVenue(page, 'Blue Heron Noodles')],
+    'Before you order',
+  ),
+  createScenario('dining-card', ['Dining card'], 'My dietary needs'),
+  createScenario(
+    'dining-card-translated',
+    ['Dining card', (page) => pressControl(page, 'radio', 'Deutsch')],
+    'Not translated',
+    {
+      account: {
+        profile: {
+          celiacStatus: 'diagnosed',
+          excludedIngredients: [{ name: 'Quorn' }],
+        },
       },
     },
-    async runSteps(page) {
-      await pressButton(page, 'Dining card');
-      await pressControl(page, 'radio', 'Deutsch');
-    },
-  }),
+  ),
 ];
