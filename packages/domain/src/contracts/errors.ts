@@ -32,4 +32,3 @@ export const errorCodeSchema = z.enum([
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 
 export const errorResponseSchema = z.object({ code: errorCodeSchema, message: z.string() });
-type ErrorResponse = z.infer<typeof errorResponseSchema>;
