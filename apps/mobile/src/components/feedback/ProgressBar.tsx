@@ -12,32 +12,23 @@ interface ProgressBarProps {
   ratio: number;
   color?: ColorName;
   isThin?: boolean;
-  /** Omit when adjacent text states the value. */
-  accessibilityLabel?: string;
 }
 
+/** Hidden from screen readers, so adjacent text must state the value. */
 export function ProgressBar({
   ratio,
   color = 'primary',
   isThin = false,
-  accessibilityLabel,
 }: ProgressBarProps): ReactNode {
   const { colors } = useTheme();
   const trackColor = useFillColor();
   const percent = Math.round(clamp(ratio || 0, 0, 1) * 100);
   const animatedPercent = useDerivedValue(() => withTiming(percent));
   const widthStyle = useAnimatedStyle(() => ({ width: `${animatedPercent.get()}%` }));
-  const isDecorative = accessibilityLabel === undefined;
 
   return (
     <View
-      accessible={!isDecorative}
-      aria-hidden={isDecorative}
-      role="progressbar"
-      aria-label={accessibilityLabel}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
+      aria-hidden
       style={[styles.track, { height: isThin ? 6 : 10, backgroundColor: trackColor }]}
     >
       <Animated.View style={[styles.bar, { backgroundColor: colors[color] }, widthStyle]} />

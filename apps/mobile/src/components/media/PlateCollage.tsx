@@ -12,8 +12,6 @@ interface Tile {
 
 interface PlateCollageProps {
   tiles: readonly [Tile, Tile, Tile];
-  icon?: IconName;
-  tone?: Tone;
   /** Width of the whole illustration. */
   size?: number;
 }
@@ -25,10 +23,10 @@ const TILE_POSITIONS: ViewStyle[] = [
 ];
 
 /** The plate with three icon tiles around its rim. */
-export function PlateCollage({ tiles, icon, tone, size = 280 }: PlateCollageProps): ReactNode {
+export function PlateCollage({ tiles, size = 280 }: PlateCollageProps): ReactNode {
   return (
     <View aria-hidden style={[styles.collage, { width: size }]}>
-      <BrandMark size={Math.round(size * 0.82)} icon={icon} tone={tone} />
+      <BrandMark size={Math.round(size * 0.82)} />
       {tiles.map((tile, index) => (
         <View key={index} style={[styles.tile, TILE_POSITIONS[index]]}>
           <IconTile {...tile} size={Math.round(size * 0.2)} />
