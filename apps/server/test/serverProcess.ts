@@ -27,6 +27,7 @@ export async function startServerProcess(nodeArguments: string[], variables: Nod
 
   return {
     url,
+    processId: child.pid,
     /** Resolves to the exit code. */
     async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
       child.kill(signal);

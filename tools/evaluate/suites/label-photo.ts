@@ -1,7 +1,7 @@
+import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { type LabelOutcome, labelOutcomeSchema } from '@platesift/domain/contracts/labels';
 import { isReassuring, isWarning } from '@platesift/domain/gluten';
-import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
 import { readLabel } from '../../../apps/server/src/features/labels/readLabel';
 import { createOcrPool } from '../../../apps/server/src/services/ocr/ocrPool';

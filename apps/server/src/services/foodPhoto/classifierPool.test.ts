@@ -55,6 +55,16 @@ it('replaces a process that crashed while idle', async () => {
   expect(await pool.runTask('classifyPhoto', request)).toEqual([]);
 });
 
+it.each(['SIGINT', 'SIGTERM'])('completes the photo in progress after %s', async (signal) => {
+  const pool = createPool();
+  await pool.runTask('classifyPhoto', request);
+  const result = pool.runTask('classifyPhoto', request);
+
+  process.kill(getClassifierProcess().pid, signal);
+
+  expect(await result).toEqual([]);
+});
+
 it('lets the process exit when the channel to its parent closes', async () => {
   await createPool().runTask('classifyPhoto', request);
 

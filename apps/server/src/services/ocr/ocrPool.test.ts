@@ -57,6 +57,18 @@ it('reads the next image after one that cannot be decoded', async () => {
   expect(await readWords(photo)).toEqual(['rice', 'flour']);
 });
 
+it('unloads the least recently used language past one per slot', async () => {
+  const { pool } = await startPool();
+  const readPhoto = (language) =>
+    pool.runJob(({ recognizeLines }) => recognizeLines(photo, { language, layout: 'block' }));
+  const [[frenchThread]] = await Promise.all([once(process, 'worker'), readPhoto('fr')]);
+  const exit = once(frenchThread, 'exit');
+
+  await readPhoto('de');
+
+  expect(await exit).toEqual([1]);
+});
+
 it('starts no worker after it is closed', async () => {
   const { pool, readWords } = await startPool();
   await pool.close();
