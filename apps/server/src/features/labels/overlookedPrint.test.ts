@@ -52,6 +52,17 @@ it('does not reassure above a line that is out of focus', async () => {
   });
 });
 
+it('does not reassure when a word in another color ends the longest row', async () => {
+  const list = await printLabel(CLEAN_LIST, { width: 1200, backgroundColor: BACKGROUND_COLOR });
+  const { right, top } = list.words.at(-1).box;
+  const word = await printPanel({ textColor: '#ffe600', margin: 6, width: 150 }, 'lentils');
+  const photo = await sharp(list.photo)
+    .composite([{ input: await word.toBuffer(), left: Math.ceil(right), top: Math.round(top) - 6 }])
+    .toBuffer();
+
+  expect((await readLabel(ocrPool, [photo])).incompleteCause).toBe('low_confidence');
+});
+
 it('does not warn about a sideways claim', async () => {
   const panel = (await printPanel({}, 'Free from wheat')).rotate(90);
 

@@ -2,6 +2,7 @@ import type { GlutenFlag } from '@platesift/domain/gluten';
 import type { OcrEngine } from '../../services/ocr/ocrPool';
 import type { RecognizeLines } from '../../services/ocr/types';
 import { assessCompleteness, type Completeness } from './completeness/assessCompleteness';
+import { hasOverlookedListWord } from './completeness/overlookedWords';
 import { createPageText } from './layout/pageText';
 import { arrangeRows, getText } from './layout/rows';
 import type { LineReading } from './recognition/lineReadings';
@@ -76,9 +77,16 @@ export async function readLabelPhoto(engine: OcrEngine, photo: Buffer): Promise<
     flags.push(...findTermFlags(await readWholePage(recognizeLines, page, readings)));
   }
   if (needsOverlookedPrint(completeness, flags)) {
-    const lineGroups = await readOverlookedPrint(engine, photo, page, readings);
-    const overlookedFlags = lineGroups.flatMap(findLineFlags);
+    const { alignedGroups, rotatedGroups } = await readOverlookedPrint(
+      engine,
+      photo,
+      page,
+      readings,
+    );
+    const overlookedFlags = [...alignedGroups, ...rotatedGroups].flatMap(findLineFlags);
     flags.push(...overlookedFlags.filter(isCertainTerm));
+    if (hasOverlookedListWord(pageText, alignedGroups.flat()))
+      completeness.incompleteCause ??= 'low_confidence';
   }
 
   // Noise that is read as text sometimes resembles a food, so only exact gluten terms are kept.

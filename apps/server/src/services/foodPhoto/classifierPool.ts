@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import {
   createProcessPool,
   getWorkerUrl,
@@ -10,7 +11,7 @@ const DEFAULT_LIMITS: ProcessLimits = {
   maxQueueLength: 8,
   timeoutMs: 30_000,
   // WebAssembly memory never shrinks, so only ending an idle process releases it.
-  idleTimeoutMs: 10 * 60_000,
+  idleTimeoutMs: 10 * millisecondsInMinute,
 };
 
 export function createClassifierPool(

@@ -1,4 +1,5 @@
 import type { Language } from '@platesift/domain/labels';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { asyncNoop, Semaphore } from 'es-toolkit';
 import { Pool } from 'tarn';
 import { createProcessPool, getWorkerUrl } from '../processPool';
@@ -32,7 +33,7 @@ const DEFAULT_LIMITS: OcrLimits = {
   maxQueueLength: 8,
   recognitionTimeoutMs: 30_000,
 };
-const WORKER_IDLE_TIMEOUT_MS = 10 * 60_000;
+const WORKER_IDLE_TIMEOUT_MS = 10 * millisecondsInMinute;
 
 function createWorkerPool(language: Language, concurrency: number): Pool<TesseractWorker> {
   return new Pool<TesseractWorker>({

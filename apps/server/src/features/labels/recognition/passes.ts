@@ -4,7 +4,7 @@ import type { OcrEngine } from '../../../services/ocr/ocrPool';
 import { OcrTimeoutError } from '../../../services/ocr/errors';
 import type { RecognizeLines } from '../../../services/ocr/types';
 import { encodePgm } from '../../../services/ocr/imaging/grayImage';
-import type { Page } from '../../../services/ocr/imaging/page';
+import type { Page, PageView } from '../../../services/ocr/imaging/page';
 import type { TextBand } from '../../../services/ocr/imaging/textBands';
 import {
   getWords,
@@ -17,7 +17,6 @@ import type { SampledPage } from './orientation';
 import {
   countKnownWords,
   getMeanConfidence,
-  isDoubtfulWord,
   isLegible,
   isReliable,
   isText,
@@ -77,25 +76,26 @@ export async function rereadDoubtfulLines(
 function getReadWordBands({ words, baseline, textHeight, polarity }: LineReading): TextBand[] {
   const isRead = isReliable(words) || (isLegible(words) && countKnownWords(words) > 0);
   return words
-    .filter((word) => isRead && !isDoubtfulWord(word))
+    .filter((word) => isRead && isLegible([word]))
     .map(({ left, right }) => ({ left, right, baseline, textHeight, polarity }));
 }
 
-/** Reads the print that is not among `readings`. Each group of lines has its own coordinates. */
+/** Reads the print that is not among `readings`. Each view of the photo gives one group of lines. */
 export async function readOverlookedPrint(
   { findOverlookedPrint, recognizeLines }: OcrEngine,
   photo: Buffer,
   page: Page,
   readings: LineReading[],
-): Promise<LineReading[][]> {
+): Promise<{ alignedGroups: LineReading[][]; rotatedGroups: LineReading[][] }> {
   const readWords = readings.flatMap(getReadWordBands);
   const pass = { recognizeLines, language: selectLanguage(readings), format: STANDARD_FORMAT };
-  const views = await findOverlookedPrint({ photo, page, readWords });
-  return Promise.all(
-    views.map(({ image, lines }) =>
-      readLines({ ...pass, image }, lines, MAX_ILLEGIBLE_VIEW_LENGTH),
-    ),
-  );
+  const readView = ({ image, lines }: PageView): Promise<LineReading[]> =>
+    readLines({ ...pass, image }, lines, MAX_ILLEGIBLE_VIEW_LENGTH);
+  const { alignedViews, rotatedViews } = await findOverlookedPrint({ photo, page, readWords });
+  return {
+    alignedGroups: await Promise.all(alignedViews.map(readView)),
+    rotatedGroups: await Promise.all(rotatedViews.map(readView)),
+  };
 }
 
 /** Reads the page with Tesseract's own line detection, which finds some lines that ours does not. */

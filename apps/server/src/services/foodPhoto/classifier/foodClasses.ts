@@ -49,7 +49,7 @@ const CLASS_INDEXES = {
   earOfCorn: 998,
 };
 
-export interface FoodClass {
+interface FoodClass {
   foodId: string;
   imageNetClasses: (keyof typeof CLASS_INDEXES)[];
 }

@@ -17,7 +17,13 @@ import { estimateTextAngle, getTiltCorrection } from './textAngle';
 import { areCollinear, type TextBand } from './textBands';
 import { findTextLines, type TextLine } from './textLines';
 
-export interface OverlookedPrintRequest {
+interface OverlookedPrint {
+  /** These have the coordinates of the page. */
+  alignedViews: PageView[];
+  rotatedViews: PageView[];
+}
+
+interface OverlookedPrintRequest {
   photo: Buffer;
   page: Page;
   /** The words of `page` that were read with confidence, which are not searched again. */
@@ -109,7 +115,9 @@ function listRotations(textAngle: number): number[] {
 }
 
 /** Finds the print that `page.lines` lacks: underlined, faint, colored or at another angle. */
-export async function findOverlookedPrint(request: OverlookedPrintRequest): Promise<PageView[]> {
+export async function findOverlookedPrint(
+  request: OverlookedPrintRequest,
+): Promise<OverlookedPrint> {
   const { image, lines: knownLines } = request.page;
   const [glyphs, colorView] = await Promise.all([
     findUnreadGlyphs(image, request.readWords),
@@ -123,5 +131,9 @@ export async function findOverlookedPrint(request: OverlookedPrintRequest): Prom
       createRotatedView(image, glyphs, degrees),
     ),
   );
-  return [{ image, lines }, colorView, ...rotatedViews].filter((view) => view.lines.length > 0);
+  const hasLines = (view: PageView): boolean => view.lines.length > 0;
+  return {
+    alignedViews: [{ image, lines }, colorView].filter(hasLines),
+    rotatedViews: rotatedViews.filter(hasLines),
+  };
 }

@@ -5,13 +5,13 @@ import type { Page } from './page';
 import { estimateTextAngle, getTiltCorrection } from './textAngle';
 import { findDistinctLines, measureMainLines } from './textLines';
 
-export interface DetectionRequest {
+interface DetectionRequest {
   photo: Buffer;
   /** The clockwise rotation. The default is the one most likely to make the text upright. */
   degrees?: number;
 }
 
-export interface Detection {
+interface Detection {
   page: Page;
   /** The rotations to try if `page` is illegible, the most likely first. */
   alternativeRotations: number[];
