@@ -1,4 +1,9 @@
-import { getCenterX, getWidth, intersectIntervals } from '../../../services/ocr/imaging/geometry';
+import {
+  getCenterX,
+  getCoveringInterval,
+  getWidth,
+  intersectIntervals,
+} from '../../../services/ocr/imaging/geometry';
 import type { PageText } from '../layout/pageText';
 import { getPitch, MIN_ROW_PITCH, type Row } from '../layout/rows';
 import type { LineReading } from '../recognition/lineReadings';
@@ -9,8 +14,10 @@ import { findListPassages } from './passages';
 const MAX_SPACE_WIDTH = 1.5;
 
 function extendsRow(line: LineReading, row: Row): boolean {
-  const isOutside = getCenterX(line) < row.left || getCenterX(line) > row.right;
-  const spaceWidth = -getWidth(intersectIntervals(line, row));
+  // The row itself can extend over a faint word that Tesseract omitted.
+  const readInterval = getCoveringInterval(row.words);
+  const isOutside = getCenterX(line) < readInterval.left || getCenterX(line) > readInterval.right;
+  const spaceWidth = -getWidth(intersectIntervals(line, readInterval));
   return (
     isOutside &&
     spaceWidth < row.textHeight * MAX_SPACE_WIDTH &&
