@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { IconText } from '@/components/text/IconText';
 import type { Scan } from '@/stores/scans/scanRecords';
 
-/** Lists the doubtful words and gaps of `scan` that remain in `text`: an input cannot mark them. */
+/** Lists the uncertain words and gaps of `scan` that remain in `text`: an input cannot mark them. */
 export function UncertainWords({ scan, text }: { scan: Scan; text: string }): ReactNode {
   const descriptions = scan.uncertainRanges.flatMap(({ kind, start, end }) => {
     const word = scan.ingredientsText.slice(start, end);

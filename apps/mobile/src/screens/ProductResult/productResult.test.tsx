@@ -33,7 +33,7 @@ describe('product result', () => {
     expect(screen.getByText(/buckwheat is not related to wheat/)).toBeOnTheScreen();
   });
 
-  it('opens the explanation of a doubtful word', async () => {
+  it('opens the explanation of an uncertain word', async () => {
     const uncertainRanges = [{ kind: 'word' as const, start: 6, end: 11 }];
     await renderResult({ ...PARTIAL_SCAN, ingredientsText: 'Rice, sugar, salt', uncertainRanges });
 

@@ -11,7 +11,7 @@ import {
   readAllLines,
   readOverlookedPrint,
   readWholePage,
-  rereadDoubtfulLines,
+  rereadUncertainLines,
 } from './recognition/passes';
 import { correctSpelling } from './recognition/spelling';
 import { appendMissedFindings, findTermFlags, isHalfReadClaim } from './transcript/missedFindings';
@@ -52,7 +52,7 @@ async function readPageLines(
   if (flags.some(({ severity, grain }) => severity === 'contains' && grain !== null)) {
     return { readings, flags };
   }
-  const { preferred, rejected } = await rereadDoubtfulLines(
+  const { preferred, rejected } = await rereadUncertainLines(
     recognizeLines,
     sampledPage.page,
     readings,

@@ -30,7 +30,7 @@ const TESSERACT_LANGUAGE_CODES: Record<Language, string> = {
   nl: 'nld',
 };
 
-// Tesseract reads a doubtful line again as a negative, unless `tessedit_do_invert` is 0.
+// Tesseract reads an uncertain line again as a negative, unless `tessedit_do_invert` is 0.
 const LAYOUT_PARAMETERS: Record<OcrOptions['layout'], Partial<Tesseract.WorkerParams>> = {
   line: { tessedit_pageseg_mode: Tesseract.PSM.RAW_LINE, tessedit_do_invert: '0' },
   block: { tessedit_pageseg_mode: Tesseract.PSM.SINGLE_BLOCK, tessedit_do_invert: '1' },

@@ -7,7 +7,7 @@ import type { Page } from '../../../services/ocr/imaging/page';
 import type { PageText } from '../layout/pageText';
 import { getWords, type LineReading } from '../recognition/lineReadings';
 import { isLegible, isText, joinWords } from '../recognition/words';
-import { checkPassages, checkSeparateStatements, type Surroundings } from './passageChecks';
+import { checkPassages, checkSeparateStatements, type PassageContext } from './passageChecks';
 import { findListPassages, findStatementPassages, type Passage } from './passages';
 
 export interface Completeness {
@@ -45,9 +45,9 @@ function explainMissingList(
 }
 
 /** Lists under the same heading word are parts of one product. Others are translations of them. */
-function checkLists(lists: Passage[], surroundings: Surroundings): IncompleteCause | null {
+function checkLists(lists: Passage[], context: PassageContext): IncompleteCause | null {
   const translations = groupBy(lists, ({ text }) => tokenizeWords(text)[0]?.text ?? '');
-  const causes = Object.values(translations).map((parts) => checkPassages(parts, surroundings));
+  const causes = Object.values(translations).map((parts) => checkPassages(parts, context));
   return causes.includes(null) ? null : (causes[0] ?? null);
 }
 
@@ -57,7 +57,7 @@ export function assessCompleteness(
   pageText: PageText,
 ): Completeness {
   const printedLines = readings.filter(isPrintedLine);
-  const surroundings = { page, unreadLines: printedLines.filter(isUnread) };
+  const context = { page, unreadLines: printedLines.filter(isUnread) };
 
   const lists = findListPassages(pageText);
   const statements = findStatementPassages(pageText);
@@ -67,7 +67,7 @@ export function assessCompleteness(
       isStatementPanel:
         pageText.lists.length === 0 &&
         statements.length > 0 &&
-        checkPassages(statements, surroundings) === null,
+        checkPassages(statements, context) === null,
     };
   }
 
@@ -77,7 +77,7 @@ export function assessCompleteness(
   );
   return {
     incompleteCause:
-      checkLists(lists, surroundings) ?? checkSeparateStatements(separateStatements, surroundings),
+      checkLists(lists, context) ?? checkSeparateStatements(separateStatements, context),
     isStatementPanel: false,
   };
 }

@@ -4,25 +4,25 @@ import type { Page } from '../../../services/ocr/imaging/page';
 import { areCollinear } from '../../../services/ocr/imaging/textBands';
 import { getPitch, MAX_ROW_PITCH, MIN_ROW_PITCH, overlapsHorizontally } from '../layout/rows';
 import { getWords, type LineReading } from '../recognition/lineReadings';
-import { getMeanConfidence, isDoubtfulWord, isLegible, joinWords } from '../recognition/words';
+import { getMeanConfidence, isUncertainWord, isLegible, joinWords } from '../recognition/words';
 import { findGaps } from './gaps';
 import type { Passage } from './passages';
 import { hasPrintBelow, isVisibleAtDepth, isNearSide } from './photoEdges';
 import { endsSentence } from './typography';
 
-export interface Surroundings {
+export interface PassageContext {
   page: Page;
   /** The detected lines in which no text was recognized. */
   unreadLines: LineReading[];
 }
 
-interface Evidence extends Passage, Surroundings {}
+interface Evidence extends Passage, PassageContext {}
 
 type Check = [cause: IncompleteCause, hasFault: (evidence: Evidence) => boolean];
 
 const MAX_SIZE_DIFFERENCE = 0.35;
 const MIN_RELIABLE_CONFIDENCE = 75;
-const MAX_DOUBTFUL_WORD_COUNT = 1;
+const MAX_UNCERTAIN_WORD_COUNT = 1;
 const MIN_FLUSH_ROW_COUNT = 3;
 // In character widths.
 const NARROW_SPACE_WIDTH = 0.5;
@@ -90,7 +90,7 @@ function hasLowConfidence({ rows }: Evidence): boolean {
   const words = getWords(rows);
   return (
     getMeanConfidence(words) < MIN_RELIABLE_CONFIDENCE ||
-    words.filter(isDoubtfulWord).length > MAX_DOUBTFUL_WORD_COUNT
+    words.filter(isUncertainWord).length > MAX_UNCERTAIN_WORD_COUNT
   );
 }
 
@@ -171,10 +171,10 @@ const STATEMENT_CHECKS: Check[] = [
 function runChecks(
   checks: Check[],
   passages: Passage[],
-  surroundings: Surroundings,
+  context: PassageContext,
 ): IncompleteCause | null {
   const failedCheck = checks.find(([, hasFault]) =>
-    passages.some((passage) => hasFault({ ...passage, ...surroundings })),
+    passages.some((passage) => hasFault({ ...passage, ...context })),
   );
   return failedCheck?.[0] ?? null;
 }
@@ -182,15 +182,15 @@ function runChecks(
 /** Returns the first fault of any of `passages`, or null if all are whole and legible. */
 export function checkPassages(
   passages: Passage[],
-  surroundings: Surroundings,
+  context: PassageContext,
 ): IncompleteCause | null {
-  return runChecks(CHECKS, passages, surroundings);
+  return runChecks(CHECKS, passages, context);
 }
 
 /** Checks the allergen statements that are printed apart from the list. */
 export function checkSeparateStatements(
   statements: Passage[],
-  surroundings: Surroundings,
+  context: PassageContext,
 ): IncompleteCause | null {
-  return runChecks(STATEMENT_CHECKS, statements, surroundings);
+  return runChecks(STATEMENT_CHECKS, statements, context);
 }

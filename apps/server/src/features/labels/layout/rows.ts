@@ -109,7 +109,7 @@ function sortInReadingOrder(rows: Row[]): Row[] {
 
 /** Discards noise, and returns the remaining text as rows in reading order. */
 export function arrangeRows(readings: LineReading[]): Row[] {
-  // An illegible word is kept if it is part of a row of text, where it is marked as doubtful.
+  // An illegible word is kept if it is part of a row of text, where it is marked as uncertain.
   const lines = readings.filter(
     ({ words }) => isText(words) || ILLEGIBLE_WORD_PATTERN.test(joinWords(words)),
   );

@@ -5,7 +5,7 @@ import { getWidth, type Interval } from '../../../services/ocr/imaging/geometry'
 import { encodePgm, type GrayImage } from '../../../services/ocr/imaging/grayImage';
 import { type LineFormat, renderLineImage } from '../../../services/ocr/imaging/lineImage';
 import type { TextLine } from '../../../services/ocr/imaging/textLines';
-import { isLegible, removeStrayMarks, type Word } from './words';
+import { isLegible, removeNoiseMarks, type Word } from './words';
 
 interface PositionedWord extends Word, Interval {}
 
@@ -53,7 +53,7 @@ async function readLine(pass: LinePass, line: TextLine): Promise<LineReading> {
     }));
   return {
     ...line,
-    words: removeStrayMarks(words),
+    words: removeNoiseMarks(words),
     strokeEdges: lineImage.strokeEdges,
     isSkipped: false,
   };

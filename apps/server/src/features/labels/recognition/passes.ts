@@ -21,7 +21,7 @@ import {
   isReliable,
   isText,
   joinWords,
-  removeStrayMarks,
+  removeNoiseMarks,
 } from './words';
 
 /** More lines than this are texture, on which Tesseract's line detection takes half a minute. */
@@ -56,19 +56,19 @@ function scoreReading({ words }: LineReading): number {
   return getMeanConfidence(words) + countKnownWords(words) * KNOWN_WORD_SCORE;
 }
 
-/** Reads doubtful lines again. Both results have every line, with its better or worse reading. */
-export async function rereadDoubtfulLines(
+/** Reads uncertain lines again. Both results have every line, with its better or worse reading. */
+export async function rereadUncertainLines(
   recognizeLines: RecognizeLines,
   { image }: Page,
   readings: LineReading[],
 ): Promise<{ preferred: LineReading[]; rejected: LineReading[] }> {
-  const doubtful = readings.filter(needsRereading);
-  const settled = difference(readings, doubtful);
+  const uncertainReadings = readings.filter(needsRereading);
+  const confidentReadings = difference(readings, uncertainReadings);
   const pass = { recognizeLines, image, language: selectLanguage(readings), format: WIDE_FORMAT };
-  const pairs = zip(doubtful, await readLines(pass, doubtful));
+  const pairs = zip(uncertainReadings, await readLines(pass, uncertainReadings));
   return {
-    preferred: [...settled, ...pairs.map((pair) => maxBy(pair, scoreReading))],
-    rejected: [...settled, ...pairs.map((pair) => minBy(pair, scoreReading))],
+    preferred: [...confidentReadings, ...pairs.map((pair) => maxBy(pair, scoreReading))],
+    rejected: [...confidentReadings, ...pairs.map((pair) => minBy(pair, scoreReading))],
   };
 }
 
@@ -111,7 +111,7 @@ export async function readWholePage(
   try {
     const lines = await recognizeLines(encodePgm(image), { language, layout: 'block' });
     return lines
-      .map(({ words }) => removeStrayMarks(words))
+      .map(({ words }) => removeNoiseMarks(words))
       .filter(isText)
       .map(joinWords)
       .join('\n');

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { isText, joinWords, removeStrayMarks } from './words';
+import { isText, joinWords, removeNoiseMarks } from './words';
 
 function createWords(text: string, confidence = 90) {
   return text.split(' ').map((word) => ({ text: word, confidence }));
@@ -10,7 +10,7 @@ it.each([
   ['|sugar, salt', 'sugar, salt'],
   ['\\ngrédients : eau', 'Ingrédients : eau'],
 ])('cleans "%s" to "%s"', (text, expected) => {
-  expect(joinWords(removeStrayMarks(createWords(text)))).toBe(expected);
+  expect(joinWords(removeNoiseMarks(createWords(text)))).toBe(expected);
 });
 
 it.each([

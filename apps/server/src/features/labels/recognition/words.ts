@@ -10,19 +10,19 @@ const MIN_LEGIBLE_KNOWN_WORD_SHARE = 0.3;
 /** Noise often reads as a shorter word. */
 const LONG_WORD_PATTERN = /\p{L}{4}/u;
 /** Marks that Tesseract reports for borders, creases and the edges of a packet. */
-const STRAY_MARKS_PATTERN = /^[|~_\\—‘“"']+|[|~_\\—]+$/g;
+const NOISE_MARKS_PATTERN = /^[|~_\\—‘“"']+|[|~_\\—]+$/g;
 /** Without an allergen, "traces" is a value in a nutrition table and not an advisory. */
 const TRACE_VALUE_PATTERN = /^traces?( traces?| (?!of|d[e'’])[\p{L}\d]\S{0,2})*$/iu;
 const MEANINGFUL_WORD_PATTERN = /[\p{L}\d]|^[-&%/+:;,.()[\]]{1,2}$/u;
 
 /** A leading bar is either a border or a misread "I" or "l", as in "|ngredients". */
 function cleanWordText(text: string): string {
-  const strippedText = text.replace(STRAY_MARKS_PATTERN, '');
+  const strippedText = text.replace(NOISE_MARKS_PATTERN, '');
   if (!/^[|\\]\p{L}/u.test(text) || isKnownWord(strippedText)) return strippedText;
   return [`I${strippedText}`, `l${strippedText}`].find(isKnownWord) ?? strippedText;
 }
 
-export function removeStrayMarks<Item extends Word>(words: Item[]): Item[] {
+export function removeNoiseMarks<Item extends Word>(words: Item[]): Item[] {
   return words
     .map((word) => ({ ...word, text: cleanWordText(word.text) }))
     .filter((word) => MEANINGFUL_WORD_PATTERN.test(word.text));
@@ -36,7 +36,7 @@ function isUnknownWord({ text }: Word): boolean {
   return /\p{L}.*\p{L}/u.test(text) && !isKnownWord(text);
 }
 
-export function isDoubtfulWord(word: Word): boolean {
+export function isUncertainWord(word: Word): boolean {
   return word.confidence < MIN_CONFIDENCE && isUnknownWord(word);
 }
 

@@ -37,7 +37,7 @@ export function isHalfReadClaim({ grain, kind }: GlutenFlag): boolean {
   return grain === null && (kind === 'source' || kind === 'misreading');
 }
 
-/** Appends, as doubtful text, the ingredients of `flags` that `transcript` does not warn about. */
+/** Appends, as uncertain text, the ingredients of `flags` that `transcript` does not warn about. */
 export function appendMissedFindings(transcript: Transcript, flags: GlutenFlag[]): Transcript {
   const { flagged: ownFlags, hasGlutenFreeClaim } = assessLabelText(transcript.text, {
     source: 'ocr',

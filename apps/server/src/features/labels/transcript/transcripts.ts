@@ -2,7 +2,7 @@ import type { UncertainRange } from '@platesift/domain/records';
 import type { Gap } from '../completeness/gaps';
 import { endsSentence } from '../completeness/typography';
 import type { Row } from '../layout/rows';
-import { isDoubtfulWord } from '../recognition/words';
+import { isUncertainWord } from '../recognition/words';
 
 /** The text that the user compares with the photo. */
 export interface Transcript {
@@ -47,7 +47,7 @@ function transcribeRow(row: Row, gaps: Gap[]): Transcript {
       : [];
   const parts = row.words.flatMap((word, wordIndex) => [
     ...getGapMarks(wordIndex),
-    createTranscript(word.text, isDoubtfulWord(word) ? 'word' : undefined),
+    createTranscript(word.text, isUncertainWord(word) ? 'word' : undefined),
   ]);
   return joinTranscripts([...parts, ...getGapMarks(row.words.length)], ' ');
 }

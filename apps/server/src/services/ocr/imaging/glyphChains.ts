@@ -39,14 +39,14 @@ function appendGlyph(chain: Chain, glyph: Box): void {
 }
 
 /** A lone, narrow mark far from the next glyph is usually a piece of the packet's edge. */
-function removeStrayEnds({ glyphs, glyphHeight }: Chain): Box[] {
-  const isStray = (end: Box | undefined, neighbor: Box | undefined): boolean =>
+function removeOutlierEnds({ glyphs, glyphHeight }: Chain): Box[] {
+  const isOutlier = (end: Box | undefined, neighbor: Box | undefined): boolean =>
     end !== undefined &&
     neighbor !== undefined &&
     getWidth(end) < glyphHeight &&
     -getWidth(intersectIntervals(end, neighbor)) > glyphHeight * MAX_END_GAP;
-  const start = isStray(glyphs[0], glyphs[1]) ? 1 : 0;
-  return glyphs.slice(start, isStray(glyphs.at(-1), glyphs.at(-2)) ? -1 : undefined);
+  const start = isOutlier(glyphs[0], glyphs[1]) ? 1 : 0;
+  return glyphs.slice(start, isOutlier(glyphs.at(-1), glyphs.at(-2)) ? -1 : undefined);
 }
 
 /** Links glyphs of similar height into rows. Each chain is ordered from left to right. */
@@ -75,5 +75,5 @@ export function chainGlyphs(glyphs: Box[]): Box[][] {
     }
     appendGlyph(bestChain, glyph);
   }
-  return chains.map(removeStrayEnds);
+  return chains.map(removeOutlierEnds);
 }

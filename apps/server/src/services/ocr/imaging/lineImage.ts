@@ -91,7 +91,7 @@ function resampleLine(photo: GrayImage, line: TextLine, format: LineFormat): Str
   return { pixels: new Uint8Array(pixels.buffer), width, height, getPhotoX };
 }
 
-/** Whitens borders and the packet's dark surroundings, which unlike letters span the whole strip. */
+/** Whitens borders and the packet's dark background, which unlike letters span the whole strip. */
 function eraseVerticalRules({ pixels, width, height }: GrayImage): void {
   const rowOffsets = range(0, pixels.length, width);
   const hasInkNear = (index: number): boolean =>
