@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** Calls `onBack` instead of navigating back while `isEnabled`. The last enabled handler wins. */
 export function useAndroidBack(onBack: () => void, isEnabled = true): void {
@@ -7,7 +7,7 @@ export function useAndroidBack(onBack: () => void, isEnabled = true): void {
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (!isEnabled) return;
+    if (!isEnabled || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBack();
       return true;
