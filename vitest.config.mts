@@ -1,7 +1,10 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // The default leaves one core idle. The upper bound limits memory and database connections.
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       { test: { name: 'domain', root: 'packages/domain', testTimeout: 60_000 } },
       'apps/server',

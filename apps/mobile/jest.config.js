@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const RUNTIME_TESTS = ['**/test/runtime/**/*.test.ts', '**/src/{stores,sync,runtime}/**/*.test.ts'];
 const ANDROID_TESTS = ['**/*.android.test.{ts,tsx}'];
 const ACCEPTANCE_TESTS = ['**/test/acceptance/**/*.test.{ts,tsx}'];
@@ -42,6 +44,8 @@ module.exports = {
   globalTeardown: '<rootDir>/test/setup/stopTestServer.mjs',
   // With an empty cache, the first test of a file also compiles the modules that it loads.
   testTimeout: 180_000,
+  // The default leaves one core idle. The upper bound limits memory and database connections.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     createPlatformProject('ios', [
       '**/*.test.{ts,tsx}',
