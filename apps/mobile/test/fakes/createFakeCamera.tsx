@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { useEffect, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import type { BarcodeEvent, CameraProps } from '@/services/camera';
@@ -13,12 +13,17 @@ export function createFakeCamera() {
       return screen.queryByTestId('camera', { includeHiddenElements: true })?.props ?? null;
     },
 
-    async scanBarcode(data: BarcodeEvent['data'], type = 'ean13') {
+    /** Delivers all `events` before the app can render again. */
+    async emitBarcodeEvents(events: BarcodeEvent[]) {
       await waitFor(() => expect(camera.getProps()?.onBarcodeScanned).toBeDefined());
-      fireEvent(screen.getByTestId('camera', { includeHiddenElements: true }), 'barcodeScanned', {
-        data,
-        type,
+      const { onBarcodeScanned } = camera.getProps()!;
+      act(() => {
+        for (const event of events) onBarcodeScanned(event);
       });
+    },
+
+    scanBarcode(data: string, type = 'ean13') {
+      return camera.emitBarcodeEvents([{ data, type }]);
     },
   };
 

@@ -57,7 +57,9 @@ describe('scanning', () => {
     const barcode = createBarcode();
     await openTab('Scan');
 
-    await Promise.all([null, barcode, barcode].map((data) => app.device.camera.scanBarcode(data)));
+    await app.device.camera.emitBarcodeEvents(
+      [null, barcode, barcode].map((data) => ({ data, type: 'ean13' })),
+    );
 
     await screen.findByText('Unknown');
     expect(listScans(app.session)).toHaveLength(1);
