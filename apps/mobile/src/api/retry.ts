@@ -1,7 +1,7 @@
 import { retry } from 'es-toolkit';
 import { isTransientError } from './ApiError';
 
-const MAX_RETRY_COUNT = 3;
+export const MAX_RETRY_COUNT = 3;
 
 export type RetryRequest = <Result>(sendRequest: () => Promise<Result>) => Promise<Result>;
 

@@ -1,14 +1,13 @@
 import { hasErrorCode, isTransientError } from '../api/ApiError';
 import type { ApiClient } from '../api/client';
 import { analyzeMeal } from '../api/meals';
+import { MAX_RETRY_COUNT } from '../api/retry';
 import { getUnfinishedJob } from '../stores/analysisState';
 import type { AnalysisJob } from '../stores/localRecord';
 import type { PhotoStore } from '../stores/photoStore';
 import type { RecordState, RecordStore } from '../stores/recordStore';
 import { createSyncChange } from './localChanges';
 import { applyServerChanges } from './serverChanges';
-
-const MAX_RETRY_COUNT = 3;
 
 interface AnalysisDependencies {
   api: ApiClient;
